@@ -1,0 +1,3 @@
+export const alertsErrors = {} as const;
+
+export const alertsApi = {};

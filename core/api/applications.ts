@@ -1,0 +1,3 @@
+export const applicationsErrors = {} as const;
+
+export const applicationsApi = {};

@@ -1,0 +1,3 @@
+export const closedLoansErrors = {} as const;
+
+export const closedLoansApi = {};

@@ -1,0 +1,3 @@
+export const complaintsErrors = {} as const;
+
+export const complaintsApi = {};

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { daySchema, timestampSchema } from './fields.ts';
+
+export const consentsErrors = {
+  'bureau-consent-required': 409,
+  'data-use-consent-required': 409,
+} as const;
+
+/** Change it whenever the privacy notice or the wording of a consent changes. */
+export const NOTICE_VERSION = '2027-01';
+
+/** `lender-sharing` is given once per application; the other two stand for the whole account. */
+export const consentPurposeSchema = z.enum(['bureau', 'data-use', 'lender-sharing']);
+export type ConsentPurpose = z.infer<typeof consentPurposeSchema>;
+
+export const consentSchema = z.object({
+  purpose: consentPurposeSchema,
+  applicationId: z.string().nullable(),
+  recipientName: z.string().nullable(),
+  status: z.enum(['granted', 'withdrawn', 'lapsed']),
+  noticeVersion: z.string(),
+  recordedAt: timestampSchema,
+  /** The first day on which a bureau consent no longer stands. */
+  lapsesOn: daySchema.nullable(),
+});
+export type Consent = z.infer<typeof consentSchema>;
+
+export const disclosedFieldSchema = z.enum([
+  'name',
+  'mobile',
+  'email',
+  'birth-date',
+  'gender',
+  'pan',
+  'address',
+  'pincode',
+  'employment',
+  'income',
+  'score',
+  'documents',
+  'messages',
+  'report',
+  'dispute',
+  'complaint',
+  'applications',
+]);
+export type DisclosedField = z.infer<typeof disclosedFieldSchema>;
+
+export const disclosureSchema = z.object({
+  recipientKind: z.enum(['bureau', 'lender', 'staff']),
+  recipientName: z.string(),
+  fields: z.array(disclosedFieldSchema),
+  recordedAt: timestampSchema,
+});
+export type Disclosure = z.infer<typeof disclosureSchema>;

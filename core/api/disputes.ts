@@ -1,0 +1,3 @@
+export const disputesErrors = {} as const;
+
+export const disputesApi = {};

@@ -1,0 +1,3 @@
+export const documentsErrors = {} as const;
+
+export const documentsApi = {};

@@ -1,0 +1,3 @@
+export const homeErrors = {} as const;
+
+export const homeApi = {};

@@ -1,0 +1,3 @@
+export const lendersErrors = {} as const;
+
+export const lendersApi = {};

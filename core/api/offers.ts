@@ -1,0 +1,3 @@
+export const offersErrors = {} as const;
+
+export const offersApi = {};

@@ -1,0 +1,3 @@
+export const privacyErrors = {} as const;
+
+export const privacyApi = {};

@@ -1,0 +1,3 @@
+export const reportErrors = {} as const;
+
+export const reportApi = {};

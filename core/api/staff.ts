@@ -1,0 +1,3 @@
+export const staffErrors = {} as const;
+
+export const staffApi = {};

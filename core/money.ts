@@ -1,0 +1,27 @@
+/** Larger than float error at loan magnitudes, smaller than any real distance from a half. */
+const HALF_TOLERANCE = 1e-7;
+
+/** Rounds half-up to whole rupees, also when float error leaves an exact half just below .5. */
+export function roundRupees(amount: number): number {
+  return Math.floor(amount + 0.5 + HALF_TOLERANCE);
+}
+
+/** Rounds half-up to two decimal places. */
+export function roundPercent(percent: number): number {
+  return roundRupees(percent * 100) / 100;
+}
+
+/** Groups digits as 1,23,456. Hermes' Intl does not group by lakh on every device. */
+export function groupDigits(wholeNumber: number): string {
+  return String(wholeNumber).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
+}
+
+export function formatRupees(amount: number): string {
+  const rupees = roundRupees(Math.abs(amount));
+  const sign = amount < 0 && rupees > 0 ? '−' : '';
+  return `${sign}₹${groupDigits(rupees)}`;
+}
+
+export function formatPercent(percent: number): string {
+  return `${roundPercent(percent)}%`;
+}

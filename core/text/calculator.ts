@@ -1,0 +1,3 @@
+import { defineText } from './define-text.ts';
+
+export const calculatorText = defineText({ en: {}, hi: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define-text.ts';
+
+export const simulatorText = defineText({ en: {}, hi: {} });
