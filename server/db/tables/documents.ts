@@ -1,0 +1,3 @@
+export interface DocumentsTables {
+  file_contents: { key: string; bytes: Buffer };
+}

@@ -1,0 +1,125 @@
+import { NOTICE_VERSION, type Consent, type Disclosure } from '@app/core/api/consents.ts';
+import { ApiError } from '@app/core/api/errors.ts';
+import { addDays } from '@app/core/calendar.ts';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { getNow, getToday, type Context } from '../../context.ts';
+
+export type AccountPurpose = 'bureau' | 'data-use';
+
+export type ConsentScope =
+  | { purpose: AccountPurpose }
+  | { purpose: 'lender-sharing'; applicationId: string; recipientName: string };
+
+async function appendConsentEvent(
+  context: Context,
+  userId: string,
+  scope: ConsentScope,
+  isGranted: boolean,
+): Promise<void> {
+  const validDayCount = isGranted ? context.settings.BUREAU_CONSENT_DAYS : 0;
+  await context.db
+    .insertInto('consent_events')
+    .values({
+      ...scope,
+      userId,
+      isGranted,
+      noticeVersion: NOTICE_VERSION,
+      lapsesOn: scope.purpose === 'bureau' ? addDays(getToday(context), validDayCount) : null,
+      recordedAt: getNow(context),
+    })
+    .execute();
+}
+
+export function grantConsent(context: Context, userId: string, scope: ConsentScope): Promise<void> {
+  return appendConsentEvent(context, userId, scope, true);
+}
+
+export function withdrawConsent(
+  context: Context,
+  userId: string,
+  scope: ConsentScope,
+): Promise<void> {
+  return appendConsentEvent(context, userId, scope, false);
+}
+
+/** An SQL condition that is true while the consent stands. `userId` can be an outer column. */
+export function selectHasConsent(
+  context: Context,
+  userId: string | Expression<string>,
+  scope: ConsentScope,
+): RawBuilder<boolean> {
+  const applicationId = 'applicationId' in scope ? scope.applicationId : null;
+  const latestEventQuery = context.db
+    .selectFrom('consent_events')
+    .select((eb) =>
+      eb('isGranted', 'is', true)
+        .and(eb('lapsesOn', 'is', null).or('lapsesOn', '>', getToday(context)))
+        .as('isInForce'),
+    )
+    .where('consent_events.userId', '=', userId)
+    .where('purpose', '=', scope.purpose)
+    .where('applicationId', 'is not distinct from', applicationId)
+    .orderBy('id', 'desc')
+    .limit(1);
+  return sql<boolean>`coalesce(${latestEventQuery}, false)`;
+}
+
+export async function hasConsent(
+  context: Context,
+  userId: string,
+  scope: ConsentScope,
+): Promise<boolean> {
+  const { isInForce } = await context.db
+    .selectNoFrom(selectHasConsent(context, userId, scope).as('isInForce'))
+    .executeTakeFirstOrThrow();
+  return isInForce;
+}
+
+export async function requireConsent(
+  context: Context,
+  userId: string,
+  purpose: AccountPurpose,
+): Promise<void> {
+  if (!(await hasConsent(context, userId, { purpose })))
+    throw new ApiError(`${purpose}-consent-required`);
+}
+
+/** Returns the latest state of each consent that the borrower ever gave. */
+export async function listConsents(context: Context, userId: string): Promise<Consent[]> {
+  const latestEvents = await context.db
+    .selectFrom('consent_events')
+    .distinctOn(['purpose', 'applicationId'])
+    .select([
+      'purpose',
+      'applicationId',
+      'recipientName',
+      'isGranted',
+      'noticeVersion',
+      'recordedAt',
+      'lapsesOn',
+    ])
+    .where('userId', '=', userId)
+    .orderBy('purpose')
+    .orderBy('applicationId')
+    .orderBy('id', 'desc')
+    .execute();
+  const today = getToday(context);
+  return latestEvents.map(({ isGranted, ...consent }) => {
+    if (!isGranted) return { ...consent, status: 'withdrawn' };
+    const hasLapsed = consent.lapsesOn !== null && consent.lapsesOn <= today;
+    return { ...consent, status: hasLapsed ? 'lapsed' : 'granted' };
+  });
+}
+
+/** Call it before the data leaves. A retry with the same `idempotencyKey` adds no second row. */
+export async function recordDisclosure(
+  context: Context,
+  userId: string,
+  disclosure: Omit<Disclosure, 'recordedAt'> & { idempotencyKey?: string },
+): Promise<void> {
+  await context.db
+    .insertInto('disclosures')
+    .values({ ...disclosure, userId, recordedAt: getNow(context) })
+    .onConflict((conflict) => conflict.column('idempotencyKey').doNothing())
+    .execute();
+}

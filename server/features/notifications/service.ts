@@ -1,0 +1,81 @@
+import { NOTIFICATION_PAGE_SIZE, type Notification } from '@app/core/api/notifications.ts';
+import type { NotificationTemplate } from '@app/core/text/resources.ts';
+import { sql, type RawBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { getNow, runInTransaction, type Context } from '../../context.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+import { mailNotificationJob } from './mail.ts';
+
+interface NewNotification
+  extends Pick<Notification, 'subject'>, Partial<Pick<Notification, 'params'>> {
+  /** Its `title` has no placeholders, because the title is all that goes out by e-mail. */
+  template: NotificationTemplate;
+}
+
+/** Writes the in-app notification, and queues its e-mail, in the caller's transaction. */
+export function sendNotification(
+  context: Context,
+  userId: string,
+  { template, params = {}, subject }: NewNotification,
+): Promise<void> {
+  return runInTransaction(context, async (context) => {
+    const { id, email } = await context.db
+      .insertInto('notifications')
+      .values({
+        userId,
+        template,
+        params: JSON.stringify(params),
+        subject: JSON.stringify(subject),
+        createdAt: getNow(context),
+      })
+      .returning((eb) => [
+        'id',
+        eb.selectFrom('users').select('email').where('users.id', '=', userId).as('email'),
+      ])
+      .executeTakeFirstOrThrow();
+    if (email !== null) await enqueueJob(context, mailNotificationJob, { notificationId: id });
+  });
+}
+
+export function selectUnreadCount({ db }: Context, userId: string): RawBuilder<number> {
+  const countQuery = db
+    .selectFrom('notifications')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('userId', '=', userId)
+    .where('isRead', 'is', false);
+  return sql<number>`${countQuery}`;
+}
+
+export function listNotifications(
+  context: Context,
+  userId: string,
+  beforeId = Number.MAX_SAFE_INTEGER,
+): Promise<{ notifications: Notification[]; unreadCount: number }> {
+  const pageQuery = context.db
+    .selectFrom('notifications')
+    .select(['id', 'template', 'params', 'subject', 'createdAt', 'isRead'])
+    .where('userId', '=', userId)
+    .where('id', '<', beforeId)
+    .orderBy('id', 'desc')
+    .limit(NOTIFICATION_PAGE_SIZE);
+  return context.db
+    .selectNoFrom([
+      jsonArrayFrom(pageQuery).as('notifications'),
+      selectUnreadCount(context, userId).as('unreadCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export async function markNotificationsRead(
+  { db }: Context,
+  userId: string,
+  { fromId, toId }: { fromId: number; toId: number },
+): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where('userId', '=', userId)
+    .where('isRead', 'is', false)
+    .where((eb) => eb.between('id', fromId, toId))
+    .execute();
+}

@@ -1,0 +1,48 @@
+import { ApiError } from '@app/core/api/errors.ts';
+import type { Account, Preferences } from '@app/core/api/sign-in.ts';
+import type { Context } from '../../context.ts';
+import type { BorrowerCaller } from '../../http/route.ts';
+
+export function getRestriction(
+  session: { needsPanCheck: boolean } & Pick<Account, 'purgeOn'>,
+): Account['restriction'] {
+  if (session.needsPanCheck) return 'pan-check-required';
+  return session.purgeOn === null ? null : 'deletion-pending';
+}
+
+export async function getAccount(
+  { db }: Context,
+  { sessionId }: Pick<BorrowerCaller, 'sessionId'>,
+): Promise<Account> {
+  const { needsPanCheck, ...account } = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('profiles', 'profiles.userId', 'users.id')
+    .select([
+      'users.id',
+      'mobile',
+      'email',
+      'language',
+      'emailCreditAlerts',
+      'emailApplicationUpdates',
+      'purgeOn',
+      'needsPanCheck',
+    ])
+    .select((eb) => eb('profiles.userId', 'is not', null).$castTo<boolean>().as('hasProfile'))
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
+  const restriction = getRestriction({ needsPanCheck, purgeOn: account.purgeOn });
+  // Until the PAN check passes, the caller may be the number's new owner.
+  return needsPanCheck
+    ? { ...account, restriction, email: null, purgeOn: null }
+    : { ...account, restriction };
+}
+
+export async function updateAccount(
+  { db }: Context,
+  userId: string,
+  changes: Partial<Preferences & Pick<Account, 'email' | 'purgeOn'>>,
+): Promise<void> {
+  if (Object.keys(changes).length === 0) return;
+  await db.updateTable('users').set(changes).where('id', '=', userId).execute();
+}

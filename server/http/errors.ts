@@ -1,0 +1,32 @@
+import { ApiError, ERROR_STATUSES, type ErrorResponse } from '@app/core/api/errors.ts';
+import { HTTPException } from 'hono/http-exception';
+import type { Logger } from 'pino';
+import type { z } from 'zod';
+import type { HttpContext } from './route.ts';
+
+const MAX_REPORTED_FIELDS = 50;
+
+/** Keeps the first problem of each field. */
+export function createValidationError({ issues }: Pick<z.ZodError, 'issues'>): ApiError {
+  const problems = issues
+    .slice(0, MAX_REPORTED_FIELDS)
+    .map(({ path, message }) => [path.join('.'), message] as const);
+  return new ApiError('invalid-request', {}, Object.fromEntries(problems.toReversed()));
+}
+
+function toApiError(logger: Logger, error: Error, http: HttpContext): ApiError {
+  if (error instanceof ApiError) return error;
+  // hono throws these for malformed JSON and for a wrong content type.
+  if (error instanceof HTTPException && error.status < 500) {
+    return new ApiError('invalid-request', {}, { body: error.message });
+  }
+  logger.error({ err: error, requestId: http.get('requestId') }, 'request failed');
+  return new ApiError('internal-error');
+}
+
+export function sendError(logger: Logger, error: Error, http: HttpContext): Response {
+  const { code, params, fields } = toApiError(logger, error, http);
+  if (params.retryAfterSeconds) http.header('Retry-After', String(params.retryAfterSeconds));
+  const response: ErrorResponse = { error: { code, params, fields } };
+  return http.json(response, ERROR_STATUSES[code]);
+}

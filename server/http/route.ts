@@ -1,0 +1,54 @@
+import type { Access, Endpoint, EndpointResponse, ValidatedInput } from '@app/core/api/endpoint.ts';
+import type { HttpBindings } from '@hono/node-server';
+import type { Context as HonoContext } from 'hono';
+import type { Context } from '../context.ts';
+
+export interface BorrowerCaller {
+  userId: string;
+  sessionId: string;
+}
+
+export interface StaffCaller {
+  staffId: string;
+}
+
+interface CallerByAccess {
+  public: object;
+  /** The handler verifies the signature itself, because that needs the raw body. */
+  lender: object;
+  borrower: BorrowerCaller;
+  'restricted-borrower': BorrowerCaller;
+  reviewer: StaffCaller;
+  admin: StaffCaller;
+}
+
+export type Caller = Partial<BorrowerCaller & StaffCaller>;
+
+export interface HttpEnvironment {
+  Bindings: HttpBindings;
+  Variables: { requestId: string; caller: Caller };
+}
+export type HttpContext = HonoContext<HttpEnvironment>;
+
+/** Each identifies the caller or throws an ApiError. */
+export type Authenticators = {
+  [Kind in Access]: (http: HttpContext) => Promise<CallerByAccess[Kind]>;
+};
+
+type RouteRequest<Definition extends Endpoint> = ValidatedInput<Definition> &
+  CallerByAccess[Definition['access']] & { http: HttpContext };
+
+export interface Route {
+  endpoint: Endpoint;
+  handle(context: Context, request: object): Promise<unknown>;
+}
+
+export function implementEndpoint<Definition extends Endpoint>(
+  endpoint: Definition,
+  handle: (
+    context: Context,
+    request: RouteRequest<Definition>,
+  ) => Promise<EndpointResponse<Definition>>,
+): Route {
+  return { endpoint, handle };
+}

@@ -1,0 +1,46 @@
+import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
+import type { Context } from '../context.ts';
+import type { Job } from './job.ts';
+
+const SWEEP_SCHEDULE = '*/5 * * * *';
+
+function createTask(context: Context, job: Job): Task {
+  return async (payload, { job: { id, attempts, max_attempts: maxAttempts } }) => {
+    const isLastAttempt = attempts >= maxAttempts;
+    try {
+      await job.run(context, payload, { isLastAttempt });
+    } catch (error) {
+      const details = { err: error, job: job.name, jobId: id, attempts };
+      if (isLastAttempt) context.logger.error(details, 'job failed permanently');
+      else context.logger.warn(details, 'job failed and will be retried');
+      // graphile-worker stores the message in the queue, and the original may quote personal data.
+      throw new Error(`Job failed; see the log entry with jobId ${id}`);
+    }
+  };
+}
+
+export function createWorkerOptions(context: Context, jobs: Job[]): RunnerOptions {
+  return {
+    connectionString: context.settings.DATABASE_URL,
+    concurrency: context.settings.WORKER_CONCURRENCY,
+    maxPoolSize: context.settings.DATABASE_POOL_SIZE,
+    noHandleSignals: true,
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job)])),
+    logger: new Logger(() => (level, message, meta) => {
+      const isQueueError = level === 'error' && !meta?.failure;
+      context.logger[isQueueError ? 'error' : 'debug'](message);
+    }),
+  };
+}
+
+export function startWorker(context: Context, jobs: Job[]): Promise<{ stop(): Promise<void> }> {
+  const sweeps = jobs.filter((job) => job.isSweep);
+  const parsedCronItems = parseCronItems(
+    sweeps.map(({ name }) => ({
+      task: name,
+      match: SWEEP_SCHEDULE,
+      options: { jobKey: name, maxAttempts: 1 },
+    })),
+  );
+  return run({ ...createWorkerOptions(context, jobs), parsedCronItems });
+}

@@ -1,0 +1,34 @@
+import { alertsRoutes } from './features/alerts/routes.ts';
+import { applicationsRoutes } from './features/applications/routes.ts';
+import { closedLoansRoutes } from './features/closed-loans/routes.ts';
+import { complaintsRoutes } from './features/complaints/routes.ts';
+import { disputesRoutes } from './features/disputes/routes.ts';
+import { documentsRoutes } from './features/documents/routes.ts';
+import { homeRoutes } from './features/home/routes.ts';
+import { lendersRoutes } from './features/lenders/routes.ts';
+import { notificationsRoutes } from './features/notifications/routes.ts';
+import { offersRoutes } from './features/offers/routes.ts';
+import { planRoutes } from './features/plan/routes.ts';
+import { privacyRoutes } from './features/privacy/routes.ts';
+import { profileRoutes } from './features/profile/routes.ts';
+import { reportRoutes } from './features/report/routes.ts';
+import { signInRoutes } from './features/sign-in/routes.ts';
+import type { Route } from './http/route.ts';
+
+export const ROUTES: Route[] = [
+  ...notificationsRoutes,
+  ...signInRoutes,
+  ...profileRoutes,
+  ...lendersRoutes,
+  ...documentsRoutes,
+  ...reportRoutes,
+  ...offersRoutes,
+  ...applicationsRoutes,
+  ...complaintsRoutes,
+  ...disputesRoutes,
+  ...closedLoansRoutes,
+  ...alertsRoutes,
+  ...planRoutes,
+  ...homeRoutes,
+  ...privacyRoutes,
+];

@@ -1,0 +1,79 @@
+import { fileURLToPath } from 'node:url';
+import { z } from 'zod';
+
+const BUNDLED_CATALOGUE_FILE = fileURLToPath(new URL('lender-catalogue.json', import.meta.url));
+
+const createCountSetting = (defaultValue: number): z.ZodType<number> =>
+  z.coerce.number().int().positive().default(defaultValue);
+
+const secretSetting = z.string().min(32, 'must have at least 32 characters');
+
+const listSetting = z.string().transform((text) => text.split(',').map((entry) => entry.trim()));
+
+const encryptionKeySetting = z
+  .string()
+  .regex(/^[1-9]\d{0,3}:[A-Za-z0-9+/]{43}=$/, 'must be VERSION:KEY, with 32 bytes in base64 as KEY')
+  .transform((entry) => ({
+    version: parseInt(entry),
+    key: Buffer.from(entry.replace(/^\d+:/, ''), 'base64'),
+  }));
+
+/** What `start` needs. Each adapter declares its own settings beside its code. */
+export const settingsSchema = z.object({
+  ROLE: z.enum(['api', 'worker', 'both']).default('both'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z.url(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  DATABASE_URL: z.url(),
+  DATABASE_POOL_SIZE: createCountSetting(10),
+  WORKER_CONCURRENCY: createCountSetting(10),
+
+  TOKEN_SECRET: secretSetting,
+  HASH_SECRET: secretSetting,
+  ENCRYPTION_KEYS: listSetting
+    .pipe(z.array(encryptionKeySetting))
+    .refine(
+      (keys) => new Set(keys.map(({ version }) => version)).size === keys.length,
+      'must not repeat a version',
+    ),
+
+  SMS_CODE_TEMPLATE_ID_EN: z.string(),
+  SMS_CODE_TEMPLATE_ID_HI: z.string(),
+  CODES_PER_ADDRESS_PER_HOUR: createCountSetting(100),
+  CODES_PER_HOUR: createCountSetting(20_000),
+  WRITES_PER_MINUTE: createCountSetting(120),
+  READS_PER_MINUTE: createCountSetting(600),
+  ANONYMOUS_REQUESTS_PER_MINUTE: createCountSetting(3000),
+
+  LENDER_CATALOGUE_FILE: z.string().default(BUNDLED_CATALOGUE_FILE),
+  REFRESHES_PER_MINUTE: createCountSetting(120),
+
+  GRIEVANCE_OFFICER_NAME: z.string(),
+  GRIEVANCE_OFFICER_PHONE: z.string(),
+  GRIEVANCE_OFFICER_EMAIL: z.email(),
+  FIRST_ADMIN_EMAIL: z.email(),
+
+  BUREAU_CONSENT_DAYS: createCountSetting(180),
+  REPORT_RETENTION_DAYS: createCountSetting(30),
+  DOCUMENT_RETENTION_DAYS: createCountSetting(90),
+  DELETION_DELAY_DAYS: createCountSetting(7),
+  CONSENT_PROOF_RETENTION_DAYS: createCountSetting(365),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export class SettingsError extends Error {}
+
+/** Treats an empty variable as unset, and reports every missing or invalid one in a single error. */
+export function parseSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Record<string, string | undefined>,
+): z.output<Schema> {
+  const variables = Object.entries(environment).filter(([, value]) => value?.trim());
+  const result = schema.safeParse(Object.fromEntries(variables), {
+    error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
+  });
+  if (result.success) return result.data;
+  const lines = result.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
+  throw new SettingsError(['Invalid settings:', ...lines].join('\n'));
+}
