@@ -1,0 +1,89 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import type { SmsSender } from '@app/server/ports.ts';
+import PostalMime from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+import { LOOPBACK_HOST } from './loopback.ts';
+
+export interface InboxMessage {
+  channel: 'sms' | 'mail';
+  recipient: string;
+  /** The template id, for an SMS. */
+  subject: string;
+  text: string;
+  receivedAt: Date;
+}
+
+export interface Inbox {
+  /** Oldest first. */
+  messages: InboxMessage[];
+  smsMode: 'normal' | 'down';
+  mailMode: 'normal' | 'down' | 'hanging';
+  /** Counts refused deliveries too. */
+  mailAttemptCount: number;
+  smsSender: SmsSender;
+  smtpUrl: string;
+  getLatestCode(recipient: string): string;
+  stop(): Promise<void>;
+}
+
+/** Receives SMS in process and mail over real SMTP. */
+export async function startInbox(onMessage?: (message: InboxMessage) => void): Promise<Inbox> {
+  function addMessage(content: Omit<InboxMessage, 'receivedAt'>): void {
+    const message = { ...content, receivedAt: new Date() };
+    inbox.messages.push(message);
+    onMessage?.(message);
+  }
+
+  async function receiveMail(stream: Readable, recipient: string): Promise<void> {
+    const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+    if (inbox.mailMode === 'down') throw new Error('Mail stand-in is down');
+    addMessage({ channel: 'mail', recipient, subject, text });
+  }
+
+  const smtpServer = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onData(stream, { envelope }, callback) {
+      inbox.mailAttemptCount += 1;
+      if (inbox.mailMode === 'hanging') return;
+      receiveMail(stream, envelope.rcptTo[0]?.address ?? '').then(() => callback(), callback);
+    },
+  });
+  // A sender that is killed resets its connection, which smtp-server reports as an error event.
+  smtpServer.on('error', () => undefined);
+  const socketServer = smtpServer.listen(0, LOOPBACK_HOST);
+  await once(socketServer, 'listening');
+
+  const inbox: Inbox = {
+    messages: [],
+    smsMode: 'normal',
+    mailMode: 'normal',
+    mailAttemptCount: 0,
+    smtpUrl: `smtp://${LOOPBACK_HOST}:${(socketServer.address() as AddressInfo).port}`,
+    smsSender: {
+      send({ mobile, templateId, variables }) {
+        if (inbox.smsMode === 'down') return Promise.reject(new Error('SMS stand-in is down'));
+        addMessage({
+          channel: 'sms',
+          recipient: mobile,
+          subject: templateId,
+          text: Object.values(variables).join(' '),
+        });
+        return Promise.resolve();
+      },
+    },
+    getLatestCode(recipient) {
+      const message = inbox.messages.findLast((candidate) => candidate.recipient === recipient);
+      const code = message?.text.match(/\b\d{6}\b/)?.[0];
+      if (code === undefined) throw new Error(`Inbox has no code for recipient ${recipient}`);
+      return code;
+    },
+    stop: () => new Promise((resolve) => smtpServer.close(resolve)),
+  };
+  return inbox;
+}

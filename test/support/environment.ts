@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import {
+  createEmptyDatabase,
+  DATABASE_URL,
+  dropDatabase,
+  replaceDatabaseName,
+} from '@app/dev/database.ts';
+import {
+  startEnvironment,
+  type Environment,
+  type EnvironmentOptions,
+} from '@app/dev/environment.ts';
+import { findFreePort } from '@app/dev/stand-ins/loopback.ts';
+import { sql } from 'kysely';
+import { afterAll, beforeAll } from 'vitest';
+
+/** Mid-month and mid-morning in India, so that no test depends on the day it runs. */
+export const TEST_START_TIME = new Date('2027-01-12T10:00:00+05:30');
+
+export interface TestEnvironment extends Environment {
+  /** Each line that the server logged. */
+  logLines: string[];
+  resetRateLimits(): Promise<void>;
+}
+
+type TestOptions = Pick<EnvironmentOptions, 'settings' | 'lenderStepDelayMs'>;
+
+/** No worker runs unless `settings.ROLE` is `both`: a test calls `drainJobs` or `runDueWork`. */
+export async function startTestEnvironment(options: TestOptions = {}): Promise<TestEnvironment> {
+  const databaseUrl = replaceDatabaseName(DATABASE_URL, `loan_test_${randomUUID().slice(0, 8)}`);
+  const stateDirectory = await mkdtemp(join(tmpdir(), 'loan-test-'));
+  const logLines: string[] = [];
+  await createEmptyDatabase(databaseUrl);
+  const environment = await startEnvironment({
+    ...options,
+    databaseUrl,
+    stateDirectory,
+    apiPort: await findFreePort(),
+    settings: {
+      ROLE: 'api',
+      DATABASE_POOL_SIZE: '5',
+      WORKER_CONCURRENCY: '3',
+      ...options.settings,
+    },
+    logDestination: {
+      write(line) {
+        logLines.push(line);
+        if (line.includes('"request failed"')) console.error(line);
+      },
+    },
+  });
+  environment.clock.setTime(TEST_START_TIME);
+  return {
+    ...environment,
+    logLines,
+    async resetRateLimits() {
+      await sql`delete from rate_limits`.execute(environment.context.db);
+    },
+    async stop() {
+      await environment.stop();
+      await dropDatabase(databaseUrl);
+      await rm(stateDirectory, { recursive: true });
+    },
+  };
+}
+
+/** Gives a test file its own database, server and stand-ins. The result is filled in `beforeAll`. */
+export function setUpEnvironment(options?: TestOptions): TestEnvironment {
+  const environment = {} as TestEnvironment;
+  beforeAll(async () => {
+    Object.assign(environment, await startTestEnvironment(options));
+  });
+  afterAll(() => environment.stop());
+  return environment;
+}
