@@ -1,9 +1,14 @@
 /** Larger than float error at loan magnitudes, smaller than any real distance from a half. */
-const HALF_TOLERANCE = 1e-7;
+const FLOAT_TOLERANCE = 1e-7;
+
+/** Rounds down to whole rupees, except where float error leaves an integer just below itself. */
+export function floorRupees(amount: number): number {
+  return Math.floor(amount + FLOAT_TOLERANCE);
+}
 
 /** Rounds half-up to whole rupees, also when float error leaves an exact half just below .5. */
 export function roundRupees(amount: number): number {
-  return Math.floor(amount + 0.5 + HALF_TOLERANCE);
+  return floorRupees(amount + 0.5);
 }
 
 /** Rounds half-up to two decimal places. */

@@ -8,6 +8,7 @@ export type InputProblem =
   | 'number-too-large'
   | 'misplaced-comma'
   | 'whole-rupees'
+  | 'whole-months'
   | 'mobile-length'
   | 'mobile-not-indian'
   | 'pan-format'
@@ -67,16 +68,33 @@ export function readRupees(text: string): Reading<number> {
   return Number.isInteger(rupees) ? acceptValue(rupees) : rejectInput('whole-rupees');
 }
 
-export function readPercent(text: string): Reading<number> {
-  const numberText = normalizeTypedText(text)
-    .toLowerCase()
-    .replace(/ ?(%|percent|प्रतिशत)? ?(p\.? ?a\.?)?$/, '')
-    .replace(/,(?=\d{1,2}$)/, '.');
+/** Reads a small non-negative number. Some keypads offer a comma as the decimal separator. */
+function readDecimal(normalizedText: string): Reading<number> {
+  const numberText = normalizedText.replace(/,(?=\d{0,2}$)/, '.');
   if (numberText === '') return rejectInput('required');
   if (numberText.startsWith('-')) return rejectInput('negative-number');
   if (!/^(\d+(\.\d*)?|\.\d+)$/.test(numberText)) return rejectInput('not-a-number');
-  const percent = Number(numberText);
-  return Number.isFinite(percent) ? acceptValue(percent) : rejectInput('number-too-large');
+  const value = Number(numberText);
+  return value > Number.MAX_SAFE_INTEGER ? rejectInput('number-too-large') : acceptValue(value);
+}
+
+const PERCENT_SUFFIX = / ?(%|per ?cent|प्रतिशत)? ?(p\.? ?a\.?|per annum|per year|सालाना)?$/;
+
+export function readPercent(text: string): Reading<number> {
+  return readDecimal(normalizeTypedText(text).toLowerCase().replace(PERCENT_SUFFIX, ''));
+}
+
+const MONTHS_SUFFIX = / ?(m|mos?|months?|emis?|महीने|महीना|माह)$/;
+const YEARS_SUFFIX = / ?(y|yrs?|years?|साल|वर्ष)$/;
+
+/** Reads a duration such as `18`, `18 months` or `1.5 years`, and returns it in months. */
+export function readMonthCount(text: string): Reading<number> {
+  const durationText = normalizeTypedText(text).toLowerCase();
+  const isInYears = YEARS_SUFFIX.test(durationText);
+  const reading = readDecimal(durationText.replace(isInYears ? YEARS_SUFFIX : MONTHS_SUFFIX, ''));
+  if (!reading.ok) return reading;
+  const monthCount = isInYears ? reading.value * 12 : reading.value;
+  return Number.isInteger(monthCount) ? acceptValue(monthCount) : rejectInput('whole-months');
 }
 
 /** Returns the number in E.164 form, such as `+919876543210`. */

@@ -6,6 +6,7 @@ import {
   normalizeTypedText,
   readDate,
   readMobile,
+  readMonthCount,
   readPan,
   readPercent,
   readPincode,
@@ -29,6 +30,7 @@ function createTransform<Value>(read: (text: string) => Reading<Value>) {
 
 export const rupeesField = typedNumber.transform(createTransform(readRupees));
 export const percentField = typedNumber.transform(createTransform(readPercent));
+export const monthCountField = typedNumber.transform(createTransform(readMonthCount));
 export const mobileField = typedText.transform(createTransform(readMobile));
 export const panField = typedText.transform(createTransform(readPan));
 export const pincodeField = typedText.transform(createTransform(readPincode));
