@@ -7,6 +7,7 @@ import { complaintsText } from './complaints.ts';
 import { consentsText } from './consents.ts';
 import { deviceText } from './device.ts';
 import { disputesText } from './disputes.ts';
+import { documentReviewText } from './document-review.ts';
 import { documentsText } from './documents.ts';
 import { homeText } from './home.ts';
 import { kfsText } from './kfs.ts';
@@ -34,6 +35,7 @@ const TEXT_BY_NAMESPACE = {
   consents: consentsText,
   device: deviceText,
   disputes: disputesText,
+  documentReview: documentReviewText,
   documents: documentsText,
   home: homeText,
   kfs: kfsText,
