@@ -43,8 +43,9 @@ const RUPEE_UNITS: [pattern: RegExp, exponent: number][] = [
   [/ ?(l|lakhs?|lacs?|लाख)$/, 5],
   [/ ?(cr|crores?|करोड\u093c?)$/, 7],
 ];
-const CURRENCY_PREFIX = /^(₹|rs\.?|inr|रु\.?|रू\.?) ?/;
-const CURRENCY_SUFFIX = / ?(₹|rs\.?|inr|rupees?|रुपये|रुपए|रु\.?)? ?(\/[-=]?)?( only)?$/;
+const CURRENCY = '(₹|rupees?|rs|inr|र[ुू]प(ये|या|ए)|र[ुू])[.:]?';
+const CURRENCY_PREFIX = new RegExp(`^${CURRENCY} ?`);
+const CURRENCY_SUFFIX = new RegExp(` ?(${CURRENCY})? ?(/[-=]?)?( only| मात्र)?$`);
 const GROUPED_INTEGER = /^(\d*|\d{1,3}([, ]\d{3})+|\d{1,2}([, ]\d{2})+[, ]\d{3})$/;
 
 export function readRupees(text: string): Reading<number> {
@@ -61,6 +62,9 @@ export function readRupees(text: string): Reading<number> {
     return rejectInput('not-a-number');
   }
   if (!GROUPED_INTEGER.test(numberText.replace(/\..*/, ''))) return rejectInput('misplaced-comma');
+
+  // `25.000` may use the point as a group separator, so reading it as ₹25 could be wrong.
+  if (exponent === 0 && /\.\d{3}/.test(numberText)) return rejectInput('whole-rupees');
 
   // Scaling by exponent keeps 1.1 lakh exact; multiplying gives 110000.00000000001.
   const rupees = Number(`${numberText.replace(/[, ]/g, '')}e${exponent}`);
@@ -126,7 +130,8 @@ export function readPincode(text: string): Reading<string> {
 /** Returns 1 to 12 for a month name or abbreviation in either language, otherwise undefined. */
 function findMonthByName(monthText: string): number | undefined {
   const monthNames = [...MONTH_NAMES.en, ...MONTH_NAMES.hi].map((name) => name.toLowerCase());
-  const prefix = monthText.replaceAll('\u093c', '');
+  // Maps the variant spellings फ़रवरी, सितम्बर, नवम्बर, दिसम्बर and अक्तूबर to those of MONTH_NAMES.
+  const prefix = monthText.replace('\u093c', '').replace('म्ब', 'ंब').replace('क्तू', 'क्टू');
   const index = monthNames.findIndex(
     (name) => name === prefix || (prefix.length >= 3 && name.startsWith(prefix)),
   );

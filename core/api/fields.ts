@@ -48,26 +48,36 @@ export const emailField = z
   .transform((text) => normalizeTypedText(text).toLowerCase())
   .pipe(z.email('email-format'));
 
+const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+
 /** Control characters other than tab and newline, lone surrogates and direction overrides. */
 const UNSAFE_CHARACTERS = /[^\P{Cc}\t\n]|[\p{Cs}\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu;
 
 /** Removes what PostgreSQL cannot store or what would reorder the text around it. */
 export function sanitizeText(text: string): string {
-  return text.replace(UNSAFE_CHARACTERS, '').normalize('NFC').trim();
+  return text.replace(LINE_BREAKS, '\n').replace(UNSAFE_CHARACTERS, '').normalize('NFC').trim();
+}
+
+function createTextField(maxLength: number, normalizeText: (text: string) => string): z.ZodString {
+  return z
+    .string('required')
+    .overwrite(normalizeText)
+    .min(1, 'required')
+    .max(maxLength, 'too-long');
 }
 
 /** Required free text that may span lines. */
 export function createParagraphField(maxLength: number): z.ZodString {
-  return z.string('required').overwrite(sanitizeText).min(1, 'required').max(maxLength, 'too-long');
+  return createTextField(maxLength, sanitizeText);
 }
 
 /** Required free text on one line, with runs of white space collapsed. */
 export function createLineField(maxLength: number): z.ZodString {
-  return createParagraphField(maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
+  return createTextField(maxLength, (text) => sanitizeText(text).replace(/\s+/g, ' '));
 }
 
 export const idSchema = z.uuid();
 export const daySchema = z.iso.date();
-export const monthSchema = z.string().regex(/^\d{4}-\d{2}$/);
+export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 export const timestampSchema = z.iso.datetime({ offset: true });
 export const languageSchema = z.enum(LANGUAGES);

@@ -20,10 +20,10 @@ export function toMonthlyRate(ratePa: number): number {
 
 /** Returns the present value of ₹1 paid at the end of each of `tenureMonths` months. */
 export function computeAnnuityFactor(ratePa: number, tenureMonths: number): number {
-  const monthlyRate = toMonthlyRate(ratePa);
-  if (monthlyRate === 0) return tenureMonths;
-  // Equals (1 − (1 + r)^−n) / r, without that form's loss of precision for a small r.
-  return -Math.expm1(-tenureMonths * Math.log1p(monthlyRate)) / monthlyRate;
+  const growthFactor = 1 + toMonthlyRate(ratePa);
+  if (growthFactor === 1) return tenureMonths;
+  // Dividing by growthFactor − 1, not the monthly rate, cancels the float error of a tiny rate.
+  return (1 - growthFactor ** -tenureMonths) / (growthFactor - 1);
 }
 
 export function computeExactEmi({ amount, ratePa, tenureMonths }: LoanTerms): number {
@@ -32,15 +32,16 @@ export function computeExactEmi({ amount, ratePa, tenureMonths }: LoanTerms): nu
 
 /**
  * Returns the annual percentage rate at which `tenureMonths` instalments of `emi` are worth
- * `presentValue`, or 0 when they sum to less than it.
+ * `presentValue`. They must sum to at least `presentValue`.
  */
 export function solveRatePa(presentValue: number, emi: number, tenureMonths: number): number {
   if (presentValue <= 0) {
     throw new RangeError(`presentValue must be positive, received ${presentValue}`);
   }
-  // Upper bound: at this rate the whole instalment is interest and no principal is repaid.
-  let upperBound = (emi / presentValue) * ANNUAL_PERCENT_FACTOR;
-  for (let step = upperBound / 2; step > RATE_TOLERANCE; step /= 2) {
+  // The rate on the reducing balance lies between the flat rate and twice the flat rate.
+  const flatRatePa = (emi / presentValue - 1 / tenureMonths) * ANNUAL_PERCENT_FACTOR;
+  let upperBound = 2 * flatRatePa;
+  for (let step = flatRatePa / 2; step > RATE_TOLERANCE; step /= 2) {
     const midpoint = upperBound - step;
     if (emi * computeAnnuityFactor(midpoint, tenureMonths) <= presentValue) upperBound = midpoint;
   }

@@ -1,23 +1,26 @@
 // Loan field rules, shared by the calculator and the offer request.
+import { z } from 'zod';
 import { monthCountField, percentField, rupeesField } from '../api/fields.ts';
-import { isInRange, LOAN_LIMITS } from './limits.ts';
+import { isInRange, LOAN_LIMITS, type Range } from './limits.ts';
 
-export const loanAmountField = rupeesField.refine(
-  (amount) => isInRange(amount, LOAN_LIMITS.amount),
-  'loan-amount-range',
-);
+type NumberField = typeof rupeesField;
 
-export const tenureMonthsField = monthCountField.refine(
-  (tenureMonths) => isInRange(tenureMonths, LOAN_LIMITS.tenureMonths),
+/** A value outside `range` aborts validation, so cross-field rules see only valid values. */
+export function limitField(field: NumberField, range: Range, problem: string): NumberField {
+  return field.refine((value) => isInRange(value, range), { message: problem, abort: true });
+}
+
+export const loanAmountField = limitField(rupeesField, LOAN_LIMITS.amount, 'loan-amount-range');
+export const tenureMonthsField = limitField(
+  monthCountField,
+  LOAN_LIMITS.tenureMonths,
   'loan-tenure-range',
 );
+export const ratePaField = limitField(percentField, LOAN_LIMITS.ratePa, 'loan-rate-range');
+export const feePctField = limitField(percentField, LOAN_LIMITS.feePct, 'loan-fee-range');
 
-export const ratePaField = percentField.refine(
-  (ratePa) => isInRange(ratePa, LOAN_LIMITS.ratePa),
-  'loan-rate-range',
-);
-
-export const feePctField = percentField.refine(
-  (feePct) => isInRange(feePct, LOAN_LIMITS.feePct),
-  'loan-fee-range',
-);
+/** Optional charges in rupees. A blank field is 0. */
+export const chargesField = z
+  .union([z.string(), z.number()], 'required')
+  .transform((input) => (String(input).trim() === '' ? 0 : input))
+  .pipe(rupeesField);

@@ -18,6 +18,13 @@ export const OFFER_LIMITS = {
   apr: { min: 0, max: 36 },
 } as const satisfies Record<string, Range>;
 
+/** Wider than LOAN_LIMITS, because the planner's tools also analyse loans taken elsewhere. */
+export const PLANNER_LIMITS = {
+  amount: { min: 100, max: 10_000_000 },
+  months: { min: 1, max: 360 },
+  ratePa: { min: 0, max: 60 },
+} as const satisfies Record<string, Range>;
+
 export function isInRange(value: number, { min, max }: Range): boolean {
   return value >= min && value <= max;
 }

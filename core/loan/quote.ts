@@ -23,8 +23,12 @@ export interface LoanQuote {
  * @throws RangeError when `upfrontCharges` is not less than `amount`.
  */
 export function quoteLoan(loan: Loan): LoanQuote {
+  return quoteCashFlows(loan, computeExactEmi(loan));
+}
+
+/** Quotes a loan from its unrounded EMI, however the lender derived it. */
+export function quoteCashFlows(loan: Omit<Loan, 'ratePa'>, exactEmi: number): LoanQuote {
   const { amount, tenureMonths, upfrontCharges } = loan;
-  const exactEmi = computeExactEmi(loan);
   const totalRepayment = exactEmi * tenureMonths;
   const netDisbursed = amount - upfrontCharges;
   return {

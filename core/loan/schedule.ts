@@ -21,21 +21,21 @@ export function repaymentSchedule(terms: LoanTerms): ScheduleRow[] {
   const monthlyRate = toMonthlyRate(terms.ratePa);
   const exactEmi = computeExactEmi(terms);
   const instalment = roundRupees(exactEmi);
-  const rows: ScheduleRow[] = [];
+  const rows = new Array<ScheduleRow>(terms.tenureMonths);
   // Iterating backwards from a zero balance shrinks float error; iterating forwards compounds it.
   let closing = 0;
-  while (rows.length < terms.tenureMonths) {
+  for (let index = rows.length - 1; index >= 0; index -= 1) {
     const opening = (closing + exactEmi) / (1 + monthlyRate);
-    rows.push({
+    rows[index] = {
       opening: roundRupees(opening),
       principal: roundRupees(opening - closing),
       interest: roundRupees(opening * monthlyRate),
       instalment,
       closing: roundRupees(closing),
-    });
+    };
     closing = opening;
   }
-  return rows.reverse();
+  return rows;
 }
 
 /** Counts from `firstDueOn`, so a short month does not shift later dates: 31 Jan, 28 Feb, 31 Mar. */

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { computeCharge, type Charge } from './charges.ts';
+import {
+  chargesField,
+  feePctField,
+  loanAmountField,
+  ratePaField,
+  tenureMonthsField,
+} from './fields.ts';
+import { quoteLoan, type LoanQuote } from './quote.ts';
+
+export const MAX_SAVED_SCENARIOS = 3;
+
+/** The calculator's inputs. Accepts typed text, route parameters and stored numbers. */
+export const scenarioSchema = z
+  .object({
+    amount: loanAmountField,
+    tenureMonths: tenureMonthsField,
+    ratePa: ratePaField,
+    feePct: feePctField,
+    hasGst: z.boolean(),
+    /** Insurance and every other upfront charge, in rupees, tax included. */
+    otherCharges: chargesField,
+  })
+  .refine(
+    ({ amount, feePct, hasGst, otherCharges }) =>
+      computeCharge(amount, feePct, hasGst).total + otherCharges < amount,
+    { path: ['otherCharges'], message: 'charges-exceed-amount' },
+  );
+
+export type Scenario = z.output<typeof scenarioSchema>;
+
+export interface ScenarioQuote extends LoanQuote {
+  processingCharge: Charge;
+  upfrontCharges: number;
+}
+
+export const EXAMPLE_SCENARIO: Scenario = {
+  amount: 100_000,
+  tenureMonths: 12,
+  ratePa: 12,
+  feePct: 2,
+  hasGst: true,
+  otherCharges: 0,
+};
+
+export function quoteScenario(scenario: Scenario): ScenarioQuote {
+  const processingCharge = computeCharge(scenario.amount, scenario.feePct, scenario.hasGst);
+  const upfrontCharges = processingCharge.total + scenario.otherCharges;
+  return { ...quoteLoan({ ...scenario, upfrontCharges }), processingCharge, upfrontCharges };
+}
+
+export function isSameScenario(first: Scenario, second: Scenario): boolean {
+  return scenarioSchema.keyof().options.every((key) => first[key] === second[key]);
+}
+
+/** Returns the indexes of the lowest `measure`, or none when all quotes are equal in it. */
+export function findLowestIndexes(quotes: LoanQuote[], measure: keyof LoanQuote): number[] {
+  const lowestValue = Math.min(...quotes.map((quote) => quote[measure]));
+  const indexes = quotes.flatMap((quote, index) => (quote[measure] === lowestValue ? [index] : []));
+  return indexes.length === quotes.length ? [] : indexes;
+}
