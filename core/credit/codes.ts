@@ -25,3 +25,10 @@ export function isReviewEnquiry({ purposeCode }: Pick<ReportEnquiry, 'purposeCod
 export function getDaysPastDue({ status }: Pick<PaymentMonth, 'status'>): number | null {
   return typeof status === 'number' ? status : (MIN_DPD_BY_ASSET_CLASS.get(status) ?? null);
 }
+
+/** CIBIL's codes for the states and union territories. 99 is the Army Postal Service. */
+// prettier-ignore
+export const STATE_CODES = [
+  '01', '02', '03', '04', '05', '06', '07', '08', '09', '10', '11', '12', '13', '14', '15', '16', '17', '18', '19',
+  '20', '21', '22', '23', '24', '25', '27', '28', '29', '30', '31', '32', '33', '34', '35', '36', '37', '99',
+] as const;

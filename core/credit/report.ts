@@ -75,3 +75,14 @@ export const creditReportSchema = z.object({
   enquiries: z.array(reportEnquirySchema),
 });
 export type CreditReport = z.infer<typeof creditReportSchema>;
+
+export type ReportItems = Pick<CreditReport, 'accounts' | 'enquiries'>;
+
+export type BureauAccount = Omit<ReportAccount, 'id'>;
+export type BureauEnquiry = Omit<ReportEnquiry, 'id'>;
+
+/** A report as the bureau delivers it, before `assignReportIds`. */
+export interface BureauReport extends Omit<CreditReport, keyof ReportItems> {
+  accounts: BureauAccount[];
+  enquiries: BureauEnquiry[];
+}

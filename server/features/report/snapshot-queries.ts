@@ -1,0 +1,122 @@
+import { ApiError } from '@app/core/api/errors.ts';
+import type { ReportComparison, ReportSnapshot, ScoreHistoryEntry } from '@app/core/api/report.ts';
+import { listReportChanges } from '@app/core/credit/report-changes.ts';
+import type { ReportIdentity } from '@app/core/credit/report.ts';
+import type { Expression, RawBuilder, SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Context } from '../../context.ts';
+import type { Tables } from '../../db/tables/index.ts';
+
+const SCORE_HISTORY_MONTHS = 36;
+
+export const SNAPSHOT_COLUMNS = [
+  'id',
+  'pulledOn',
+  'scoreChange',
+  'hasBureauRecord',
+  'isBaseline',
+  'report',
+] as const;
+
+export type SnapshotWithIdentity = Omit<ReportSnapshot, 'nextRefreshOn'>;
+export type Snapshot = Omit<SnapshotWithIdentity, 'identity'>;
+
+/**
+ * The snapshots that describe the borrower's present identity, newest first. A report counts while
+ * the PAN is unchanged, and a "no record" while name and birth date are too. `userId` can be an
+ * outer column.
+ */
+export function selectSnapshots(
+  { db }: Context,
+  userId: string | Expression<string>,
+): SelectQueryBuilder<Tables, 'snapshots', object> {
+  return db
+    .selectFrom('snapshots')
+    .where('snapshots.userId', '=', userId)
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('profiles')
+          .select('profiles.userId')
+          .whereRef('profiles.userId', '=', 'snapshots.userId')
+          .whereRef('profiles.panHash', '=', 'snapshots.panHash')
+          .where((eb) =>
+            eb.or([
+              eb.ref('snapshots.hasBureauRecord'),
+              eb('profiles.identityVersion', '=', eb.ref('snapshots.identityVersion')),
+            ]),
+          ),
+      ),
+    )
+    .orderBy('snapshots.month', 'desc');
+}
+
+export function decryptIdentity<Row extends { id: string; identityEncrypted: Buffer }>(
+  { keyring }: Context,
+  row: Row,
+): Omit<Row, 'identityEncrypted'> & { identity: ReportIdentity } {
+  const { identityEncrypted, ...snapshot } = row;
+  const json = keyring.decrypt('snapshots.identityEncrypted', row.id, identityEncrypted);
+  return { ...snapshot, identity: JSON.parse(json.toString()) as ReportIdentity };
+}
+
+export async function findLatestSnapshot(
+  context: Context,
+  userId: string,
+): Promise<Snapshot | null> {
+  const query = selectSnapshots(context, userId).select(SNAPSHOT_COLUMNS).limit(1);
+  return (await query.executeTakeFirst()) ?? null;
+}
+
+export async function requireLatestSnapshot(context: Context, userId: string): Promise<Snapshot> {
+  const snapshot = await findLatestSnapshot(context, userId);
+  if (!snapshot) throw new ApiError('report-required');
+  return snapshot;
+}
+
+async function listSnapshotsWithIdentity(
+  context: Context,
+  userId: string,
+  maxCount: number,
+): Promise<SnapshotWithIdentity[]> {
+  const rows = await selectSnapshots(context, userId)
+    .select([...SNAPSHOT_COLUMNS, 'identityEncrypted'])
+    .limit(maxCount)
+    .execute();
+  return rows.map((row) => decryptIdentity(context, row));
+}
+
+export async function findLatestSnapshotWithIdentity(
+  context: Context,
+  userId: string,
+): Promise<SnapshotWithIdentity | null> {
+  const [latest] = await listSnapshotsWithIdentity(context, userId, 1);
+  return latest ?? null;
+}
+
+/** Returns null until there are two snapshots. */
+export async function compareLatestSnapshots(
+  context: Context,
+  userId: string,
+): Promise<ReportComparison | null> {
+  const [current, previous] = await listSnapshotsWithIdentity(context, userId, 2);
+  if (!current || !previous) return null;
+  return {
+    previousPulledOn: previous.pulledOn,
+    pulledOn: current.pulledOn,
+    previousScore: previous.report.score,
+    score: current.report.score,
+    changes: listReportChanges(previous, current),
+  };
+}
+
+/** An SQL expression for the latest 36 pulls, oldest first. */
+export function selectScoreHistory(
+  context: Context,
+  userId: string,
+): RawBuilder<ScoreHistoryEntry[]> {
+  const latestPulls = selectSnapshots(context, userId)
+    .select(['month', 'pulledOn', 'score'])
+    .limit(SCORE_HISTORY_MONTHS);
+  return jsonArrayFrom(context.db.selectFrom(latestPulls.as('pulls')).selectAll().orderBy('month'));
+}
