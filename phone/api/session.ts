@@ -1,0 +1,78 @@
+import type { Account, SignedIn, Tokens } from '@app/core/api/sign-in.ts';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { Ports } from '../ports.ts';
+import { LANGUAGE_KEY } from './i18n.ts';
+import type { QueryCache } from './query-cache.ts';
+import type { StoredValues } from './storage.ts';
+
+export const ACCOUNT_KEY = 'account';
+const TOKENS_KEY = 'tokens';
+
+export interface StoredTokens extends Tokens {
+  /** By the phone's clock, in epoch milliseconds. */
+  receivedAt: number;
+}
+
+export interface Session {
+  getAccount: () => Account | null;
+  getTokens: () => StoredTokens | null;
+  saveTokens: (tokens: Tokens) => Promise<void>;
+  start: (signedIn: SignedIn) => Promise<void>;
+  /** Ignores an account other than the signed-in one. */
+  updateAccount: (account: Account) => Promise<void>;
+  /** Erases all that the device holds about the borrower. Only the language stays. */
+  end: () => Promise<void>;
+}
+
+/** The tokens are in secure storage and the account is in the database. A session needs both. */
+export async function restoreSession(
+  { secureStorage, notifications, deleteTemporaryFiles }: Ports,
+  storedValues: StoredValues,
+  queryCache: QueryCache,
+): Promise<Session> {
+  const tokensJson = await secureStorage.getItem(TOKENS_KEY);
+  let tokens = tokensJson === null ? null : (JSON.parse(tokensJson) as StoredTokens);
+
+  function getAccount(): Account | null {
+    return (storedValues.store.getState()[ACCOUNT_KEY] as Account | undefined) ?? null;
+  }
+
+  async function saveTokens({ accessToken, refreshToken }: Tokens): Promise<void> {
+    const newTokens = { accessToken, refreshToken, receivedAt: Date.now() };
+    // Using the access token retires the previous refresh token, so the write must come first.
+    await secureStorage.setItem(TOKENS_KEY, JSON.stringify(newTokens));
+    tokens = newTokens;
+  }
+
+  async function eraseCachedData(): Promise<void> {
+    await queryCache.clear();
+    deleteTemporaryFiles();
+    await notifications.dismissAll();
+  }
+
+  async function start(signedIn: SignedIn): Promise<void> {
+    await eraseCachedData();
+    await saveTokens(signedIn);
+    await storedValues.setValue(ACCOUNT_KEY, signedIn.account);
+  }
+
+  async function updateAccount(account: Account): Promise<void> {
+    const current = getAccount();
+    if (current?.id !== account.id || replaceEqualDeep(current, account) === current) return;
+    await storedValues.setValue(ACCOUNT_KEY, account);
+    if (account.restriction !== null) await eraseCachedData();
+  }
+
+  async function end(): Promise<void> {
+    tokens = null;
+    await secureStorage.removeItem(TOKENS_KEY);
+    await storedValues.deleteAllExcept(LANGUAGE_KEY);
+    await eraseCachedData();
+  }
+
+  // Tokens alone mean a first launch, since the iOS keychain outlives an uninstall. An account
+  // alone means an interrupted sign-out.
+  if ((tokens === null) !== (getAccount() === null)) await end();
+
+  return { getAccount, getTokens: () => tokens, saveTokens, start, updateAccount, end };
+}
