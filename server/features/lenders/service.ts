@@ -1,5 +1,22 @@
-import type { Context } from '../../context.ts';
-
-export function loadCatalogue(_context: Context): Promise<void> {
-  return Promise.resolve();
-}
+export { loadCatalogue } from './catalogue.ts';
+export {
+  getLenderConnection,
+  listQuotingLenders,
+  type LenderConnection,
+  type QuotingLender,
+} from './connections.ts';
+export { listPartners, selectActivePolicies, type NamedPolicy } from './directory.ts';
+export {
+  deleteOldQuoteStats,
+  listQuoteStats,
+  recordQuoteAttempts,
+  type QuoteAttempt,
+} from './quote-stats.ts';
+export {
+  addLender,
+  editLender,
+  listLenderSettings,
+  matchTrialProfile,
+  rotateLenderSecret,
+  setLenderActive,
+} from './staff-actions.ts';

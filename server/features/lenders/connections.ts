@@ -1,0 +1,85 @@
+import type { LenderDetails } from '@app/core/offers/catalogue.ts';
+import type { LenderPolicy } from '@app/core/offers/matching.ts';
+import type { Selectable } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Context } from '../../context.ts';
+import type { LendersTables } from '../../db/tables/lenders.ts';
+import { DETAIL_COLUMNS } from './rows.ts';
+
+const CONNECTION_COLUMNS = [
+  'id',
+  'endpoint',
+  'secretEncrypted',
+  'previousSecretEncrypted',
+  'previousSecretExpiresAt',
+] as const;
+
+type ConnectionRow = Pick<
+  Selectable<LendersTables['lenders']>,
+  (typeof CONNECTION_COLUMNS)[number]
+>;
+
+export interface LenderConnection {
+  endpointUrl: string;
+  /** Newest first. The previous secret follows for a while after a rotation. */
+  secrets: string[];
+}
+
+export interface QuotingLender extends LenderPolicy {
+  id: string;
+  name: string;
+  details: LenderDetails;
+  connection: LenderConnection;
+}
+
+function decryptConnection({ keyring }: Context, row: ConnectionRow): LenderConnection {
+  const { id, previousSecretEncrypted, previousSecretExpiresAt } = row;
+  const secrets = [keyring.decrypt('lenders.secretEncrypted', id, row.secretEncrypted)];
+  const isPreviousValid =
+    previousSecretExpiresAt !== null && Date.parse(previousSecretExpiresAt) > Date.now();
+  if (previousSecretEncrypted && isPreviousValid) {
+    secrets.push(keyring.decrypt('lenders.previousSecretEncrypted', id, previousSecretEncrypted));
+  }
+  return { endpointUrl: row.endpoint, secrets: secrets.map(String) };
+}
+
+/** Works for a paused lender too. Returns null for an unknown id. */
+export async function getLenderConnection(
+  context: Context,
+  lenderId: string,
+): Promise<LenderConnection | null> {
+  const row = await context.db
+    .selectFrom('lenders')
+    .select(CONNECTION_COLUMNS)
+    .where('id', '=', lenderId)
+    .executeTakeFirst();
+  return row ? decryptConnection(context, row) : null;
+}
+
+/** Lists the active lenders by name, with all that a search needs of each. */
+export async function listQuotingLenders(context: Context): Promise<QuotingLender[]> {
+  const rows = await context.db
+    .selectFrom('lenders')
+    .select([...CONNECTION_COLUMNS, 'name', 'rules', 'tiers'])
+    .select((eb) =>
+      jsonObjectFrom(
+        eb
+          .selectFrom('lenders as details')
+          .select(DETAIL_COLUMNS)
+          .whereRef('details.id', '=', 'lenders.id'),
+      )
+        .$notNull()
+        .as('details'),
+    )
+    .where('isActive', 'is', true)
+    .orderBy('name')
+    .execute();
+  return rows.map(({ name, rules, tiers, details, ...row }) => ({
+    id: row.id,
+    name,
+    rules,
+    tiers,
+    details,
+    connection: decryptConnection(context, row),
+  }));
+}

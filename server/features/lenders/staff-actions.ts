@@ -1,0 +1,127 @@
+import { randomBytes } from 'node:crypto';
+import { ApiError } from '@app/core/api/errors.ts';
+import type { TrialProfile } from '@app/core/api/lenders.ts';
+import { DAY_MS } from '@app/core/calendar.ts';
+import type { CatalogueLender, LenderSettings } from '@app/core/offers/catalogue.ts';
+import { matchLender, type Match } from '@app/core/offers/matching.ts';
+import type { Updateable } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { LendersTables } from '../../db/tables/lenders.ts';
+import { DETAIL_COLUMNS, insertMissingLenders, toSettingsColumns } from './rows.ts';
+
+/** How long the lender has to install a new secret. */
+const PREVIOUS_SECRET_VALIDITY_MS = 3 * DAY_MS;
+
+/** A lender as the staff member last read it. */
+interface LenderVersion {
+  lenderId: string;
+  expectedVersion: number;
+}
+
+type StoredLender = Omit<CatalogueLender, 'secret'> & { version: number };
+
+function generateSecret(): string {
+  return `whsec_${randomBytes(32).toString('base64')}`;
+}
+
+async function readSecret({ db, keyring }: Context, lenderId: string): Promise<Buffer> {
+  const { secretEncrypted } = await db
+    .selectFrom('lenders')
+    .select('secretEncrypted')
+    .where('id', '=', lenderId)
+    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+  return keyring.decrypt('lenders.secretEncrypted', lenderId, secretEncrypted);
+}
+
+async function updateLender(
+  { db }: Context,
+  { lenderId, expectedVersion }: LenderVersion,
+  columns: Updateable<LendersTables['lenders']>,
+): Promise<void> {
+  const { numUpdatedRows } = await db
+    .updateTable('lenders')
+    .set({ ...columns, version: expectedVersion + 1 })
+    .where('id', '=', lenderId)
+    .where('version', '=', expectedVersion)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0n) return;
+  const lender = await db
+    .selectFrom('lenders')
+    .select('id')
+    .where('id', '=', lenderId)
+    .executeTakeFirst();
+  throw new ApiError(lender ? 'edit-conflict' : 'not-found');
+}
+
+export function listLenderSettings({ db }: Context): Promise<StoredLender[]> {
+  return db
+    .selectFrom('lenders')
+    .select([...DETAIL_COLUMNS, 'bureauNames', 'endpoint', 'rules', 'tiers'])
+    .select(['id', 'isActive', 'version'])
+    .orderBy('name')
+    .execute();
+}
+
+/** Returns the new lender's secret, which no function returns to staff again. */
+export async function addLender(
+  context: Context,
+  lender: Omit<CatalogueLender, 'secret'>,
+): Promise<string> {
+  const secret = generateSecret();
+  const insertedCount = await insertMissingLenders(context, [{ ...lender, secret }]);
+  if (insertedCount === 0) throw new ApiError('lender-exists');
+  return secret;
+}
+
+export function editLender(
+  context: Context,
+  target: LenderVersion,
+  settings: LenderSettings,
+): Promise<void> {
+  return updateLender(context, target, toSettingsColumns(settings));
+}
+
+export function setLenderActive(
+  context: Context,
+  target: LenderVersion,
+  isActive: boolean,
+): Promise<void> {
+  return updateLender(context, target, { isActive });
+}
+
+/** Returns the new secret. A leaked secret (`isCompromised`) stops working at once. */
+export async function rotateLenderSecret(
+  context: Context,
+  target: LenderVersion,
+  { isCompromised } = { isCompromised: false },
+): Promise<string> {
+  const { keyring } = context;
+  const { lenderId } = target;
+  const previousSecret = await readSecret(context, lenderId);
+  const validityMs = isCompromised ? 0 : PREVIOUS_SECRET_VALIDITY_MS;
+  const secret = generateSecret();
+  await updateLender(context, target, {
+    secretEncrypted: keyring.encrypt('lenders.secretEncrypted', lenderId, secret),
+    previousSecretEncrypted: keyring.encrypt(
+      'lenders.previousSecretEncrypted',
+      lenderId,
+      previousSecret,
+    ),
+    previousSecretExpiresAt: new Date(Date.now() + validityMs).toISOString(),
+  });
+  return secret;
+}
+
+/** Matches paused lenders too, so that rules can be tried before they go live. Calls no lender. */
+export async function matchTrialProfile(
+  context: Context,
+  { amount, tenureMonths, ...facts }: TrialProfile,
+): Promise<(Pick<StoredLender, 'id' | 'name' | 'isActive'> & { match: Match })[]> {
+  const lenders = await listLenderSettings(context);
+  return lenders.map(({ id, name, isActive, ...policy }) => ({
+    id,
+    name,
+    isActive,
+    match: matchLender(policy, facts, { amount, tenureMonths }),
+  }));
+}
