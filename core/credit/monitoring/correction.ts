@@ -1,0 +1,93 @@
+import type { ReportAccount, ReportIdentity } from '../report.ts';
+import { isSameAddress, isSamePhone } from './contacts.ts';
+import type { DisputeReason } from './dispute-reasons.ts';
+import {
+  listLateMonths,
+  type AccountItem,
+  type BorrowerIdentity,
+  type IdentityItem,
+  type MonitoredSnapshot,
+  type ReportItem,
+} from './items.ts';
+import { isSameName } from './names.ts';
+
+/** `unclear`: the item is still reported, and only the borrower knows its right value. */
+export const CORRECTIONS = ['corrected', 'not-corrected', 'unclear'] as const;
+export type Correction = (typeof CORRECTIONS)[number];
+
+const toCorrection = (isCorrected: boolean): Correction =>
+  isCorrected ? 'corrected' : 'not-corrected';
+
+function compareFields(
+  item: AccountItem,
+  account: ReportAccount,
+  fields: (keyof AccountItem & keyof ReportAccount)[],
+): Correction {
+  return fields.every((field) => item[field] === account[field]) ? 'not-corrected' : 'unclear';
+}
+
+function checkAccount(
+  reason: DisputeReason,
+  item: AccountItem,
+  accounts: ReportAccount[],
+): Correction {
+  const account = accounts.find(({ id }) => id === item.id);
+  if (!account) return 'corrected';
+  switch (reason) {
+    case 'not-mine':
+      return 'not-corrected';
+    case 'already-closed':
+      return toCorrection(account.status === 'closed');
+    case 'paid-on-time':
+      return toCorrection(
+        !listLateMonths(account).some((month) => item.lateMonths.includes(month)),
+      );
+    case 'duplicate':
+      return toCorrection(
+        item.duplicateIds.length > 0 && !accounts.some(({ id }) => item.duplicateIds.includes(id)),
+      );
+    case 'wrong-balance': {
+      const wasClosedWithBalance = item.status === 'closed' && (item.balance ?? 0) > 0;
+      if (wasClosedWithBalance) return toCorrection((account.balance ?? 0) <= 0);
+      return compareFields(item, account, ['balance', 'overdueAmount']);
+    }
+    case 'wrong-dates':
+      return compareFields(item, account, ['openedOn', 'closedOn']);
+    default:
+      return 'unclear';
+  }
+}
+
+function isIdentityCorrected(
+  { kind, value }: IdentityItem,
+  identity: ReportIdentity,
+  borrower: BorrowerIdentity,
+): boolean {
+  switch (kind) {
+    case 'name':
+      return identity.name !== null && isSameName(identity.name, borrower.fullName);
+    case 'birth-date':
+      return identity.birthDate === borrower.birthDate;
+    case 'address':
+      return !identity.addresses.some((address) => isSameAddress(address, value));
+    case 'phone':
+      return !identity.phones.some((phone) => isSamePhone(phone, value));
+  }
+}
+
+/** Judges whether a later `snapshot` still shows what was wrong with `item`. */
+export function checkCorrection(
+  { reason, item }: { reason: DisputeReason; item: ReportItem },
+  { report, identity }: MonitoredSnapshot,
+  borrower: BorrowerIdentity,
+): Correction {
+  switch (item.kind) {
+    case 'account':
+      return checkAccount(reason, item, report.accounts);
+    case 'enquiry':
+      if (!report.enquiries.some(({ id }) => id === item.id)) return 'corrected';
+      return reason === 'not-mine' ? 'not-corrected' : 'unclear';
+    default:
+      return toCorrection(isIdentityCorrected(item, identity, borrower));
+  }
+}

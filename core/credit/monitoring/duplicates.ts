@@ -1,0 +1,37 @@
+import { isCard } from '../codes.ts';
+import type { ReportAccount } from '../report.ts';
+
+/**
+ * Two entries that share a key describe one account. Two loans taken from one lender on one day
+ * have different numbers, and a sold loan is closed at one lender and active at the other.
+ */
+function listDuplicateKeys(account: ReportAccount): string[] {
+  const { lender, last4, typeCode, openedOn, status, balance } = account;
+  // A card's high credit is its peak balance, which a stale copy reports differently.
+  const sanctionedAmount = isCard(account) ? null : account.highCredit;
+  const terms = [last4, typeCode, openedOn, sanctionedAmount].join('|');
+  if (last4 === null) {
+    // Without a number, only the same unpaid balance tells a copy from a second loan.
+    return openedOn !== null && balance ? [`${terms}|${lender}|${balance}`] : [];
+  }
+  const sameLenderKey = `${terms}|lender:${lender}`;
+  return openedOn === null ? [sameLenderKey] : [sameLenderKey, `${terms}|status:${status}`];
+}
+
+/** Maps the id of each entry that is listed more than once to its group's ids, in input order. */
+export function groupDuplicates(accounts: ReportAccount[]): Map<string, string[]> {
+  const groupsByKey = new Map<string, string[]>();
+  const groupsById = new Map<string, string[]>();
+  for (const account of accounts) {
+    const keys = listDuplicateKeys(account);
+    const group = keys.map((key) => groupsByKey.get(key)).find(Boolean) ?? [];
+    group.push(account.id);
+    groupsById.set(account.id, group);
+    for (const key of keys) groupsByKey.set(key, group);
+  }
+  return new Map([...groupsById].filter(([, group]) => group.length > 1));
+}
+
+export function listDuplicateIds(groups: Map<string, string[]>, accountId: string): string[] {
+  return groups.get(accountId)?.filter((id) => id !== accountId) ?? [];
+}

@@ -1,0 +1,51 @@
+import type { DisputeReason } from './dispute-reasons.ts';
+import type { ReportItem } from './items.ts';
+
+export const ALERT_KINDS = [
+  'new-enquiry',
+  'new-account',
+  'new-contact',
+  'closure-mismatch',
+  'report-error',
+] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+export const ALERT_STATUSES = ['open', 'confirmed', 'disputed', 'dismissed'] as const;
+export type AlertStatus = (typeof ALERT_STATUSES)[number];
+
+interface CauseRule {
+  kind: AlertKind;
+  /** The reason of the dispute that "Not me" raises. */
+  disputeReason: DisputeReason;
+  /** A change is found once, when it happens. Any other cause is found for as long as it lasts. */
+  isChange: boolean;
+}
+
+export const CAUSE_RULES = {
+  'new-enquiry': { kind: 'new-enquiry', disputeReason: 'not-mine', isChange: true },
+  'new-account': { kind: 'new-account', disputeReason: 'not-mine', isChange: true },
+  'new-address': { kind: 'new-contact', disputeReason: 'not-mine', isChange: true },
+  'new-phone': { kind: 'new-contact', disputeReason: 'not-mine', isChange: true },
+  'newly-late': { kind: 'report-error', disputeReason: 'paid-on-time', isChange: true },
+  'closure-mismatch': {
+    kind: 'closure-mismatch',
+    disputeReason: 'already-closed',
+    isChange: false,
+  },
+  'duplicate-account': { kind: 'report-error', disputeReason: 'duplicate', isChange: false },
+  'closed-with-balance': { kind: 'report-error', disputeReason: 'wrong-balance', isChange: false },
+  'late-before-opening': { kind: 'report-error', disputeReason: 'wrong-dates', isChange: false },
+  'name-mismatch': { kind: 'report-error', disputeReason: 'wrong-identity', isChange: false },
+  'birth-date-mismatch': { kind: 'report-error', disputeReason: 'wrong-identity', isChange: false },
+} as const satisfies Record<string, CauseRule>;
+
+export type AlertCause = keyof typeof CAUSE_RULES;
+export const ALERT_CAUSES = Object.keys(CAUSE_RULES) as AlertCause[];
+
+/** Something in a report that deserves one alert. */
+export interface Finding {
+  cause: AlertCause;
+  item: ReportItem;
+  /** Distinguishes findings with the same cause and item, such as two runs of late payments. */
+  occurrence?: string;
+}
