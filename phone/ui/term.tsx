@@ -1,0 +1,72 @@
+import type { glossaryText } from '@app/core/text/glossary.ts';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from './icon.tsx';
+import { Sheet } from './sheet.tsx';
+import { Text, type TextProps } from './text.tsx';
+import { MIN_TARGET_SIZE, SPACING, TYPE_SCALE } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+import { useOpenState } from './use-open-state.ts';
+
+export type TermName = keyof typeof glossaryText.en;
+
+type LabelStyleProps = Pick<TextProps, 'variant' | 'color' | 'isBold'>;
+
+interface TermProps extends LabelStyleProps {
+  name: TermName;
+  /** Defaults to the term's short name. */
+  label?: string;
+}
+
+const LINE_HEIGHT = TYPE_SCALE.body.lineHeight;
+
+/** A glossary term that opens its explanation. `hitSlop` extends one line to a full target. */
+export function Term({ name, label, ...textProps }: TermProps): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useOpenState();
+  const visibleLabel = label ?? t(`glossary.${name}.label`);
+  return (
+    <>
+      <Touchable
+        aria-label={t('explainTerm', { term: visibleLabel })}
+        hitSlop={(MIN_TARGET_SIZE - LINE_HEIGHT) / 2}
+        onPress={sheet.open}
+        style={styles.term}
+      >
+        <Text {...textProps}>{visibleLabel}</Text>
+        <Icon icon={Info} color="action" size={14} />
+      </Touchable>
+      <Sheet isOpen={sheet.isOpen} title={t(`glossary.${name}.title`)} onClose={sheet.close}>
+        <Text>{t(`glossary.${name}.meaning`)}</Text>
+      </Sheet>
+    </>
+  );
+}
+
+interface TermLabelProps extends LabelStyleProps {
+  term: TermName | undefined;
+  label: string;
+}
+
+/** A label of the same height with or without a `term`, so that neighbours align. */
+export function TermLabel({ term, label, ...textProps }: TermLabelProps): ReactNode {
+  if (term) return <Term name={term} label={label} {...textProps} />;
+  return (
+    <Text style={{ lineHeight: LINE_HEIGHT }} {...textProps}>
+      {label}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  term: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: LINE_HEIGHT,
+    maxWidth: '100%',
+  },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { toast, Toaster } from 'sonner-native';
+import { useErrorText } from '../api/use-error-text.ts';
+import { FONTS, MIN_TARGET_SIZE, RADII, TYPE_SCALE, useTheme } from './theme.ts';
+
+/** Mounted once, at the root. */
+export function ToastHost(): ReactNode {
+  const { colors, isDark } = useTheme();
+  return (
+    <Toaster
+      theme={isDark ? 'dark' : 'light'}
+      position="top-center"
+      visibleToasts={1}
+      toastOptions={{
+        style: {
+          backgroundColor: colors.card,
+          borderColor: colors.line,
+          borderWidth: 1,
+          borderRadius: RADII.card,
+        },
+        titleStyle: { ...TYPE_SCALE.body, fontWeight: 'normal', color: colors.text },
+        actionButtonStyle: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+        actionButtonTextStyle: {
+          ...TYPE_SCALE.body,
+          fontFamily: FONTS.semibold,
+          fontWeight: 'normal',
+          color: colors.action,
+        },
+      }}
+    />
+  );
+}
+
+/** Confirms a finished action, optionally with one follow-up such as Undo. */
+export function showToast(message: string, action?: { label: string; onPress: () => void }): void {
+  const toastId = toast.success(message, {
+    action: action && {
+      label: action.label,
+      onClick: () => {
+        toast.dismiss(toastId);
+        action.onPress();
+      },
+    },
+  });
+}
+
+/** Returns an `onError` handler for a mutation that has no room for an `ErrorBanner`. */
+export function useErrorToast(): (error: unknown) => void {
+  const getErrorText = useErrorText();
+  return (error) => void toast.error(getErrorText(error));
+}

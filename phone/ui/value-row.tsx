@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Row } from './layout.tsx';
+import { TermLabel, type TermName } from './term.tsx';
+import { Text } from './text.tsx';
+import { SPACING, type ColorName } from './theme.ts';
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  /** Makes the label explain this term on a tap. */
+  term?: TermName;
+  isTotal?: boolean;
+  valueColor?: ColorName;
+}
+
+/** The value moves under its label when the two do not fit on one line. */
+export function ValueRow({ label, value, term, isTotal = false, valueColor }: ValueRowProps): ReactNode {
+  return (
+    <Row accessible={!term} canWrap gap="none" style={{ columnGap: SPACING.md }}>
+      <TermLabel term={term} label={label} color={isTotal ? 'text' : 'muted'} isBold={isTotal} />
+      <Text isBold color={valueColor} align="right" style={{ flexGrow: 1 }}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
