@@ -78,7 +78,8 @@ function readDecimal(normalizedText: string): Reading<number> {
   if (numberText === '') return rejectInput('required');
   if (numberText.startsWith('-')) return rejectInput('negative-number');
   if (!/^(\d+(\.\d*)?|\.\d+)$/.test(numberText)) return rejectInput('not-a-number');
-  const value = Number(numberText);
+  // A value below 1e-6 would be serialized with an exponent, which this function rejects.
+  const value = Number(Number(numberText).toFixed(6));
   return value > Number.MAX_SAFE_INTEGER ? rejectInput('number-too-large') : acceptValue(value);
 }
 
@@ -107,7 +108,7 @@ export function readMobile(text: string): Reading<string> {
   if (compactText === '') return rejectInput('required');
   if (/^(\+|00)(?!91)/.test(compactText)) return rejectInput('mobile-not-indian');
 
-  const subscriberNumber = /^(?:\+91|0091|91)?0?(\d{10})$/.exec(compactText)?.[1];
+  const subscriberNumber = /^(?:\+91|0{0,2}91)?0?([1-9]\d{9})$/.exec(compactText)?.[1];
   if (subscriberNumber === undefined) return rejectInput('mobile-length');
   if (!/^[6-9]/.test(subscriberNumber)) return rejectInput('mobile-not-indian');
   return acceptValue(`+91${subscriberNumber}`);
@@ -127,15 +128,15 @@ export function readPincode(text: string): Reading<string> {
   return readIdentifier(text, /^[1-9]\d{5}$/, 'pincode-format');
 }
 
-/** Returns 1 to 12 for a month name or abbreviation in either language, otherwise undefined. */
+/** Returns 1 to 12 for an unambiguous prefix of a month name in either language. */
 function findMonthByName(monthText: string): number | undefined {
   const monthNames = [...MONTH_NAMES.en, ...MONTH_NAMES.hi].map((name) => name.toLowerCase());
   // Maps the variant spellings फ़रवरी, सितम्बर, नवम्बर, दिसम्बर and अक्तूबर to those of MONTH_NAMES.
   const prefix = monthText.replace('\u093c', '').replace('म्ब', 'ंब').replace('क्तू', 'क्टू');
-  const index = monthNames.findIndex(
-    (name) => name === prefix || (prefix.length >= 3 && name.startsWith(prefix)),
+  const months = monthNames.flatMap((name, index) =>
+    name.startsWith(prefix) ? [(index % 12) + 1] : [],
   );
-  return index === -1 ? undefined : (index % 12) + 1;
+  return months.length === 1 ? months[0] : undefined;
 }
 
 /** Returns the day, month and year parts of a typed date, in that order. */
@@ -143,7 +144,8 @@ function splitTypedDate(dateText: string): string[] {
   if (/^\d{6}(\d\d)?$/.test(dateText)) {
     return [dateText.slice(0, 2), dateText.slice(2, 4), dateText.slice(4)];
   }
-  const parts = dateText.replace(/(\d)(st|nd|rd|th)\b/, '$1').match(/\d+|[^\d ,./-]+/g) ?? [];
+  const parts =
+    dateText.replace(/(\d)(st|nd|rd|th)( of)?\b/, '$1').match(/\d+|[^\d ,.॰/-]+/g) ?? [];
   const [first = '', second = '', ...rest] = parts;
   if (/^\d{4}$/.test(first)) return [...parts].reverse();
   return /^\d/.test(first) ? parts : [second, first, ...rest];

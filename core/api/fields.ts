@@ -58,11 +58,14 @@ export function sanitizeText(text: string): string {
   return text.replace(LINE_BREAKS, '\n').replace(UNSAFE_CHARACTERS, '').normalize('NFC').trim();
 }
 
+/** Excludes joiners and direction marks, which sanitizeText keeps because scripts need them. */
+const VISIBLE_CHARACTER = /[^\s\u00ad\u200c-\u200f\u2060]/;
+
 function createTextField(maxLength: number, normalizeText: (text: string) => string): z.ZodString {
   return z
     .string('required')
     .overwrite(normalizeText)
-    .min(1, 'required')
+    .regex(VISIBLE_CHARACTER, 'required')
     .max(maxLength, 'too-long');
 }
 

@@ -20,7 +20,8 @@ export const OFFER_LIMITS = {
 
 /** Wider than LOAN_LIMITS, because the planner's tools also analyse loans taken elsewhere. */
 export const PLANNER_LIMITS = {
-  amount: { min: 100, max: 10_000_000 },
+  amount: { min: 1_000, max: 10_000_000 },
+  payment: { min: 100, max: 10_000_000 },
   months: { min: 1, max: 360 },
   ratePa: { min: 0, max: 60 },
 } as const satisfies Record<string, Range>;

@@ -7,6 +7,7 @@ import { PLANNER_LIMITS } from './limits.ts';
 import { PREPAYMENT_FREQUENCIES, PREPAYMENT_REDUCTIONS } from './prepayment.ts';
 
 const amountField = limitField(rupeesField, PLANNER_LIMITS.amount, 'planner-amount-range');
+const paymentField = limitField(rupeesField, PLANNER_LIMITS.payment, 'planner-payment-range');
 const monthsField = limitField(monthCountField, PLANNER_LIMITS.months, 'planner-months-range');
 const rateField = limitField(percentField, PLANNER_LIMITS.ratePa, 'planner-rate-range');
 
@@ -27,13 +28,13 @@ export const foreclosureFormSchema = z
   );
 
 export const prepaymentFormSchema = foreclosureFormSchema.safeExtend({
-  prepaymentAmount: amountField,
+  prepaymentAmount: paymentField,
   frequency: z.enum(PREPAYMENT_FREQUENCIES),
   reduction: z.enum(PREPAYMENT_REDUCTIONS),
 });
 
 export const affordabilityFormSchema = z.object({
-  emi: amountField,
+  emi: paymentField,
   tenureMonths: tenureMonthsField,
   ratePa: ratePaField,
 });
@@ -51,5 +52,5 @@ export const flatRateFormSchema = z
   });
 
 export const instalmentsFormSchema = z
-  .object({ netDisbursed: amountField, emi: amountField, tenureMonths: monthsField })
+  .object({ netDisbursed: amountField, emi: paymentField, tenureMonths: monthsField })
   .refine(repaysPrincipal, { path: ['emi'], message: 'emi-too-low' });
