@@ -1,0 +1,58 @@
+// Measures payment history: how late, how often and how recently.
+import { countMonthsBetween, type Day } from '../../calendar.ts';
+import { getDaysPastDue } from '../codes.ts';
+import { isLiableFor, isOpenAccount, isOverdue, listPaymentMonths } from '../obligations.ts';
+import type { ReportAccount } from '../report.ts';
+import { clamp, findMax, sumBy } from './numbers.ts';
+
+/** The training data covers six months. How lateness fades after them is a judgement. */
+const FULL_WEIGHT_MONTHS = 6;
+const HISTORY_MONTHS = 36;
+const MONTHLY_DECAY = 0.85;
+const MAX_COUNTED_DPD = 180;
+
+/** The weight of each overdue account other than the one with the highest days past due. */
+const FURTHER_ACCOUNT_WEIGHT = 0.25;
+
+export interface ReportedMonth {
+  ageMonths: number;
+  dpd: number;
+}
+
+/** Omits add-on cards, and unreported months, which are neither late nor on time. */
+export function listReportedMonths(accounts: ReportAccount[], today: Day): ReportedMonth[] {
+  return accounts
+    .filter(isLiableFor)
+    .flatMap((account) => listPaymentMonths(account, today))
+    .flatMap((paymentMonth) => {
+      const dpd = getDaysPastDue(paymentMonth);
+      const ageMonths = Math.max(0, countMonthsBetween(paymentMonth.month, today));
+      return dpd === null || ageMonths > HISTORY_MONTHS ? [] : [{ ageMonths, dpd }];
+    });
+}
+
+/** Returns 0 unless the account is open and overdue, and then at least 1. */
+export function getCurrentDpd(account: ReportAccount): number {
+  return isOpenAccount(account) && isOverdue(account) ? Math.max(1, account.dpd ?? 0) : 0;
+}
+
+export function measureCurrentLateness(accounts: ReportAccount[]): number {
+  const liableAccounts = accounts.filter(isLiableFor);
+  const worstDpd = findMax(liableAccounts, getCurrentDpd);
+  return worstDpd + FURTHER_ACCOUNT_WEIGHT * (sumBy(liableAccounts, getCurrentDpd) - worstDpd);
+}
+
+/** The highest days past due, fading to 0 between six months and three years of age. */
+export function measureWorstLateness(months: ReportedMonth[]): number {
+  return findMax(months, ({ ageMonths, dpd }) => {
+    const weight = (HISTORY_MONTHS - ageMonths) / (HISTORY_MONTHS - FULL_WEIGHT_MONTHS);
+    return Math.min(dpd, MAX_COUNTED_DPD) * clamp(weight, 0, 1);
+  });
+}
+
+/** Counts late months by recency. Last month counts in full, because lenders report in arrears. */
+export function measureLateMonths(months: ReportedMonth[]): number {
+  return sumBy(months, ({ ageMonths, dpd }) =>
+    dpd > 0 ? MONTHLY_DECAY ** Math.max(0, ageMonths - 1) : 0,
+  );
+}
