@@ -1,6 +1,6 @@
 import type { Context } from '@app/server/context.ts';
 import { JOBS } from '@app/server/job-table.ts';
-import { createWorkerOptions } from '@app/server/jobs/worker.ts';
+import { createWorkerOptions } from '@app/server/jobs/worker-options.ts';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 

@@ -16,6 +16,7 @@ export function loadDevSettings(stateDirectory: string): Record<string, string> 
   return {
     ...openStateFile(stateDirectory, 'secrets', generateSecrets).state,
     HOST: '127.0.0.1',
+    METRICS_PORT: '0',
     SMS_CODE_TEMPLATE_ID_EN: 'sample-code-en',
     SMS_CODE_TEMPLATE_ID_HI: 'sample-code-hi',
     // Every dev borrower has the loopback address.

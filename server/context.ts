@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Database } from './db/database.ts';
 import type { Keyring } from './db/keyring.ts';
 import type { RateLimiter } from './db/rate-limiter.ts';
+import type { Metrics } from './metrics.ts';
 import type { Ports } from './ports.ts';
 import type { Settings } from './settings.ts';
 
@@ -15,6 +16,7 @@ export interface Context {
   keyring: Keyring;
   rateLimiter: RateLimiter;
   logger: Logger;
+  metrics: Metrics;
 }
 
 /** Joins the caller's transaction if there is one. `work` must not call a port that does I/O. */

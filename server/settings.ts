@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 
@@ -5,6 +6,15 @@ const BUNDLED_CATALOGUE_FILE = fileURLToPath(new URL('lender-catalogue.json', im
 
 const createCountSetting = (defaultValue: number): z.ZodType<number> =>
   z.coerce.number().int().positive().default(defaultValue);
+
+const portSetting = z.coerce.number().int().min(0).max(65_535);
+
+export const fileSetting = z.string().refine(existsSync, 'must name a file that exists');
+
+const addressRangeSetting = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list IP addresses or CIDR ranges',
+);
 
 const secretSetting = z.string().min(32, 'must have at least 32 characters');
 
@@ -22,7 +32,12 @@ const encryptionKeySetting = z
 export const settingsSchema = z.object({
   ROLE: z.enum(['api', 'worker', 'both']).default('both'),
   HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSetting.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSetting.default(9464),
+  TLS_CERT_FILE: fileSetting.optional(),
+  TLS_KEY_FILE: fileSetting.optional(),
+  TRUSTED_PROXIES: listSetting.pipe(z.array(addressRangeSetting)).default([]),
   PUBLIC_URL: z.url(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_URL: z.url(),
@@ -46,7 +61,7 @@ export const settingsSchema = z.object({
   READS_PER_MINUTE: createCountSetting(600),
   ANONYMOUS_REQUESTS_PER_MINUTE: createCountSetting(3000),
 
-  LENDER_CATALOGUE_FILE: z.string().default(BUNDLED_CATALOGUE_FILE),
+  LENDER_CATALOGUE_FILE: fileSetting.default(BUNDLED_CATALOGUE_FILE),
   REFRESHES_PER_MINUTE: createCountSetting(120),
 
   GRIEVANCE_OFFICER_NAME: z.string(),
@@ -76,4 +91,15 @@ export function parseSettings<Schema extends z.ZodType>(
   if (result.success) return result.data;
   const lines = result.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
   throw new SettingsError(['Invalid settings:', ...lines].join('\n'));
+}
+
+/** For an entry point: prints the problems without a stack trace. */
+export function readSettingsOrExit<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {
+  try {
+    return parseSettings(schema, process.env);
+  } catch (error) {
+    if (!(error instanceof SettingsError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
 }

@@ -41,12 +41,15 @@ export function decryptBytes(key: Buffer, associatedData: string, encrypted: Buf
   return plaintext;
 }
 
-/** Encrypts under the highest key version, which the first two bytes of each value record. */
+/**
+ * Encrypts under the first key in ENCRYPTION_KEYS, whose version the first two bytes of each value
+ * record. Listing a new key last lets every process read it before any process writes with it.
+ */
 export function createKeyring(
   settings: Pick<Settings, 'ENCRYPTION_KEYS' | 'HASH_SECRET'>,
 ): Keyring {
   const keysByVersion = new Map(settings.ENCRYPTION_KEYS.map(({ version, key }) => [version, key]));
-  const currentVersion = Math.max(...keysByVersion.keys());
+  const [currentVersion = 0] = keysByVersion.keys();
   const versionPrefix = Buffer.alloc(VERSION_BYTES);
   versionPrefix.writeUInt16BE(currentVersion);
 

@@ -1,43 +1,24 @@
-import { randomUUID } from 'node:crypto';
 import { fileDownloadSchema, type FileDownload } from '@app/core/api/endpoint.ts';
 import { ApiError } from '@app/core/api/errors.ts';
 import { OpenAPIHono } from '@hono/zod-openapi';
-import type { MiddlewareHandler } from 'hono';
-import { routePath } from 'hono/route';
-import { secureHeaders } from 'hono/secure-headers';
-import { sql } from 'kysely';
 import type { Context } from '../context.ts';
-import { getClientAddress } from './client-address.ts';
 import { createValidationError, sendError } from './errors.ts';
+import { serveHealthChecks } from './health.ts';
+import { identifyClient } from './identify-client.ts';
 import { limitBodySize, selectRateLimit } from './limits.ts';
+import { observeRequests } from './observe-requests.ts';
 import { describeEndpoint, serveOpenApiDocument } from './openapi.ts';
-import type { Authenticators, Caller, HttpContext, HttpEnvironment, Route } from './route.ts';
+import type {
+  Authenticators,
+  Caller,
+  HttpContext,
+  HttpEnvironment,
+  Middleware,
+  Route,
+} from './route.ts';
+import { setSecurityHeaders } from './security-headers.ts';
 
 export type App = OpenAPIHono<HttpEnvironment>;
-type Middleware = MiddlewareHandler<HttpEnvironment>;
-
-/** Logs the route's pattern and not the URL, whose query can hold a mobile number. */
-function logRequests({ logger }: Context): Middleware {
-  return async (http, next) => {
-    const startedAt = performance.now();
-    const requestId = randomUUID();
-    http.set('requestId', requestId);
-    http.header('X-Request-Id', requestId);
-    http.header('Cache-Control', 'no-store');
-    await next();
-    const durationMs = Math.round(performance.now() - startedAt);
-    logger.info(
-      {
-        requestId,
-        method: http.req.method,
-        route: routePath(http),
-        status: http.res.status,
-        durationMs,
-      },
-      'request',
-    );
-  };
-}
 
 function authorizeCaller(
   context: Context,
@@ -49,7 +30,7 @@ function authorizeCaller(
     const caller: Caller = await authenticators[endpoint.access](http);
     await context.rateLimiter.consume(
       rateLimit,
-      caller.userId ?? caller.staffId ?? getClientAddress(http),
+      caller.userId ?? caller.staffId ?? http.get('clientAddress'),
     );
     http.set('caller', caller);
     await next();
@@ -96,15 +77,12 @@ export function createApp(context: Context, authenticators: Authenticators, rout
       if (!result.success) throw createValidationError(result.error);
     },
   });
-  app.use(logRequests(context), secureHeaders());
+  app.use(observeRequests(context), setSecurityHeaders);
   app.onError((error, http) => sendError(context.logger, error, http));
   app.notFound((http) => sendError(context.logger, new ApiError('not-found'), http));
 
-  app.get('/health/live', (http) => http.json({ status: 'live' }));
-  app.get('/health/ready', async (http) => {
-    await sql`select 1`.execute(context.db);
-    return http.json({ status: 'ready' });
-  });
+  serveHealthChecks(app, context);
+  app.use(identifyClient(context.settings));
   for (const route of routes) mountRoute(app, context, authenticators, route);
   serveOpenApiDocument(app);
   return app;

@@ -1,6 +1,6 @@
 import type { Access, Endpoint, EndpointResponse, ValidatedInput } from '@app/core/api/endpoint.ts';
 import type { HttpBindings } from '@hono/node-server';
-import type { Context as HonoContext } from 'hono';
+import type { Context as HonoContext, MiddlewareHandler } from 'hono';
 import type { Context } from '../context.ts';
 
 export interface BorrowerCaller {
@@ -26,9 +26,10 @@ export type Caller = Partial<BorrowerCaller & StaffCaller>;
 
 export interface HttpEnvironment {
   Bindings: HttpBindings;
-  Variables: { requestId: string; caller: Caller };
+  Variables: { requestId: string; clientAddress: string; caller: Caller };
 }
 export type HttpContext = HonoContext<HttpEnvironment>;
+export type Middleware = MiddlewareHandler<HttpEnvironment>;
 
 /** Each identifies the caller or throws an ApiError. */
 export type Authenticators = {

@@ -69,3 +69,14 @@ export async function registerBorrower(
   await session.call(profileApi.saveProfile, { body: profile });
   return { ...session, profile };
 }
+
+export async function verifyEmail(
+  { inbox }: StepEnvironment,
+  borrower: ApiClient,
+  email: string,
+): Promise<void> {
+  const { requestId } = await borrower.call(signInApi.requestEmailCode, { body: { email } });
+  await borrower.call(signInApi.verifyEmail, {
+    body: { requestId, code: inbox.getLatestCode(email) },
+  });
+}

@@ -1,4 +1,4 @@
-import { rateLimitsMigration } from './001-rate-limits.ts';
+import { infrastructureMigration } from './001-infrastructure.ts';
 import { signInMigration } from './002-sign-in.ts';
 import { notificationsMigration } from './003-notifications.ts';
 import { consentsMigration } from './004-consents.ts';
@@ -18,7 +18,7 @@ import { privacyMigration } from './017-privacy.ts';
 
 /** The SQL of each migration, applied in the order of the names. A released one never changes. */
 export const MIGRATIONS: Record<string, string> = {
-  '001-rate-limits': rateLimitsMigration,
+  '001-infrastructure': infrastructureMigration,
   '002-sign-in': signInMigration,
   '003-notifications': notificationsMigration,
   '004-consents': consentsMigration,

@@ -1,5 +1,4 @@
 import { signInApi } from '@app/core/api/sign-in.ts';
-import { getClientAddress } from '../../http/client-address.ts';
 import { implementEndpoint, type Route } from '../../http/route.ts';
 import { getAccount, updateAccount } from './accounts.ts';
 import { changeMobile, verifyPan } from './mobile-ownership.ts';
@@ -14,7 +13,7 @@ export const signInRoutes: Route[] = [
       userId: null,
       recipient: body.mobile,
       language: body.language,
-      clientAddress: getClientAddress(http),
+      clientAddress: http.get('clientAddress'),
     }),
   ),
   implementEndpoint(signInApi.signIn, async (context, { body }) => {
@@ -51,7 +50,7 @@ export const signInRoutes: Route[] = [
         userId,
         recipient: body.email,
         language,
-        clientAddress: getClientAddress(http),
+        clientAddress: http.get('clientAddress'),
       });
     },
   ),
@@ -75,7 +74,7 @@ export const signInRoutes: Route[] = [
         userId,
         recipient: body.mobile,
         language,
-        clientAddress: getClientAddress(http),
+        clientAddress: http.get('clientAddress'),
       });
     },
   ),

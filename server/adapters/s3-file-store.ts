@@ -1,0 +1,42 @@
+import { buffer } from 'node:stream/consumers';
+import { NoSuchKey, S3 } from '@aws-sdk/client-s3';
+import { z } from 'zod';
+import type { FileStore } from '../ports.ts';
+
+const TIMEOUTS = { connectionTimeout: 5000, requestTimeout: 30_000, throwOnRequestTimeout: true };
+
+/** Credentials come from the AWS SDK's own chain, such as AWS_ACCESS_KEY_ID or an instance role. */
+export const s3SettingsSchema = z.object({
+  S3_BUCKET: z.string().optional(),
+  S3_REGION: z.string().default('ap-south-1'),
+  /** For a store other than Amazon's. */
+  S3_ENDPOINT: z.url().optional(),
+});
+
+export function createS3FileStore(settings: z.infer<typeof s3SettingsSchema>): FileStore {
+  const { S3_BUCKET: Bucket, S3_REGION: region, S3_ENDPOINT: endpoint } = settings;
+  const client = new S3({
+    region,
+    endpoint,
+    forcePathStyle: endpoint !== undefined,
+    requestHandler: TIMEOUTS,
+  });
+  return {
+    async put(key, bytes) {
+      await client.putObject({ Bucket, Key: key, Body: bytes });
+    },
+    async get(key) {
+      try {
+        const { Body } = await client.getObject({ Bucket, Key: key });
+        return Body ? await buffer(Body.transformToWebStream()) : null;
+      } catch (error) {
+        if (error instanceof NoSuchKey) return null;
+        throw error;
+      }
+    },
+    async delete(key) {
+      await client.deleteObject({ Bucket, Key: key });
+    },
+    close: () => Promise.resolve(client.destroy()),
+  };
+}

@@ -1,0 +1,53 @@
+import { recordHeartbeat, unlockAbandonedJobs } from '@app/server/jobs/heartbeat.ts';
+import { defineJobType, enqueueJob, implementJob } from '@app/server/jobs/job.ts';
+import { startWorker } from '@app/server/jobs/worker.ts';
+import { sql } from 'kysely';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { z } from 'zod';
+import { setUpEnvironment } from '../../support/environment.ts';
+
+const environment = setUpEnvironment();
+const recordLabelJob = defineJobType({
+  name: 'record-label',
+  payloadSchema: z.object({ label: z.string() }),
+  maxAttempts: 1,
+});
+const POLL_OPTIONS = { timeout: 30_000 };
+
+beforeEach(async () => {
+  await sql`delete from graphile_worker._private_jobs`.execute(environment.context.db);
+});
+
+function startRecordingWorker() {
+  const labels = [];
+  const job = implementJob(recordLabelJob, async (_context, { label }) => {
+    labels.push(label);
+  });
+  const worker = startWorker(environment.context, [job]);
+  onTestFinished(() => worker.stop());
+  return labels;
+}
+
+/** Leaves the queue as a pool does that took the job a minute ago. */
+async function enqueueLockedJob(poolId) {
+  await enqueueJob(environment.context, recordLabelJob, { label: 'interrupted' });
+  await sql`update graphile_worker._private_jobs set locked_by = ${poolId}, locked_at = now() - interval '1 minute', attempts = 1`.execute(
+    environment.context.db,
+  );
+}
+
+test("a dead pool's job resumes, even from its last attempt", async () => {
+  await enqueueLockedJob('dead-pool');
+  const labels = startRecordingWorker();
+  await expect.poll(() => labels, POLL_OPTIONS).toEqual(['interrupted']);
+});
+
+test('a live pool keeps its long-running job', async () => {
+  const { db } = environment.context;
+  await enqueueLockedJob('live-pool');
+  await recordHeartbeat(db, 'live-pool');
+  await unlockAbandonedJobs(db);
+  expect((await sql`select locked_by from graphile_worker.jobs`.execute(db)).rows).toEqual([
+    { locked_by: 'live-pool' },
+  ]);
+});
