@@ -8,6 +8,13 @@ import { employmentTypeSchema } from './profile.ts';
 
 export const lendersErrors = { 'lender-exists': 409 } as const;
 
+/** Our own grievance officer. */
+export const platformOfficerSchema = z.object({
+  name: z.string(),
+  phone: z.string(),
+  email: z.string(),
+});
+
 export const partnerSchema = lenderDetailsSchema.extend({ id: z.string(), isActive: z.boolean() });
 export type Partner = z.infer<typeof partnerSchema>;
 
@@ -31,7 +38,7 @@ export const lendersApi = {
     summary: 'List our grievance officer, and each partner lender with theirs',
     access: 'public',
     response: z.object({
-      grievanceOfficer: z.object({ name: z.string(), phone: z.string(), email: z.string() }),
+      grievanceOfficer: platformOfficerSchema,
       /** Includes paused lenders, whose loans and complaints continue. */
       lenders: z.array(partnerSchema),
     }),

@@ -2,13 +2,15 @@ import { z } from 'zod';
 import { ELIGIBILITY_GAPS } from '../eligibility.ts';
 import { loanAmountField, tenureMonthsField } from '../loan/fields.ts';
 import { alternativeSchema } from '../offers/alternatives.ts';
+import { lenderDetailsSchema } from '../offers/catalogue.ts';
 import { MISMATCH_CODES, mismatchSchema } from '../offers/matching.ts';
 import { offerPriceSchema } from '../offers/pricing.ts';
 import { OFFER_STATUSES } from '../offers/status.ts';
 import { offerTermsSchema } from '../offers/terms.ts';
+import { documentKindSchema } from './documents.ts';
 import { defineEndpoint, fileDownloadSchema } from './endpoint.ts';
 import { daySchema, idSchema, languageSchema } from './fields.ts';
-import { lenderDetailsSchema } from '../offers/catalogue.ts';
+import { platformOfficerSchema } from './lenders.ts';
 
 export const offersErrors = {
   'not-eligible': 409,
@@ -29,7 +31,7 @@ export const loanRequestSchema = z.object({
 export const offerGateSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('profile') }),
   z.object({ kind: z.literal('eligibility'), gaps: z.array(z.enum(ELIGIBILITY_GAPS)) }),
-  z.object({ kind: z.literal('documents'), missingKinds: z.array(z.enum(['pan', 'address'])) }),
+  z.object({ kind: z.literal('documents'), missingKinds: z.array(documentKindSchema) }),
   z.object({ kind: z.literal('bureau-result'), isOutdated: z.boolean() }),
 ]);
 export type OfferGate = z.infer<typeof offerGateSchema>;
@@ -38,6 +40,7 @@ export const offerSchema = z.object({
   id: idSchema,
   lenderId: z.string(),
   lender: lenderDetailsSchema,
+  platformOfficer: platformOfficerSchema,
   terms: offerTermsSchema,
   price: offerPriceSchema,
   issuedOn: daySchema,

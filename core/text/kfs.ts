@@ -1,3 +1,172 @@
 import { defineText } from './define-text.ts';
 
-export const kfsText = defineText({ en: {}, hi: {} });
+/** The numbers in the labels are those of RBI's form. */
+export const kfsText = defineText({
+  en: {
+    title: 'Key Facts Statement',
+    introduction:
+      '{{lenderName}}, registration number {{registrationNumber}}. Issued on {{issuedOn, day}} and valid until {{validUntil, day}}. The loan needs the lender’s approval.',
+    none: 'None',
+    notApplicable: 'Not applicable',
+    yes: 'Yes',
+    no: 'No',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+
+    partOne: 'Part 1: Interest rate, fees and charges',
+    proposal: '1. Proposal number and type of loan',
+    proposalValue: '{{number}}, unsecured personal loan',
+    amount: '2. Loan amount',
+    disbursal: '3. Disbursal schedule',
+    disbursalValue: 'All at once, straight to your bank account',
+    term: '4. Loan term',
+    termValue: '{{months}} months',
+    instalments: '5. Instalments',
+    instalmentsValue:
+      '{{months}} monthly EMIs of {{emi, rupees}}, starting {{delay}} after sanction',
+    rate: '6. Interest rate and its type',
+    rateFixed: '{{ratePa, percent}} a year, fixed',
+    rateFloating: '{{ratePa, percent}} a year, floating',
+    floating: '7. Floating rate details',
+    floatingValue:
+      '{{benchmark}} at {{benchmarkRatePa, percent}}, plus a spread of {{spread, percent}}, on a {{resetMonths}}-month reset cycle. A change of 0.25 points moves the EMI by about {{emiChange, rupees}}.',
+    'charge-processing': '8 (i). Processing fee',
+    'charge-insurance': '8 (ii). Insurance',
+    'charge-valuation': '8 (iii). Valuation fee',
+    'charge-other': '8 (iv). Other fees',
+    'charge-to-lender': '{{amount}}, one-time, to the lender',
+    'charge-to-third-party': '{{amount}}, one-time, to a third party',
+    withGst: '{{amount, rupees}} + {{gst, rupees}} GST',
+    apr: '9. Annual percentage rate (APR)',
+    aprBoth:
+      '{{quotedApr, percent}} as the lender quotes it\n{{allInApr, percent}} with GST and every upfront charge',
+    latePayment: '10 (i). Charge for each late payment',
+    latePct: '{{monthlyPct, percent}} a month on what is overdue',
+    lateAmountAndPct: '{{amount, rupees}} + {{monthlyPct, percent}} a month on what is overdue',
+    otherPenalties: '10 (ii). Other penal charges',
+    foreclosure: '10 (iii). Charge for closing the loan early',
+    foreclosureValue: '{{foreclosurePct, percent}} of the principal still owed',
+    switching: '10 (iv). Charge for switching between fixed and floating',
+    otherContingent: '10 (v). Any other charges',
+
+    partTwo: 'Part 2: Other information',
+    recoveryClause: '1. Recovery agents',
+    grievanceClause: '2. Grievance redressal',
+    clause: 'Clause {{clause}} of the loan agreement',
+    grievanceOfficer: '3. Lender’s grievance officer',
+    transfer: '4. May the loan be transferred or securitised?',
+    coLending: '5. Co-lending',
+    coLendingValue:
+      '{{lenderName}} {{lenderSharePct, percent}}, {{partnerName}} {{partnerSharePct, percent}}. Blended rate {{ratePa, percent}}.',
+    coolingOff: '6 (i). Cooling-off period',
+    coolingOffValue:
+      '{{period}}. You can leave by paying the principal and the proportionate APR. The lender may keep the processing fee.',
+    recoveryAgent: '6 (ii). Service provider acting as recovery agent',
+    platformNote:
+      'Saaf Credit is the lending service provider, not the lender, and charges you nothing. Its grievance officer is {{name}}: {{phone}}, {{email}}.',
+
+    computation: 'How the APR is computed',
+    sanctioned: 'Loan amount',
+    chargesToLender: 'Charges to the lender, with GST',
+    chargesToThirdParties: 'Charges to third parties, with GST',
+    netDisbursed: 'Net amount you receive',
+    emis: 'Monthly EMIs',
+    totalInterest: 'Total interest',
+    totalRepayment: 'Total you repay',
+    allInApr: 'APR with every charge',
+    computationNote:
+      'The APR is 12 times the monthly rate at which your EMIs, on a reducing balance, repay exactly the net amount you receive (the internal rate of return).',
+
+    schedule: 'Repayment schedule',
+    number: 'No.',
+    opening: 'Owed',
+    principal: 'Principal',
+    interest: 'Interest',
+    instalment: 'EMI',
+    roundingNote:
+      'Each figure is rounded to the rupee, so a row can be ₹1 off its parts, and the totals a few rupees off the rows.',
+  },
+  hi: {
+    title: 'मुख्य तथ्य विवरण',
+    introduction:
+      '{{lenderName}}, पंजीकरण संख्या {{registrationNumber}}। {{issuedOn, day}} को जारी, {{validUntil, day}} तक मान्य। लोन के लिए लेंडर की मंज़ूरी ज़रूरी है।',
+    none: 'कोई नहीं',
+    notApplicable: 'लागू नहीं',
+    yes: 'हाँ',
+    no: 'नहीं',
+    days_one: '{{count}} दिन',
+    days_other: '{{count}} दिन',
+
+    partOne: 'भाग 1: ब्याज दर और शुल्क',
+    proposal: '1. प्रस्ताव संख्या और लोन का प्रकार',
+    proposalValue: '{{number}}, बिना गिरवी का पर्सनल लोन',
+    amount: '2. लोन की राशि',
+    disbursal: '3. पैसा कैसे मिलेगा',
+    disbursalValue: 'एक बार में, सीधे आपके बैंक खाते में',
+    term: '4. लोन की अवधि',
+    termValue: '{{months}} महीने',
+    instalments: '5. किस्तें',
+    instalmentsValue: '{{emi, rupees}} की {{months}} मासिक किस्तें, मंज़ूरी के {{delay}} बाद से',
+    rate: '6. ब्याज दर और उसका प्रकार',
+    rateFixed: 'सालाना {{ratePa, percent}}, स्थिर (फ़िक्स्ड)',
+    rateFloating: 'सालाना {{ratePa, percent}}, बदलने वाली (फ़्लोटिंग)',
+    floating: '7. फ़्लोटिंग दर का ब्योरा',
+    floatingValue:
+      '{{benchmark}} {{benchmarkRatePa, percent}}, उस पर {{spread, percent}} का स्प्रेड। दर हर {{resetMonths}} महीने में दोबारा तय होती है। 0.25 अंक के बदलाव से किस्त लगभग {{emiChange, rupees}} बदलती है।',
+    'charge-processing': '8 (i). प्रोसेसिंग शुल्क',
+    'charge-insurance': '8 (ii). बीमा',
+    'charge-valuation': '8 (iii). मूल्यांकन शुल्क',
+    'charge-other': '8 (iv). अन्य शुल्क',
+    'charge-to-lender': '{{amount}}, एक बार, लेंडर को',
+    'charge-to-third-party': '{{amount}}, एक बार, तीसरे पक्ष को',
+    withGst: '{{amount, rupees}} + {{gst, rupees}} जीएसटी',
+    apr: '9. सालाना प्रतिशत दर (एपीआर)',
+    aprBoth:
+      'लेंडर के अनुसार {{quotedApr, percent}}\nजीएसटी और सभी शुरुआती शुल्कों के साथ {{allInApr, percent}}',
+    latePayment: '10 (i). हर देर से भरी किस्त पर शुल्क',
+    latePct: 'बकाये पर हर महीने {{monthlyPct, percent}}',
+    lateAmountAndPct: '{{amount, rupees}} + बकाये पर हर महीने {{monthlyPct, percent}}',
+    otherPenalties: '10 (ii). अन्य जुर्माने',
+    foreclosure: '10 (iii). लोन समय से पहले बंद करने का शुल्क',
+    foreclosureValue: 'बचे हुए मूलधन का {{foreclosurePct, percent}}',
+    switching: '10 (iv). फ़िक्स्ड और फ़्लोटिंग के बीच बदलने का शुल्क',
+    otherContingent: '10 (v). कोई और शुल्क',
+
+    partTwo: 'भाग 2: अन्य जानकारी',
+    recoveryClause: '1. वसूली एजेंट',
+    grievanceClause: '2. शिकायत निवारण',
+    clause: 'लोन समझौते की धारा {{clause}}',
+    grievanceOfficer: '3. लेंडर के शिकायत अधिकारी',
+    transfer: '4. क्या लोन किसी और को सौंपा या बेचा जा सकता है?',
+    coLending: '5. साझा लोन (को-लेंडिंग)',
+    coLendingValue:
+      '{{lenderName}} {{lenderSharePct, percent}}, {{partnerName}} {{partnerSharePct, percent}}। मिली-जुली दर {{ratePa, percent}}।',
+    coolingOff: '6 (i). कूलिंग-ऑफ़ अवधि',
+    coolingOffValue:
+      '{{period}}। मूलधन और उतने दिनों का एपीआर चुकाकर आप लोन छोड़ सकते हैं। लेंडर प्रोसेसिंग शुल्क रख सकता है।',
+    recoveryAgent: '6 (ii). वसूली करने वाली सेवा कंपनी',
+    platformNote:
+      'साफ़ क्रेडिट लोन सेवा प्रदाता है, लेंडर नहीं, और आपसे कोई पैसा नहीं लेता। इसके शिकायत अधिकारी {{name}} हैं: {{phone}}, {{email}}',
+
+    computation: 'एपीआर का हिसाब',
+    sanctioned: 'लोन की राशि',
+    chargesToLender: 'लेंडर के शुल्क, जीएसटी सहित',
+    chargesToThirdParties: 'तीसरे पक्ष के शुल्क, जीएसटी सहित',
+    netDisbursed: 'आपको मिलने वाली राशि',
+    emis: 'मासिक किस्तें',
+    totalInterest: 'कुल ब्याज',
+    totalRepayment: 'कुल भुगतान',
+    allInApr: 'सभी शुल्कों के साथ एपीआर',
+    computationNote:
+      'एपीआर उस मासिक दर का 12 गुना है जिस पर आपकी किस्तें, घटते बकाये के हिसाब से, ठीक उतनी राशि चुकाती हैं जितनी आपको मिली (आंतरिक प्रतिफल दर)।',
+
+    schedule: 'किस्तों की सूची',
+    number: 'क्रम',
+    opening: 'बकाया',
+    principal: 'मूलधन',
+    interest: 'ब्याज',
+    instalment: 'किस्त',
+    roundingNote:
+      'हर आँकड़ा पूरे रुपये में दिखाया गया है, इसलिए किसी पंक्ति के जोड़ में ₹1 का और कुल में कुछ रुपयों का फ़र्क हो सकता है।',
+  },
+});

@@ -1,3 +1,6 @@
 import { defineText } from './define-text.ts';
 
-export const offersText = defineText({ en: {}, hi: {} });
+export const offersText = defineText({
+  en: { agreement: { title: 'Loan agreement' } },
+  hi: { agreement: { title: 'लोन समझौता' } },
+});

@@ -8,9 +8,11 @@ export const offersMigration = `
     "existingEmis" bigint not null,
     declines json not null,
     alternatives json not null,
-    "searchedOn" date not null
+    "offerIds" uuid[] not null,
+    "searchedOn" date not null,
+    "validUntil" date not null
   );
-  create index on offer_searches ("searchedOn");
+  create index on offer_searches ("validUntil");
 
   create table offers (
     id uuid primary key default gen_random_uuid(),
@@ -21,6 +23,7 @@ export const offersMigration = `
     "tierCode" text not null,
     "originalOfferId" uuid unique references offers on delete cascade,
     lender json not null,
+    "platformOfficer" json not null,
     terms json not null,
     price json not null,
     "agreementHtml" json not null,

@@ -1,7 +1,7 @@
 import type { Decline } from '@app/core/api/offers.ts';
 import type { Day } from '@app/core/calendar.ts';
 import type { Alternative } from '@app/core/offers/alternatives.ts';
-import type { LenderDetails } from '@app/core/offers/catalogue.ts';
+import type { GrievanceOfficer, LenderDetails } from '@app/core/offers/catalogue.ts';
 import type { OfferPrice } from '@app/core/offers/pricing.ts';
 import type { OfferTerms, TranslatedText } from '@app/core/offers/terms.ts';
 import type { Generated } from 'kysely';
@@ -18,7 +18,10 @@ export interface OffersTables {
     existingEmis: number;
     declines: Json<Decline[]>;
     alternatives: Json<Alternative[]>;
+    offerIds: string[];
     searchedOn: Day;
+    /** The last day of its longest-lived offer, or `searchedOn` if it has none. */
+    validUntil: Day;
   };
   /** Only `appliedAt` is ever updated. */
   offers: {
@@ -33,6 +36,8 @@ export interface OffersTables {
     originalOfferId: string | null;
     /** The lender's details on the day of the offer, as its Key Facts Statement shows them. */
     lender: Json<LenderDetails>;
+    /** Our grievance officer on that day. */
+    platformOfficer: Json<GrievanceOfficer>;
     terms: Json<OfferTerms>;
     price: Json<OfferPrice>;
     agreementHtml: Json<TranslatedText>;

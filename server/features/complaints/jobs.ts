@@ -1,3 +1,6 @@
-import type { Job } from '../../jobs/job.ts';
+import { implementSweep, type Job } from '../../jobs/job.ts';
+import { notifyOverdueComplaints } from './service.ts';
 
-export const complaintsJobs: Job[] = [];
+export const complaintsJobs: Job[] = [
+  implementSweep('notify-overdue-complaints', notifyOverdueComplaints),
+];

@@ -1,10 +1,10 @@
 import type { LenderDetails } from '@app/core/offers/catalogue.ts';
 import type { LenderPolicy } from '@app/core/offers/matching.ts';
 import type { Selectable } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
 import type { LendersTables } from '../../db/tables/lenders.ts';
-import { DETAIL_COLUMNS } from './rows.ts';
+import type { LenderConnection } from '../../ports/lender-gateway.ts';
+import { selectLenderDetails } from './directory.ts';
 
 const CONNECTION_COLUMNS = [
   'id',
@@ -18,12 +18,6 @@ type ConnectionRow = Pick<
   Selectable<LendersTables['lenders']>,
   (typeof CONNECTION_COLUMNS)[number]
 >;
-
-export interface LenderConnection {
-  endpointUrl: string;
-  /** Newest first. The previous secret follows for a while after a rotation. */
-  secrets: string[];
-}
 
 export interface QuotingLender extends LenderPolicy {
   id: string;
@@ -61,16 +55,7 @@ export async function listQuotingLenders(context: Context): Promise<QuotingLende
   const rows = await context.db
     .selectFrom('lenders')
     .select([...CONNECTION_COLUMNS, 'name', 'rules', 'tiers'])
-    .select((eb) =>
-      jsonObjectFrom(
-        eb
-          .selectFrom('lenders as details')
-          .select(DETAIL_COLUMNS)
-          .whereRef('details.id', '=', 'lenders.id'),
-      )
-        .$notNull()
-        .as('details'),
-    )
+    .select((eb) => selectLenderDetails(context, eb.ref('lenders.id')).as('details'))
     .where('isActive', 'is', true)
     .orderBy('name')
     .execute();

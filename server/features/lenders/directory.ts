@@ -1,13 +1,22 @@
 import type { Partner } from '@app/core/api/lenders.ts';
+import type { GrievanceOfficer, LenderDetails } from '@app/core/offers/catalogue.ts';
 import type { LenderPolicy } from '@app/core/offers/matching.ts';
-import type { RawBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Expression, RawBuilder } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
 import { DETAIL_COLUMNS } from './rows.ts';
 
 export interface NamedPolicy extends LenderPolicy {
   id: string;
   name: string;
+}
+
+export function getPlatformOfficer({ settings }: Context): GrievanceOfficer {
+  return {
+    name: settings.GRIEVANCE_OFFICER_NAME,
+    phone: settings.GRIEVANCE_OFFICER_PHONE,
+    email: settings.GRIEVANCE_OFFICER_EMAIL,
+  };
 }
 
 export function listPartners({ db }: Context): Promise<Partner[]> {
@@ -27,4 +36,23 @@ export function selectActivePolicies({ db }: Context): RawBuilder<NamedPolicy[]>
       .where('isActive', 'is', true)
       .orderBy('name'),
   );
+}
+
+/** An expression for what a borrower may see of the lender that an outer column refers to. */
+export function selectLenderDetails(
+  { db }: Context,
+  lenderId: Expression<string>,
+): RawBuilder<LenderDetails> {
+  return jsonObjectFrom(
+    db.selectFrom('lenders as details').select(DETAIL_COLUMNS).where('details.id', '=', lenderId),
+  ).$notNull();
+}
+
+export async function isKnownLender({ db }: Context, lenderId: string): Promise<boolean> {
+  const lender = await db
+    .selectFrom('lenders')
+    .select('id')
+    .where('id', '=', lenderId)
+    .executeTakeFirst();
+  return lender !== undefined;
 }

@@ -1,11 +1,13 @@
 export { loadCatalogue } from './catalogue.ts';
+export { getLenderConnection, listQuotingLenders, type QuotingLender } from './connections.ts';
 export {
-  getLenderConnection,
-  listQuotingLenders,
-  type LenderConnection,
-  type QuotingLender,
-} from './connections.ts';
-export { listPartners, selectActivePolicies, type NamedPolicy } from './directory.ts';
+  getPlatformOfficer,
+  isKnownLender,
+  listPartners,
+  selectActivePolicies,
+  selectLenderDetails,
+  type NamedPolicy,
+} from './directory.ts';
 export {
   deleteOldQuoteStats,
   listQuoteStats,

@@ -7,6 +7,7 @@ import { matchLender, type Match } from '@app/core/offers/matching.ts';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { LendersTables } from '../../db/tables/lenders.ts';
+import { isKnownLender } from './directory.ts';
 import { DETAIL_COLUMNS, insertMissingLenders, toSettingsColumns } from './rows.ts';
 
 /** How long the lender has to install a new secret. */
@@ -34,23 +35,18 @@ async function readSecret({ db, keyring }: Context, lenderId: string): Promise<B
 }
 
 async function updateLender(
-  { db }: Context,
+  context: Context,
   { lenderId, expectedVersion }: LenderVersion,
   columns: Updateable<LendersTables['lenders']>,
 ): Promise<void> {
-  const { numUpdatedRows } = await db
+  const { numUpdatedRows } = await context.db
     .updateTable('lenders')
     .set({ ...columns, version: expectedVersion + 1 })
     .where('id', '=', lenderId)
     .where('version', '=', expectedVersion)
     .executeTakeFirst();
   if (numUpdatedRows > 0n) return;
-  const lender = await db
-    .selectFrom('lenders')
-    .select('id')
-    .where('id', '=', lenderId)
-    .executeTakeFirst();
-  throw new ApiError(lender ? 'edit-conflict' : 'not-found');
+  throw new ApiError((await isKnownLender(context, lenderId)) ? 'edit-conflict' : 'not-found');
 }
 
 export function listLenderSettings({ db }: Context): Promise<StoredLender[]> {

@@ -1,3 +1,8 @@
-import type { Job } from '../../jobs/job.ts';
+import { implementSweep, type Job } from '../../jobs/job.ts';
+import { deleteOldQuoteStats } from '../lenders/service.ts';
+import { deleteExpiredOffers } from './service.ts';
 
-export const offersJobs: Job[] = [];
+export const offersJobs: Job[] = [
+  implementSweep('delete-expired-offers', deleteExpiredOffers),
+  implementSweep('delete-old-quote-stats', deleteOldQuoteStats),
+];

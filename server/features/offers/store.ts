@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import type { OfferSearch } from '@app/core/api/offers.ts';
+import { addDays, type Day } from '@app/core/calendar.ts';
+import type { LenderDetails } from '@app/core/offers/catalogue.ts';
+import { priceOffer } from '@app/core/offers/pricing.ts';
+import type { LenderTerms } from '@app/core/offers/terms.ts';
+import { getToday, runInTransaction, type Context } from '../../context.ts';
+import { getPlatformOfficer } from '../lenders/service.ts';
+import { lockBorrower } from '../profile/service.ts';
+
+/** How long an offer that was not applied for is still shown as expired. */
+const EXPIRED_RETENTION_DAYS = 30;
+
+export interface OfferOwner {
+  userId: string;
+  profileVersion: number;
+}
+
+/** Terms that are within the limits, and where they came from. */
+export interface Quote {
+  lenderId: string;
+  lender: LenderDetails;
+  quoteReference: string;
+  tierCode: string;
+  terms: LenderTerms;
+  issuedOn: Day;
+  originalOfferId?: string;
+}
+
+type SearchResult = Omit<OfferSearch, 'offers' | 'isProfileCurrent'> & { quotes: Quote[] };
+
+/** Returns the ids of the new offers. */
+export async function insertOffers(
+  context: Context,
+  owner: OfferOwner,
+  quotes: Quote[],
+): Promise<string[]> {
+  if (quotes.length === 0) return [];
+  const rows = quotes.map(({ lender, terms: { agreementHtml, ...terms }, ...source }) => ({
+    ...owner,
+    ...source,
+    id: randomUUID(),
+    lender: JSON.stringify(lender),
+    platformOfficer: JSON.stringify(getPlatformOfficer(context)),
+    terms: JSON.stringify(terms),
+    price: JSON.stringify(priceOffer(terms)),
+    agreementHtml: JSON.stringify(agreementHtml),
+    validUntil: terms.validUntil,
+  }));
+  await context.db.insertInto('offers').values(rows).execute();
+  return rows.map(({ id }) => id);
+}
+
+/** Drops the previous search's offers, but no counter-offer and none that was applied for. */
+export function replaceSearch(
+  context: Context,
+  owner: OfferOwner,
+  { quotes, declines, alternatives, ...search }: SearchResult,
+): Promise<void> {
+  return runInTransaction(context, async (context) => {
+    await lockBorrower(context, owner.userId);
+    await context.db
+      .deleteFrom('offers')
+      .where('userId', '=', owner.userId)
+      .where('appliedAt', 'is', null)
+      .where('originalOfferId', 'is', null)
+      .execute();
+    const row = {
+      ...owner,
+      ...search,
+      offerIds: await insertOffers(context, owner, quotes),
+      declines: JSON.stringify(declines),
+      alternatives: JSON.stringify(alternatives),
+      validUntil:
+        quotes
+          .map(({ terms }) => terms.validUntil)
+          .sort()
+          .at(-1) ?? search.searchedOn,
+    };
+    await context.db
+      .insertInto('offer_searches')
+      .values(row)
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet(row))
+      .execute();
+  });
+}
+
+export async function deleteExpiredOffers(context: Context): Promise<void> {
+  const { db } = context;
+  const cutoffDay = addDays(getToday(context), -EXPIRED_RETENTION_DAYS);
+  await db.deleteFrom('offer_searches').where('validUntil', '<', cutoffDay).execute();
+  await db
+    .deleteFrom('offers')
+    .where('appliedAt', 'is', null)
+    .where('validUntil', '<', cutoffDay)
+    .execute();
+}
