@@ -14,8 +14,3 @@ export type ScoreBandName = ScoreBand['name'];
 export function getScoreBand(score: number): ScoreBand {
   return SCORE_BANDS.findLast((band) => score >= band.minScore) ?? SCORE_BANDS[0];
 }
-
-/** Returns null for a score in the top band. */
-export function findNextScoreBand(score: number): ScoreBand | null {
-  return SCORE_BANDS.find((band) => band.minScore > score) ?? null;
-}

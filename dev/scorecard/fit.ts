@@ -21,7 +21,7 @@ const MIN_WEIGHTS: Record<FittedCharacteristic, number> = {
   currentLateness: 0.3,
   worstLateness: 0.1,
   lateMonths: 0.1,
-  cardUse: 0.12,
+  cardUse: 0.05,
   billSharePaid: 0.05,
   cardInactivity: 0,
 };

@@ -17,24 +17,32 @@ export function getArrears(account: ReportAccount): number {
   return Math.max(0, account.overdueAmount ?? 0);
 }
 
-/** A payment goes to the oldest arrears first, so days past due fall in proportion. */
-export function applyPayment(account: ReportAccount, amount: number): ReportAccount {
+export function hasArrears(account: ReportAccount): boolean {
+  return getArrears(account) > 0 || getCurrentDpd(account) > 0;
+}
+
+/** Lowers the balance and leaves any arrears as they are. */
+export function payBalance(account: ReportAccount, amount: number): ReportAccount {
   if (amount <= 0) return account;
-  const arrears = getArrears(account);
-  const paidAccount = {
+  return {
     ...account,
     balance: Math.max(0, Math.max(getDebt(account), getWrittenOffDues(account)) - amount),
     lastPaymentAmount: hasReportedPayment(account) ? getLastPayment(account) + amount : null,
   };
-  if (arrears === 0) return paidAccount;
+}
+
+/** The oldest instalments are paid first, so days past due fall in proportion. */
+export function payArrears(account: ReportAccount, amount: number): ReportAccount {
+  const arrears = getArrears(account);
+  if (amount <= 0 || arrears === 0) return account;
   const overdueAmount = Math.max(0, arrears - amount);
-  const dpd = Math.ceil(((account.dpd ?? 0) * overdueAmount) / arrears);
-  return { ...paidAccount, overdueAmount, dpd };
+  const dpd = Math.ceil((account.dpd ?? 0) * (overdueAmount / arrears));
+  return { ...payBalance(account, arrears - overdueAmount), overdueAmount, dpd };
 }
 
 /** Also clears an account that is reported late with no overdue amount. */
 export function clearArrears(account: ReportAccount): ReportAccount {
-  return { ...applyPayment(account, getArrears(account)), overdueAmount: 0, dpd: 0 };
+  return { ...payArrears(account, getArrears(account)), overdueAmount: 0, dpd: 0 };
 }
 
 /** A lender closes an account only once it is paid in full. */

@@ -3,11 +3,12 @@ import { listPaymentMonths } from '../obligations.ts';
 import type { ReportAccount } from '../report.ts';
 import {
   appendMonths,
-  applyPayment,
   clearArrears,
   closeAccount,
   createPersonalLoan,
   missPayment,
+  payArrears,
+  payBalance,
 } from './account-changes.ts';
 import { computeRisk, type CreditRecord } from './scorecard.ts';
 
@@ -16,8 +17,10 @@ const NEW_LOAN_ID = 'simulated-loan';
 /** What a borrower does today, and how long they then wait. Any parts can be combined. */
 export interface Scenario {
   clearedAccountIds?: string[];
-  /** Rupees by account id, paid after any arrears are cleared. */
-  payments?: Record<string, number>;
+  /** Rupees by account id, paid toward arrears. */
+  arrearsPayments?: Record<string, number>;
+  /** Rupees by account id, paid toward the rest of a card's balance. */
+  cardPayments?: Record<string, number>;
   closedAccountIds?: string[];
   /** With `waitMonths`, the missed payment is made up in the first month. */
   missedAccountIds?: string[];
@@ -30,7 +33,8 @@ function applyToAccount(original: ReportAccount, scenario: Scenario, today: Day)
   // The history is fixed first, so that a payment never erases lateness already reported.
   let account = { ...original, history: listPaymentMonths(original, today) };
   if (scenario.clearedAccountIds?.includes(id)) account = clearArrears(account);
-  account = applyPayment(account, scenario.payments?.[id] ?? 0);
+  account = payArrears(account, scenario.arrearsPayments?.[id] ?? 0);
+  account = payBalance(account, scenario.cardPayments?.[id] ?? 0);
   if (scenario.closedAccountIds?.includes(id)) return closeAccount(account, today);
 
   const accountToday = scenario.missedAccountIds?.includes(id)

@@ -1,3 +1,12 @@
-import type { Route } from '../../http/route.ts';
+import { planApi } from '@app/core/api/plan.ts';
+import { implementEndpoint, type Route } from '../../http/route.ts';
+import { findPlan, updateStepStatus } from './service.ts';
 
-export const planRoutes: Route[] = [];
+export const planRoutes: Route[] = [
+  implementEndpoint(planApi.getPlan, async (context, { userId }) => ({
+    plan: await findPlan(context, userId),
+  })),
+  implementEndpoint(planApi.updateStep, async (context, { userId, params, body }) => ({
+    steps: await updateStepStatus(context, userId, params.stepId, body.status),
+  })),
+];
