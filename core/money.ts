@@ -27,6 +27,12 @@ export function formatRupees(amount: number): string {
   return `${sign}₹${groupDigits(rupees)}`;
 }
 
+/** Formats a non-negative amount as ₹8,884.88. */
+export function formatRupeesWithPaise(amount: number): string {
+  const paise = roundRupees(amount * 100);
+  return `${formatRupees(Math.floor(paise / 100))}.${String(paise % 100).padStart(2, '0')}`;
+}
+
 export function formatPercent(percent: number): string {
   return `${roundPercent(percent)}%`;
 }

@@ -26,12 +26,15 @@ export const foreclosureFormSchema = z
       message: 'instalment-range',
     },
   );
+export type ForeclosureFormInput = z.input<typeof foreclosureFormSchema>;
+export type ForeclosureForm = z.output<typeof foreclosureFormSchema>;
 
 export const prepaymentFormSchema = foreclosureFormSchema.safeExtend({
   prepaymentAmount: paymentField,
   frequency: z.enum(PREPAYMENT_FREQUENCIES),
   reduction: z.enum(PREPAYMENT_REDUCTIONS),
 });
+export type PrepaymentForm = z.output<typeof prepaymentFormSchema>;
 
 export const affordabilityFormSchema = z.object({
   emi: paymentField,

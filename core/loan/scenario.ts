@@ -28,6 +28,7 @@ export const scenarioSchema = z
     { path: ['otherCharges'], message: 'charges-exceed-amount' },
   );
 
+export type ScenarioInput = z.input<typeof scenarioSchema>;
 export type Scenario = z.output<typeof scenarioSchema>;
 
 export interface ScenarioQuote extends LoanQuote {
@@ -59,4 +60,19 @@ export function findLowestIndexes(quotes: LoanQuote[], measure: keyof LoanQuote)
   const lowestValue = Math.min(...quotes.map((quote) => quote[measure]));
   const indexes = quotes.flatMap((quote, index) => (quote[measure] === lowestValue ? [index] : []));
   return indexes.length === quotes.length ? [] : indexes;
+}
+
+/** Returns the gap between the two lowest total costs, or 0 for fewer than two quotes. */
+export function computeCheapestMargin(quotes: LoanQuote[]): number {
+  const costs = quotes.map(({ totalCost }) => totalCost).sort((first, second) => first - second);
+  const [lowestCost = 0, secondLowestCost = lowestCost] = costs;
+  return secondLowestCost - lowestCost;
+}
+
+/** When false, total cost favours the smaller or shorter loan regardless of its price. */
+export function haveSameAmountAndTenure(scenarios: Scenario[]): boolean {
+  const [first] = scenarios;
+  return scenarios.every(
+    ({ amount, tenureMonths }) => amount === first?.amount && tenureMonths === first.tenureMonths,
+  );
 }

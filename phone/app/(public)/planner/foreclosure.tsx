@@ -1,0 +1,1 @@
+export { ForeclosureScreen as default } from '../../../features/calculator/foreclosure-screen.tsx';

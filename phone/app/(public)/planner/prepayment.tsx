@@ -1,0 +1,1 @@
+export { PrepaymentScreen as default } from '../../../features/calculator/prepayment-screen.tsx';

@@ -1,0 +1,1 @@
+export { QuoteCheckScreen as default } from '../../../features/calculator/quote-check-screen.tsx';

@@ -1,0 +1,1 @@
+export { CalculatorTabScreen as default } from '../../../features/calculator/calculator-screen.tsx';

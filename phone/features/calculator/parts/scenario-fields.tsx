@@ -1,0 +1,72 @@
+import { GST_PCT } from '@app/core/loan/charges.ts';
+import type { Scenario, ScenarioInput } from '@app/core/loan/scenario.ts';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionRow,
+  Card,
+  FormRupeeField,
+  FormSliderField,
+  FormSwitchRow,
+} from '../../../ui/index.ts';
+import type { LiveForm } from '../use-live-form.ts';
+import { LOAN_SLIDERS } from './field-presets.ts';
+
+export type ScenarioForm = LiveForm<ScenarioInput, Scenario>;
+
+export function ScenarioFields({ form }: { form: ScenarioForm }): ReactNode {
+  const { t } = useTranslation('calculator');
+  const { control } = form;
+  const [hasOtherCharges, setHasOtherCharges] = useState(
+    () => form.getValues('otherCharges') !== '0',
+  );
+  return (
+    <Card gap="none">
+      <FormSliderField
+        control={control}
+        name="amount"
+        label={t('fields.amount')}
+        {...LOAN_SLIDERS.amount}
+      />
+      <FormSliderField
+        control={control}
+        name="tenureMonths"
+        label={t('fields.tenureMonths')}
+        {...LOAN_SLIDERS.tenureMonths}
+      />
+      <FormSliderField
+        control={control}
+        name="ratePa"
+        label={t('fields.ratePa')}
+        {...LOAN_SLIDERS.ratePa}
+      />
+      <FormSliderField
+        control={control}
+        name="feePct"
+        label={t('fields.feePct')}
+        {...LOAN_SLIDERS.feePct}
+      />
+      <FormSwitchRow
+        control={control}
+        name="hasGst"
+        label={t('fields.hasGst', { gstPct: GST_PCT })}
+      />
+      {hasOtherCharges ? (
+        <FormRupeeField
+          selectTextOnFocus
+          control={control}
+          name="otherCharges"
+          label={t('fields.otherCharges')}
+          hint={t('fields.otherChargesHint')}
+        />
+      ) : (
+        <ActionRow
+          icon={Plus}
+          label={t('fields.addOtherCharges')}
+          onPress={() => setHasOtherCharges(true)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { createLineField } from '@app/core/api/fields.ts';
+import { EXAMPLE_SCENARIO, type ScenarioInput } from '@app/core/loan/scenario.ts';
+import { groupDigits } from '@app/core/money.ts';
+import { readRupees } from '@app/core/typed-input.ts';
+import { router, useLocalSearchParams } from 'expo-router';
+import { z } from 'zod';
+
+export type PlannerPath =
+  | '/emi-calculator'
+  | '/planner/schedule'
+  | '/planner/prepayment'
+  | '/planner/foreclosure'
+  | '/planner/affordability'
+  | '/planner/quote-check'
+  | '/planner/example';
+
+const MAX_LENDER_NAME_LENGTH = 100;
+
+function groupRupeeText(text: string): string {
+  const reading = readRupees(text);
+  return reading.ok ? groupDigits(reading.value) : text;
+}
+
+/** Values stay text, so that an invalid one reaches its field and shows its problem there. */
+const scenarioParamsSchema = z.object({
+  amount: z.string().catch(String(EXAMPLE_SCENARIO.amount)).transform(groupRupeeText),
+  tenureMonths: z.string().catch(String(EXAMPLE_SCENARIO.tenureMonths)),
+  ratePa: z.string().catch(String(EXAMPLE_SCENARIO.ratePa)),
+  feePct: z.string().catch(String(EXAMPLE_SCENARIO.feePct)),
+  hasGst: z.stringbool().catch(EXAMPLE_SCENARIO.hasGst),
+  otherCharges: z.string().catch(String(EXAMPLE_SCENARIO.otherCharges)).transform(groupRupeeText),
+  lenderName: createLineField(MAX_LENDER_NAME_LENGTH).optional().catch(undefined),
+});
+
+/** A missing parameter takes its value from the worked example. */
+export function useScenarioParams(): z.output<typeof scenarioParamsSchema> {
+  return scenarioParamsSchema.parse(useLocalSearchParams());
+}
+
+export function openWithScenario(
+  pathname: PlannerPath,
+  scenario: ScenarioInput,
+  lenderName?: string,
+): void {
+  router.push({ pathname, params: { ...scenario, hasGst: String(scenario.hasGst), lenderName } });
+}
