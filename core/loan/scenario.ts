@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { roundPercent } from '../money.ts';
+import type { LoanTerms } from './annuity.ts';
 import { computeCharge, type Charge } from './charges.ts';
 import {
   chargesField,
@@ -7,6 +9,7 @@ import {
   ratePaField,
   tenureMonthsField,
 } from './fields.ts';
+import { isInRange, LOAN_LIMITS } from './limits.ts';
 import { quoteLoan, type LoanQuote } from './quote.ts';
 
 export const MAX_SAVED_SCENARIOS = 3;
@@ -49,6 +52,28 @@ export function quoteScenario(scenario: Scenario): ScenarioQuote {
   const processingCharge = computeCharge(scenario.amount, scenario.feePct, scenario.hasGst);
   const upfrontCharges = processingCharge.total + scenario.otherCharges;
   return { ...quoteLoan({ ...scenario, upfrontCharges }), processingCharge, upfrontCharges };
+}
+
+/**
+ * Converts an offer to a scenario whose charges sum to exactly `upfrontCharges`. A `processingFee`
+ * that the fee field cannot express, such as a flat fee, goes into `otherCharges`.
+ */
+export function createScenario(
+  terms: LoanTerms,
+  processingFee: number,
+  upfrontCharges: number,
+): Scenario {
+  const { amount, tenureMonths, ratePa } = terms;
+  const feePct = roundPercent((processingFee / amount) * 100);
+  const charge = computeCharge(amount, feePct);
+  const isPercentageFee =
+    charge.fee === processingFee &&
+    charge.total <= upfrontCharges &&
+    isInRange(feePct, LOAN_LIMITS.feePct);
+  const charges = isPercentageFee
+    ? { feePct, otherCharges: upfrontCharges - charge.total }
+    : { feePct: 0, otherCharges: upfrontCharges };
+  return { amount, tenureMonths, ratePa, hasGst: true, ...charges };
 }
 
 export function isSameScenario(first: Scenario, second: Scenario): boolean {

@@ -2,6 +2,7 @@ import {
   floorRupees,
   formatPercent,
   formatRupees,
+  formatRupeesWithPaise,
   groupDigits,
   roundPercent,
   roundRupees,
@@ -55,4 +56,11 @@ test.each([
   [16.556, '16.56%'],
 ])('formatPercent(%d) is %s', (percent, expected) => {
   expect(formatPercent(percent)).toBe(expected);
+});
+
+test.each([
+  [8_884.878, '₹8,884.88'],
+  [999.999, '₹1,000.00'],
+])('formatRupeesWithPaise(%d) is %s', (amount, expected) => {
+  expect(formatRupeesWithPaise(amount)).toBe(expected);
 });

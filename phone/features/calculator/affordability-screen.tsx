@@ -19,7 +19,7 @@ import { LOAN_SLIDERS } from './parts/field-presets.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
-import { openWithScenario, useScenarioParams } from './route-params.ts';
+import { openWithScenario, useScenarioParams } from './parts/route-params.ts';
 import { useLiveForm } from './use-live-form.ts';
 
 const DEFAULT_EMI = '5,000';

@@ -12,7 +12,7 @@ import { ScenarioComparison } from './parts/scenario-comparison.tsx';
 import { ScenarioFields } from './parts/scenario-fields.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { ToolLinks } from './parts/tool-links.tsx';
-import { useScenarioParams } from './route-params.ts';
+import { useScenarioParams } from './parts/route-params.ts';
 import { useLiveForm } from './use-live-form.ts';
 
 function ScenarioResult({ values }: { values: Scenario }): ReactNode {

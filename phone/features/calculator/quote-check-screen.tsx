@@ -8,7 +8,7 @@ import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
 import { FlatRateResult, InstalmentsResult } from './parts/quote-check-results.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
-import { useScenarioParams } from './route-params.ts';
+import { useScenarioParams } from './parts/route-params.ts';
 import { useLiveForm } from './use-live-form.ts';
 
 const QUOTE_KINDS = ['flatRate', 'instalments'] as const;

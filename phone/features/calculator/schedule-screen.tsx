@@ -19,7 +19,7 @@ import {
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { ScheduleTable } from './parts/schedule-table.tsx';
 import { ShareScheduleButtons } from './parts/share-schedule-buttons.tsx';
-import { useScenarioParams } from './route-params.ts';
+import { useScenarioParams } from './parts/route-params.ts';
 
 /** Uses the device's clock, because the calculator works without the server. */
 function getDefaultDateText(): string {

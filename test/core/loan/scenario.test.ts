@@ -1,11 +1,16 @@
+import { quoteLoan } from '@app/core/loan/quote.ts';
 import {
+  computeCheapestMargin,
+  createScenario,
   EXAMPLE_SCENARIO,
   findLowestIndexes,
   isSameScenario,
   quoteScenario,
   scenarioSchema,
 } from '@app/core/loan/scenario.ts';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { PROPERTY_OPTIONS, termsArbitrary } from './arbitraries.ts';
 
 const parseScenario = (overrides) =>
   scenarioSchema.safeParse({ ...EXAMPLE_SCENARIO, ...overrides });
@@ -106,5 +111,39 @@ describe('findLowestIndexes', () => {
   ])('returns $expected for the rates $rates', ({ rates, expected }) => {
     const quotes = rates.map((ratePa) => quoteVariant({ ratePa }));
     expect(findLowestIndexes(quotes, 'totalCost')).toEqual(expected);
+  });
+});
+
+describe('computeCheapestMargin', () => {
+  test.each([
+    { charges: [900, 100, 350], expected: 250 },
+    { charges: [100, 900, 100], expected: 0 },
+    { charges: [100], expected: 0 },
+  ])('returns $expected for the charges $charges', ({ charges, expected }) => {
+    const quotes = charges.map((otherCharges) => quoteVariant({ otherCharges }));
+    expect(computeCheapestMargin(quotes)).toBe(expected);
+  });
+});
+
+describe('createScenario', () => {
+  test('separates a percentage fee and its GST from the other charges', () => {
+    expect(createScenario(EXAMPLE_SCENARIO, 2_000, 3_110)).toMatchObject({
+      feePct: 2,
+      otherCharges: 750,
+    });
+  });
+
+  test('yields a valid scenario with the figures of the offer', async () => {
+    const property = fc.property(
+      termsArbitrary,
+      fc.nat(2_000),
+      fc.nat(2_000),
+      (terms, processingFee, remainingCharges) => {
+        const upfrontCharges = processingFee + remainingCharges;
+        const scenario = scenarioSchema.parse(createScenario(terms, processingFee, upfrontCharges));
+        expect(quoteScenario(scenario)).toMatchObject(quoteLoan({ ...terms, upfrontCharges }));
+      },
+    );
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });

@@ -15,7 +15,7 @@ import {
   Text,
   useTheme,
 } from '../../../ui/index.ts';
-import { openWithScenario } from '../route-params.ts';
+import { openWithScenario } from './route-params.ts';
 import type { SavedScenario } from '../use-saved-scenarios.ts';
 import { ScrollingTable } from './scrolling-table.tsx';
 

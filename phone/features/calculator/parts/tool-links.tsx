@@ -7,7 +7,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, Section } from '../../../ui/index.ts';
-import { openWithScenario } from '../route-params.ts';
+import { openWithScenario } from './route-params.ts';
 import type { ScenarioForm } from './scenario-fields.tsx';
 
 /** These validate the loan against their own limits, so they open with the text as typed. */
