@@ -17,7 +17,7 @@ import {
 } from './fields.ts';
 
 export const disputesErrors = {
-  'item-not-on-report': 409,
+  'item-not-on-report': 404,
   'dispute-already-open': 409,
   'dispute-already-filed': 409,
   'dispute-not-filed': 409,

@@ -3,7 +3,7 @@ import { getDaysPastDue, isCard, isReviewEnquiry } from '../codes.ts';
 import type { ReportAccount, ReportEnquiry, ReportIdentity } from '../report.ts';
 import { isSameAddress, isSamePhone } from './contacts.ts';
 import type { Finding } from './findings.ts';
-import { toAccountItem, toEnquiryItem, type BorrowerIdentity } from './items.ts';
+import { toAccountItem, toEnquiryItem } from './items.ts';
 import { listUnknownValues, type KnownItems } from './known-items.ts';
 
 /** Splits the late months at each on-time month. An unreported month does not end a run. */
@@ -63,7 +63,7 @@ export function findNewEnquiries(
 /** The number that the borrower signs in with is known to be theirs. */
 export function findNewContacts(
   { addresses, phones }: ReportIdentity,
-  { mobile }: BorrowerIdentity,
+  mobile: string | null,
   knownItems: KnownItems,
 ): Finding[] {
   const ownPhones = mobile === null ? knownItems.phones : [mobile, ...knownItems.phones];

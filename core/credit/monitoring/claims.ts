@@ -1,6 +1,8 @@
 // A claim is the borrower's statement that a loan is closed.
 import { addDays, type Day } from '../../calendar.ts';
 import type { ReportAccount } from '../report.ts';
+import type { Finding } from './findings.ts';
+import { toAccountItem } from './items.ts';
 import { isSameLender, isSimilarLender } from './lender-names.ts';
 
 /** The time that a lender has to report a closure. */
@@ -19,9 +21,12 @@ export interface ClaimedAccount {
   last4: string | null;
 }
 
-export interface ClaimResult {
+export interface CheckedClaim extends ClaimedAccount {
+  typeCode: string | null;
+  closedOn: Day;
   verdict: ClaimVerdict;
   pendingReason: PendingReason | null;
+  reportedStatus: ReportAccount['status'] | null;
 }
 
 /** Among several matches, prefers the lender's exact name and then an entry that is not closed. */
@@ -38,16 +43,50 @@ export function findClaimedAccount(
   return candidates.find(({ status }) => status !== 'closed') ?? candidates[0] ?? null;
 }
 
-export function judgeClaim(
-  closedOn: Day,
-  account: Pick<ReportAccount, 'status' | 'reportedOn'> | null,
-  pulledOn: Day,
-): ClaimResult {
-  if (account === null) return { verdict: 'pending', pendingReason: 'no-matching-account' };
-  if (account.status === 'closed') return { verdict: 'ok', pendingReason: null };
+function judgeClosure(closedOn: Day, account: ReportAccount, pulledOn: Day): ClaimVerdict {
+  if (account.status === 'closed') return 'ok';
   const hasLenderReported = account.reportedOn !== null && account.reportedOn > closedOn;
   const isGraceOver = pulledOn >= addDays(closedOn, REPORTING_GRACE_DAYS);
-  return hasLenderReported || isGraceOver
-    ? { verdict: 'mismatch', pendingReason: null }
-    : { verdict: 'pending', pendingReason: 'awaiting-lender' };
+  return hasLenderReported || isGraceOver ? 'mismatch' : 'pending';
+}
+
+export function checkClaim(
+  claim: CheckedClaim,
+  accounts: ReportAccount[],
+  pulledOn: Day,
+): CheckedClaim {
+  const account = findClaimedAccount(claim, accounts);
+  if (account === null) {
+    // A closed account leaves the report in time, which does not undo its verification.
+    if (claim.verdict === 'ok') return claim;
+    return {
+      ...claim,
+      verdict: 'pending',
+      pendingReason: 'no-matching-account',
+      reportedStatus: null,
+    };
+  }
+  const verdict = judgeClosure(claim.closedOn, account, pulledOn);
+  return {
+    accountId: account.id,
+    lender: account.lender,
+    last4: account.last4,
+    typeCode: account.typeCode,
+    closedOn: claim.closedOn,
+    verdict,
+    pendingReason: verdict === 'pending' ? 'awaiting-lender' : null,
+    reportedStatus: account.status,
+  };
+}
+
+export function findClosureMismatches(
+  claims: CheckedClaim[],
+  accounts: ReportAccount[],
+): Finding[] {
+  const mismatchedIds = new Set(
+    claims.filter(({ verdict }) => verdict === 'mismatch').map(({ accountId }) => accountId),
+  );
+  return accounts
+    .filter(({ id }) => mismatchedIds.has(id))
+    .map((account) => ({ cause: 'closure-mismatch', item: toAccountItem(account) }));
 }

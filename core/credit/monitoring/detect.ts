@@ -7,7 +7,7 @@ import { findAccountErrors, findIdentityErrors } from './report-errors.ts';
 
 export interface DetectionInput {
   snapshot: MonitoredSnapshot;
-  borrower: BorrowerIdentity;
+  borrower: BorrowerIdentity & { mobile: string | null };
   /** The first snapshot, in which nothing counts as a change. */
   isBaseline: boolean;
   knownItems: KnownItems;
@@ -37,7 +37,7 @@ export function detectFindings(input: DetectionInput): Finding[] {
   return [
     ...findAccountChanges(originalAccounts, knownItems),
     ...findNewEnquiries(input.newEnquiries, accounts),
-    ...findNewContacts(snapshot.identity, borrower, knownItems),
+    ...findNewContacts(snapshot.identity, borrower.mobile, knownItems),
     ...errors,
   ];
 }

@@ -1,7 +1,12 @@
 import { addDays, countDaysBetween, type Day } from '../../calendar.ts';
+import type { Correction } from './correction.ts';
 
 export const DISPUTE_STATUSES = ['raised', 'with-bureau', 'resolved', 'rejected'] as const;
 export type DisputeStatus = (typeof DISPUTE_STATUSES)[number];
+
+export function isDisputeOpen({ status }: { status: DisputeStatus }): boolean {
+  return status === 'raised' || status === 'with-bureau';
+}
 
 export const RESOLUTION_DAYS = 30;
 export const COMPENSATION_PER_DAY = 100;
@@ -30,17 +35,18 @@ export function computeDisputeClock(receivedOn: Day, stoppedOn: Day): DisputeClo
 interface DisputeProgress {
   receivedOn: Day | null;
   closedOn: Day | null;
-  /** Rejected, or resolved without the report being corrected. */
-  isUnsatisfactory: boolean;
+  status: DisputeStatus;
+  correction: Correction | null;
 }
 
 /** Returns the last day to go to the ombudsman, or null while there is no ground to. */
 export function findOmbudsmanDeadline(
-  { receivedOn, closedOn, isUnsatisfactory }: DisputeProgress,
+  { receivedOn, closedOn, status, correction }: DisputeProgress,
   today: Day,
 ): Day | null {
   if (receivedOn === null) return null;
   const { deadlineOn, daysOverdue } = computeDisputeClock(receivedOn, closedOn ?? today);
+  const isUnsatisfactory = status === 'rejected' || correction === 'not-corrected';
   if (daysOverdue === 0 && !isUnsatisfactory) return null;
   return addDays(closedOn ?? deadlineOn, OMBUDSMAN_WINDOW_DAYS);
 }

@@ -1,3 +1,4 @@
+import type { Day } from '../../calendar.ts';
 import type { DisputeReason } from './dispute-reasons.ts';
 import type { ReportItem } from './items.ts';
 
@@ -42,10 +43,27 @@ export const CAUSE_RULES = {
 export type AlertCause = keyof typeof CAUSE_RULES;
 export const ALERT_CAUSES = Object.keys(CAUSE_RULES) as AlertCause[];
 
+/** The causes that ask "was this you?", and so can mean fraud. */
+export const OWNERSHIP_CAUSES = ALERT_CAUSES.filter(
+  (cause) => CAUSE_RULES[cause].disputeReason === 'not-mine',
+);
+
+/** The causes that a dispute answers. An item that is not the borrower's is wrong in every way. */
+export function listCoveredCauses(reason: DisputeReason): AlertCause[] {
+  if (reason === 'not-mine') return ALERT_CAUSES;
+  return ALERT_CAUSES.filter((cause) => CAUSE_RULES[cause].disputeReason === reason);
+}
+
 /** Something in a report that deserves one alert. */
 export interface Finding {
   cause: AlertCause;
   item: ReportItem;
   /** Distinguishes findings with the same cause and item, such as two runs of late payments. */
   occurrence?: string;
+}
+
+/** The date of a new enquiry or the opening date of a new account. Null for other causes. */
+export function getOccurrenceDay({ cause, item }: Finding): Day | null {
+  if (item.kind === 'enquiry') return item.date;
+  return item.kind === 'account' && cause === 'new-account' ? item.openedOn : null;
 }

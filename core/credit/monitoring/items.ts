@@ -22,7 +22,6 @@ export interface MonitoredSnapshot {
 export interface BorrowerIdentity {
   fullName: string;
   birthDate: Day;
-  mobile: string | null;
 }
 
 const accountItemSchema = reportAccountSchema

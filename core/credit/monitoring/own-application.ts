@@ -1,5 +1,5 @@
 import { countDaysBetween, type Day } from '../../calendar.ts';
-import type { Finding } from './findings.ts';
+import { getOccurrenceDay, type Finding } from './findings.ts';
 import { isSameLender } from './lender-names.ts';
 
 /** An application can wait 30 days in each of its three active statuses. */
@@ -14,11 +14,11 @@ export interface OwnApplication {
   isApproved: boolean;
 }
 
-function canFollow({ cause, item }: Finding, application: OwnApplication): boolean {
-  const isPossible = cause === 'new-enquiry' || (cause === 'new-account' && application.isApproved);
-  if (!isPossible || !('lender' in item)) return false;
-  const day = item.kind === 'account' ? item.openedOn : item.date;
-  if (day === null) return false;
+function canFollow(finding: Finding, application: OwnApplication): boolean {
+  const { item } = finding;
+  const day = getOccurrenceDay(finding);
+  if (day === null || !('lender' in item)) return false;
+  if (item.kind === 'account' && !application.isApproved) return false;
   const dayCount = countDaysBetween(application.appliedOn, day);
   return (
     dayCount >= 0 &&

@@ -1,4 +1,4 @@
-import type { AlertCause, AlertStatus } from './findings.ts';
+import { OWNERSHIP_CAUSES, type AlertCause, type AlertStatus } from './findings.ts';
 
 /** In the order shown to a borrower without alerts. */
 export const TIPS = [
@@ -29,22 +29,23 @@ const TIPS_BY_CAUSE: Record<AlertCause, Tip[]> = {
   'late-before-opening': [],
 };
 
-const FRAUD_CAUSES: AlertCause[] = ['new-account', 'new-phone', 'new-address', 'new-enquiry'];
+interface AlertState {
+  cause: AlertCause;
+  status: AlertStatus;
+  isCleared: boolean;
+}
 
 /** Denied activity comes first, then the causes of unsettled alerts in TIPS_BY_CAUSE's order. */
-export function orderTips(alerts: { cause: AlertCause; status: AlertStatus }[]): Tip[] {
-  const hasFraud = alerts.some(
-    ({ cause, status }) => status === 'disputed' && FRAUD_CAUSES.includes(cause),
+export function orderTips(alerts: AlertState[]): Tip[] {
+  const unsettledAlerts = alerts.filter(
+    ({ status, isCleared }) => !isCleared && (status === 'open' || status === 'disputed'),
   );
-  const activeCauses = new Set<string>(
-    alerts
-      .filter(({ status }) => status === 'open' || status === 'disputed')
-      .map(({ cause }) => cause),
+  const hasFraud = unsettledAlerts.some(
+    ({ cause, status }) => status === 'disputed' && OWNERSHIP_CAUSES.includes(cause),
   );
-  const relevantTips = Object.entries(TIPS_BY_CAUSE)
-    .filter(([cause]) => activeCauses.has(cause))
+  const fraudTips: Tip[] = hasFraud ? ['report-fraud'] : [];
+  const causeTips = Object.entries(TIPS_BY_CAUSE)
+    .filter(([cause]) => unsettledAlerts.some((alert) => alert.cause === cause))
     .flatMap(([, tips]) => tips);
-  return [
-    ...new Set<Tip>([...(hasFraud ? ['report-fraud' as const] : []), ...relevantTips, ...TIPS]),
-  ];
+  return [...new Set([...fraudTips, ...causeTips, ...TIPS])];
 }

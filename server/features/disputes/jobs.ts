@@ -1,3 +1,6 @@
-import type { Job } from '../../jobs/job.ts';
+import { implementSweep, type Job } from '../../jobs/job.ts';
+import { notifyOverdueDisputes } from './overdue.ts';
 
-export const disputesJobs: Job[] = [];
+export const disputesJobs: Job[] = [
+  implementSweep('notify-overdue-disputes', notifyOverdueDisputes),
+];

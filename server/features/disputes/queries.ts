@@ -1,0 +1,78 @@
+import { MAX_LISTED_DISPUTES, type Dispute, type DisputeDetails } from '@app/core/api/disputes.ts';
+import { ApiError } from '@app/core/api/errors.ts';
+import {
+  computeDisputeClock,
+  findOmbudsmanDeadline,
+} from '@app/core/credit/monitoring/dispute-clock.ts';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { getToday, type Context } from '../../context.ts';
+
+export function decryptDetails(
+  { keyring }: Context,
+  { id, detailsEncrypted }: { id: string; detailsEncrypted: Buffer },
+): DisputeDetails {
+  const json = keyring.decrypt('disputes.detailsEncrypted', id, detailsEncrypted);
+  return JSON.parse(json.toString()) as DisputeDetails;
+}
+
+/** Open disputes come first. With `disputeId`, the list holds that dispute or nothing. */
+export async function listDisputes(
+  context: Context,
+  userId: string,
+  disputeId?: string,
+): Promise<Dispute[]> {
+  const rows = await context.db
+    .selectFrom('disputes')
+    .select((eb) => [
+      'id',
+      'reason',
+      'detailsEncrypted',
+      'status',
+      'raisedAt',
+      'receivedOn',
+      'filedBy',
+      'bureauReference',
+      'closedOn',
+      'closedBy',
+      'rejectReason',
+      'correction',
+      'correctionCheckedOn',
+      'version',
+      jsonArrayFrom(
+        eb
+          .selectFrom('dispute_proofs')
+          .innerJoin('files', 'files.id', 'fileId')
+          .select(['files.id', 'contentType', 'sizeBytes', 'uploadedAt'])
+          .whereRef('disputeId', '=', 'disputes.id')
+          .orderBy('uploadedAt'),
+      ).as('proofs'),
+    ])
+    .where((eb) => eb.and({ userId, id: disputeId }))
+    .orderBy((eb) => eb('closedOn', 'is not', null))
+    .orderBy('raisedAt', 'desc')
+    .limit(MAX_LISTED_DISPUTES)
+    .execute();
+
+  const today = getToday(context);
+  return rows.map((row) => {
+    const { detailsEncrypted, ...dispute } = row;
+    const { receivedOn, closedOn } = dispute;
+    const deadlineOn = findOmbudsmanDeadline(dispute, today);
+    return {
+      ...dispute,
+      ...decryptDetails(context, row),
+      clock: receivedOn === null ? null : computeDisputeClock(receivedOn, closedOn ?? today),
+      ombudsman: deadlineOn === null ? null : { deadlineOn, isExpired: deadlineOn < today },
+    };
+  });
+}
+
+export async function getDispute(
+  context: Context,
+  userId: string,
+  disputeId: string,
+): Promise<Dispute> {
+  const [dispute] = await listDisputes(context, userId, disputeId);
+  if (!dispute) throw new ApiError('not-found');
+  return dispute;
+}

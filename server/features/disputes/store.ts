@@ -1,0 +1,56 @@
+import type { Dispute } from '@app/core/api/disputes.ts';
+import { ApiError } from '@app/core/api/errors.ts';
+import type { Updateable } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { Tables } from '../../db/tables/index.ts';
+import { releaseFiles } from '../documents/service.ts';
+import { lockBorrower } from '../profile/service.ts';
+import { getDispute } from './queries.ts';
+
+/** Call it in a transaction. Throws unless the dispute is still open. */
+export async function lockOpenDispute(
+  context: Context,
+  userId: string,
+  disputeId: string,
+): Promise<Dispute> {
+  await lockBorrower(context, userId);
+  const dispute = await getDispute(context, userId, disputeId);
+  if (dispute.closedOn !== null) throw new ApiError('dispute-closed');
+  return dispute;
+}
+
+export async function deleteProofs(
+  context: Context,
+  filter: { disputeId: string; fileId?: string } | { userId: string },
+): Promise<void> {
+  const proofs = await context.db
+    .deleteFrom('dispute_proofs')
+    .using('disputes')
+    .whereRef('disputes.id', '=', 'disputeId')
+    .where((eb) => eb.and(filter))
+    .returning('fileId')
+    .execute();
+  await releaseFiles(
+    context,
+    proofs.map(({ fileId }) => fileId),
+  );
+}
+
+/** A change that closes the dispute also deletes its proofs. */
+export async function updateDispute(
+  context: Context,
+  disputeId: string,
+  changes: Updateable<Tables['disputes']>,
+): Promise<void> {
+  await context.db
+    .updateTable('disputes')
+    .set((eb) => ({ ...changes, version: eb('version', '+', 1) }))
+    .where('id', '=', disputeId)
+    .execute();
+  if (changes.closedOn) await deleteProofs(context, { disputeId });
+}
+
+export async function deleteDisputes(context: Context, userId: string): Promise<void> {
+  await deleteProofs(context, { userId });
+  await context.db.deleteFrom('disputes').where('userId', '=', userId).execute();
+}
