@@ -9,6 +9,7 @@ import { MAX_MESSAGE_LENGTH, nextStepSchema } from './lender-protocol.ts';
 export const applicationsErrors = {
   'application-already-active': 409,
   'application-not-withdrawable': 409,
+  'application-needs-mobile': 409,
   'messaging-closed': 409,
   'message-limit-reached': 409,
 } as const;
@@ -60,7 +61,7 @@ export const applicationSummarySchema = z.object({
 });
 export type ApplicationSummary = z.infer<typeof applicationSummarySchema>;
 
-/** Active applications, and those with an unread message or a recent decision. */
+/** The active applications, newest first. */
 export const homeApplicationsSchema = z.array(applicationSummarySchema);
 
 export const offerFiguresSchema = z.object({
@@ -77,7 +78,7 @@ export const offerFiguresSchema = z.object({
 export type OfferFigures = z.infer<typeof offerFiguresSchema>;
 
 const disbursalSchema = z.object({
-  amount: z.number(),
+  disbursedAmount: z.number(),
   disbursedOn: daySchema,
   firstDueOn: daySchema,
   /** The last day of the cooling-off period. */
@@ -137,6 +138,11 @@ const applicationPreviewSchema = z.object({
 });
 export type ApplicationPreview = z.infer<typeof applicationPreviewSchema>;
 
+export const applicationInputSchema = z.object({
+  offerId: idSchema,
+  consent: z.boolean('sharing-consent-required').refine(Boolean, 'sharing-consent-required'),
+});
+
 const applicationParams = z.object({ applicationId: idSchema });
 
 export const applicationsApi = {
@@ -153,7 +159,7 @@ export const applicationsApi = {
     path: '/v1/applications',
     summary: 'Apply for an offer. Repeating the request returns the same application',
     access: 'borrower',
-    body: z.object({ offerId: idSchema, consent: z.literal(true, 'required') }),
+    body: applicationInputSchema,
     response: applicationSchema,
   }),
   listApplications: defineEndpoint({

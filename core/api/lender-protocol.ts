@@ -4,13 +4,7 @@ import { lenderIdSchema, tierCodeSchema } from '../offers/catalogue.ts';
 import { lenderTermsSchema, offerTermsSchema } from '../offers/terms.ts';
 import { documentKindSchema } from './documents.ts';
 import { defineEndpoint } from './endpoint.ts';
-import {
-  createParagraphField,
-  daySchema,
-  idSchema,
-  languageSchema,
-  timestampSchema,
-} from './fields.ts';
+import { createParagraphField, daySchema, idSchema, timestampSchema } from './fields.ts';
 import { employmentTypeSchema } from './profile.ts';
 
 export const QUOTE_TIMEOUT_MS = 3000;
@@ -57,7 +51,6 @@ export const applicantSchema = z.object({
   monthlyIncome: z.int(),
   /** False when the bureau had no record against which to challenge the borrower. */
   isIdentityVerified: z.boolean(),
-  language: languageSchema,
 });
 export type Applicant = z.infer<typeof applicantSchema>;
 
@@ -117,7 +110,7 @@ const progressEventSchema = eventSchema.extend({
   status: z.enum(['under-review', 'approved']),
   nextStep: nextStepSchema.nullish(),
   /** Orders the events that change the next step and leave the status as it is. */
-  sequence: z.int32().min(0).nullish(),
+  sequence: z.int32().min(0).default(0),
   terms: agreedTermsSchema.nullish(),
   counterOffer: z.null('is allowed only with the status "rejected"').optional(),
 });

@@ -11,7 +11,7 @@ export const applicationsMigration = `
       ('submitted', 'under-review', 'approved', 'rejected', 'disbursed', 'withdrawn', 'expired')),
     "applicantEncrypted" bytea,
     "nextStep" json,
-    "nextStepSequence" integer not null default -1,
+    "nextStepSequence" integer,
     "rejectionReason" text,
     "counterOfferId" uuid references offers on delete set null,
     "disbursedAmount" integer check (("disbursedAmount" is not null) = (status = 'disbursed')),

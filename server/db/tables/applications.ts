@@ -27,7 +27,7 @@ export interface ApplicationsTables {
     applicantEncrypted: Buffer | null;
     nextStep: NullableJson<NextStep>;
     /** The lender's `sequence` on the event that last set `nextStep`. */
-    nextStepSequence: Generated<number>;
+    nextStepSequence: number | null;
     rejectionReason: string | null;
     counterOfferId: string | null;
     disbursedAmount: number | null;

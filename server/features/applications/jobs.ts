@@ -1,3 +1,11 @@
-import type { Job } from '../../jobs/job.ts';
+import { implementJob, implementSweep, type Job } from '../../jobs/job.ts';
+import { expireApplications } from './closure.ts';
+import { deliverNextItem } from './delivery.ts';
+import { deliverToLenderJob } from './outbox.ts';
 
-export const applicationsJobs: Job[] = [];
+export const applicationsJobs: Job[] = [
+  implementJob(deliverToLenderJob, (context, { applicationId }) =>
+    deliverNextItem(context, applicationId),
+  ),
+  implementSweep('expire-applications', expireApplications),
+];

@@ -46,7 +46,7 @@ export function withdrawConsent(
 export function selectHasConsent(
   context: Context,
   userId: string | Expression<string>,
-  scope: ConsentScope,
+  scope: { purpose: AccountPurpose } | { purpose: 'lender-sharing'; applicationId: string },
 ): RawBuilder<boolean> {
   const applicationId = 'applicationId' in scope ? scope.applicationId : null;
   const latestEventQuery = context.db

@@ -1,0 +1,154 @@
+import type {
+  Application,
+  ApplicationPreview,
+  DeliveryKind,
+  Delivery,
+  OfferFigures,
+} from '@app/core/api/applications.ts';
+import { DOCUMENT_KINDS } from '@app/core/api/documents.ts';
+import { ApiError } from '@app/core/api/errors.ts';
+import { describeDisbursal } from '@app/core/applications/disbursal.ts';
+import {
+  ACTIVE_STATUSES,
+  APPLICATION_EXPIRY_DAYS,
+  isActiveStatus,
+} from '@app/core/applications/status.ts';
+import { addDays, toDay } from '@app/core/calendar.ts';
+import { selectDisplayedAprs, type OfferPrice } from '@app/core/offers/pricing.ts';
+import type { OfferTerms } from '@app/core/offers/terms.ts';
+import type { RawBuilder } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { getToday, type Context } from '../../context.ts';
+import { DELIVERY_COLUMNS } from './outbox.ts';
+import type { BorrowerApplicationKey } from './store.ts';
+import { selectSummaries } from './summaries.ts';
+
+function toOfferFigures(offer: { id: string; terms: OfferTerms; price: OfferPrice }): OfferFigures {
+  const { amount, tenureMonths, ratePa, validUntil } = offer.terms;
+  const { emi, totalCost, netDisbursed } = offer.price;
+  const { apr } = selectDisplayedAprs(offer.price);
+  return {
+    id: offer.id,
+    amount,
+    tenureMonths,
+    ratePa,
+    emi,
+    apr,
+    totalCost,
+    netDisbursed,
+    validUntil,
+  };
+}
+
+function selectDelivery(
+  { db }: Context,
+  applicationId: string,
+  kind: DeliveryKind,
+): RawBuilder<Delivery | null> {
+  return jsonObjectFrom(
+    db
+      .selectFrom('lender_deliveries')
+      .select(DELIVERY_COLUMNS)
+      .where('applicationId', '=', applicationId)
+      .where('kind', '=', kind),
+  );
+}
+
+export async function getApplication(
+  context: Context,
+  { id, userId }: BorrowerApplicationKey,
+): Promise<Application> {
+  const historyQuery = context.db
+    .selectFrom('application_history')
+    .select(['status', 'recordedAt'])
+    .where('applicationId', '=', id)
+    .orderBy('id');
+  const row = await selectSummaries(context, userId)
+    .innerJoin('offers', 'offers.id', 'applications.offerId')
+    .select(['offerId', 'lender', 'terms', 'price', 'rejectionReason'])
+    .select(['disbursedAmount', 'disbursedOn', 'firstDueOn'])
+    .select((eb) => [
+      jsonArrayFrom(historyQuery).as('history'),
+      selectDelivery(context, id, 'application').$notNull().as('delivery'),
+      selectDelivery(context, id, 'withdrawal').as('withdrawalDelivery'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('offers as counter')
+          .select(['counter.id', 'counter.terms', 'counter.price'])
+          .whereRef('counter.id', '=', 'counterOfferId'),
+      ).as('counterOffer'),
+    ])
+    .where('applications.id', '=', id)
+    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+
+  const {
+    offerId,
+    terms,
+    price,
+    counterOffer,
+    disbursedAmount,
+    disbursedOn,
+    firstDueOn,
+    ...application
+  } = row;
+  const { status, updatedAt, lender } = application;
+  const today = getToday(context);
+  return {
+    ...application,
+    offer: toOfferFigures({ id: offerId, terms, price }),
+    expiresOn: isActiveStatus(status) ? addDays(toDay(updatedAt), APPLICATION_EXPIRY_DAYS) : null,
+    counterOffer: counterOffer && {
+      ...toOfferFigures(counterOffer),
+      isExpired: today > counterOffer.terms.validUntil,
+    },
+    disbursal:
+      disbursedAmount && disbursedOn && firstDueOn
+        ? describeDisbursal(
+            { disbursedAmount, disbursedOn, firstDueOn },
+            lender.coolingOffDays,
+            today,
+          )
+        : null,
+  };
+}
+
+export async function previewApplication(
+  { db }: Context,
+  userId: string,
+  offerId: string,
+): Promise<ApplicationPreview> {
+  const documentsQuery = db
+    .selectFrom('documents')
+    .select('kind')
+    .where('userId', '=', userId)
+    .where('isCurrent', '=', true)
+    .where('status', '!=', 'rejected');
+  const { lender, documents, ...preview } = await db
+    .selectFrom('offers')
+    .innerJoin('profiles', 'profiles.userId', 'offers.userId')
+    .select((eb) => [
+      'lender',
+      'isIdentityVerified',
+      jsonArrayFrom(documentsQuery).as('documents'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('applications')
+          .select(['applications.id', 'offerId'])
+          .where('applications.userId', '=', userId)
+          .whereRef('applications.lenderId', '=', 'offers.lenderId')
+          .where((eb) => eb('offerId', '=', offerId).or('status', 'in', ACTIVE_STATUSES))
+          .orderBy((eb) => eb('offerId', '=', offerId), 'desc')
+          .limit(1),
+      ).as('existingApplication'),
+    ])
+    .where('offers.id', '=', offerId)
+    .where('offers.userId', '=', userId)
+    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+  return {
+    ...preview,
+    lenderName: lender.name,
+    documentKinds: DOCUMENT_KINDS.filter((kind) =>
+      documents.some((document) => document.kind === kind),
+    ),
+  };
+}

@@ -1,0 +1,106 @@
+// The queue of what each lender has yet to receive. Call these under the borrower's lock.
+import type { DeliveryKind, DeliveryStatus } from '@app/core/api/applications.ts';
+import { z } from 'zod';
+import { getNow, type Context } from '../../context.ts';
+import { defineJobType, enqueueJob } from '../../jobs/job.ts';
+
+/** Its attempts cover our own faults. A lender's failures are counted on the outbox row. */
+export const deliverToLenderJob = defineJobType({
+  name: 'deliver-to-lender',
+  payloadSchema: z.object({ applicationId: z.string() }),
+  maxAttempts: 25,
+});
+
+export const UNDELIVERED_STATUSES: DeliveryStatus[] = ['pending', 'failed'];
+
+/** What a borrower sees of an item. */
+export const DELIVERY_COLUMNS = ['status', 'wasAttempted', 'failureCount'] as const;
+
+interface DeliveryFilter {
+  applicationId: string;
+  id?: string;
+  kind?: DeliveryKind;
+}
+
+export function scheduleDelivery(
+  context: Context,
+  applicationId: string,
+  delaySeconds = 0,
+): Promise<void> {
+  return enqueueJob(
+    context,
+    deliverToLenderJob,
+    { applicationId },
+    {
+      runAt: delaySeconds > 0 ? new Date(Date.now() + delaySeconds * 1000) : undefined,
+      jobKey: `${deliverToLenderJob.name}:${applicationId}`,
+      // Serialises an application's jobs. The 256 queues are shared, because graphile-worker
+      // scans every queue name when it fetches a job.
+      queueName: `${deliverToLenderJob.name}:${applicationId.slice(0, 2)}`,
+    },
+  );
+}
+
+export async function enqueueDelivery(
+  context: Context,
+  item: { applicationId: string; kind: DeliveryKind; messageId?: number },
+): Promise<void> {
+  await context.db
+    .insertInto('lender_deliveries')
+    .values({ ...item, createdAt: getNow(context) })
+    .execute();
+  await scheduleDelivery(context, item.applicationId);
+}
+
+/** Gives `status` to the rows that match `filter` and have one of `fromStatuses`. */
+export async function setDeliveryStatus(
+  { db }: Context,
+  filter: DeliveryFilter,
+  status: DeliveryStatus,
+  fromStatuses = UNDELIVERED_STATUSES,
+): Promise<void> {
+  await db
+    .updateTable('lender_deliveries')
+    .set((eb) => ({ status, version: eb('version', '+', 1) }))
+    .$if(status === 'pending', (query) => query.set({ failureCount: 0 }))
+    .where((eb) => eb.and(filter))
+    .where('status', 'in', fromStatuses)
+    .execute();
+}
+
+/** Starts a fresh series of attempts at once. */
+export async function requeueDeliveries(context: Context, filter: DeliveryFilter): Promise<void> {
+  await setDeliveryStatus(context, filter, 'pending');
+  await scheduleDelivery(context, filter.applicationId);
+}
+
+/** Covers an item that was cancelled while in flight, since the lender has it all the same. */
+export async function markDelivered(
+  context: Context,
+  filter: DeliveryFilter & { kind: DeliveryKind },
+): Promise<void> {
+  await setDeliveryStatus(context, filter, 'delivered', [...UNDELIVERED_STATUSES, 'cancelled']);
+  if (filter.kind === 'application') {
+    await context.db
+      .updateTable('applications')
+      .set({ deliveredAt: getNow(context), applicantEncrypted: null })
+      .where('id', '=', filter.applicationId)
+      .where('deliveredAt', 'is', null)
+      .execute();
+  }
+  await scheduleDelivery(context, filter.applicationId);
+}
+
+/** True once the application may have reached the lender, even if no attempt was acknowledged. */
+export async function wasApplicationAttempted(
+  { db }: Context,
+  applicationId: string,
+): Promise<boolean> {
+  const { wasAttempted } = await db
+    .selectFrom('lender_deliveries')
+    .select('wasAttempted')
+    .where('applicationId', '=', applicationId)
+    .where('kind', '=', 'application')
+    .executeTakeFirstOrThrow();
+  return wasAttempted;
+}

@@ -1,0 +1,138 @@
+// What operations can do about an undelivered item or a lender's event that was kept.
+import { ApiError } from '@app/core/api/errors.ts';
+import type { LenderEvent } from '@app/core/api/lender-protocol.ts';
+import { getNow, type Context } from '../../context.ts';
+import { stopSharing } from './closure.ts';
+import type { OutboxItem } from './delivery-requests.ts';
+import {
+  requeueDeliveries,
+  scheduleDelivery,
+  setDeliveryStatus,
+  UNDELIVERED_STATUSES,
+} from './outbox.ts';
+import type { EventResult } from './status-events.ts';
+import { notifyBorrower, runOnApplication, type LockedApplication } from './store.ts';
+import { applyLenderEvent } from './webhooks.ts';
+
+/** A row as the staff member last read it. */
+interface RowVersion {
+  id: string;
+  expectedVersion: number;
+}
+
+/** Runs `work` under the lock of the application that the row belongs to. */
+async function runOnParentApplication<Result>(
+  context: Context,
+  table: 'lender_deliveries' | 'lender_events',
+  rowId: string,
+  work: (context: Context, application: LockedApplication) => Promise<Result>,
+): Promise<Result> {
+  const key = await context.db
+    .selectFrom(table)
+    .select('applicationId as id')
+    .where('id', '=', rowId)
+    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+  return runOnApplication(context, key, work);
+}
+
+function requireUndeliveredItem({ db }: Context, target: RowVersion): Promise<OutboxItem> {
+  return db
+    .selectFrom('lender_deliveries')
+    .select(['id', 'applicationId', 'kind'])
+    .where('id', '=', target.id)
+    .where('version', '=', target.expectedVersion)
+    .where('status', 'in', UNDELIVERED_STATUSES)
+    .executeTakeFirstOrThrow(() => new ApiError('edit-conflict'));
+}
+
+/** Returns the borrower's id. */
+export function retryDelivery(context: Context, target: RowVersion): Promise<string> {
+  return runOnParentApplication(
+    context,
+    'lender_deliveries',
+    target.id,
+    async (context, application) => {
+      await requeueDeliveries(context, await requireUndeliveredItem(context, target));
+      return application.userId;
+    },
+  );
+}
+
+/** Gives up on the item. An undelivered application is withdrawn. Returns the borrower's id. */
+export function closeDelivery(context: Context, target: RowVersion): Promise<string> {
+  return runOnParentApplication(
+    context,
+    'lender_deliveries',
+    target.id,
+    async (context, application) => {
+      const item = await requireUndeliveredItem(context, target);
+      if (item.kind === 'application') {
+        await stopSharing(context, application);
+      } else {
+        await setDeliveryStatus(context, item, 'cancelled');
+        await scheduleDelivery(context, application.id);
+      }
+      if (item.kind !== 'expiry')
+        await notifyBorrower(context, application, `${item.kind}-cancelled`);
+      return application.userId;
+    },
+  );
+}
+
+/** Increments the event's version and returns its payload. */
+async function claimOpenEvent({ db }: Context, target: RowVersion): Promise<LenderEvent> {
+  const { payload } = await db
+    .updateTable('lender_events')
+    .set({ version: target.expectedVersion + 1 })
+    .where('id', '=', target.id)
+    .where('version', '=', target.expectedVersion)
+    .where('payload', 'is not', null)
+    .where('closedAt', 'is', null)
+    .returning('payload')
+    .$narrowType<{ payload: LenderEvent }>()
+    .executeTakeFirstOrThrow(() => new ApiError('edit-conflict'));
+  return payload;
+}
+
+async function markEventClosed(context: Context, eventId: string): Promise<void> {
+  await context.db
+    .updateTable('lender_events')
+    .set({ closedAt: getNow(context) })
+    .where('id', '=', eventId)
+    .execute();
+}
+
+/** Applies the event again, as after correcting the lender's website. Closes it if no problem remains. */
+export function retryLenderEvent(
+  context: Context,
+  target: RowVersion,
+): Promise<EventResult & { userId: string }> {
+  return runOnParentApplication(
+    context,
+    'lender_events',
+    target.id,
+    async (context, application) => {
+      const result = await applyLenderEvent(
+        context,
+        application,
+        await claimOpenEvent(context, target),
+      );
+      if (!result.problem) await markEventClosed(context, target.id);
+      return { ...result, userId: application.userId };
+    },
+  );
+}
+
+/** Leaves the application as it is. Returns the borrower's id. */
+export function closeLenderEvent(context: Context, target: RowVersion): Promise<string> {
+  return runOnParentApplication(
+    context,
+    'lender_events',
+    target.id,
+    async (context, application) => {
+      await claimOpenEvent(context, target);
+      await markEventClosed(context, target.id);
+      return application.userId;
+    },
+  );
+}
