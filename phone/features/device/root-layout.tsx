@@ -1,0 +1,38 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSession } from '../../api/use-session.ts';
+import { ToastHost, useTheme } from '../../ui/index.ts';
+import { ENTRY_ROUTES, selectEntryRoute } from './entry-route.ts';
+import { SCREEN_OPTIONS } from './stack-layout.tsx';
+
+function useNavigationTheme(): Theme {
+  const { isDark, colors } = useTheme();
+  return {
+    ...(isDark ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.action,
+      background: colors.background,
+      card: colors.card,
+      text: colors.text,
+      border: colors.line,
+      notification: colors.bad,
+    },
+  };
+}
+
+/** Routes in app/(public) have no guard, so they open for everyone. */
+export function RootLayout(): ReactNode {
+  const openRoute = selectEntryRoute(useSession().account);
+  return (
+    <ThemeProvider value={useNavigationTheme()}>
+      <Stack screenOptions={SCREEN_OPTIONS}>
+        {ENTRY_ROUTES.map((route) => (
+          <Stack.Protected key={route} guard={route === openRoute} redirectTo={openRoute}>
+            <Stack.Screen name={route} />
+          </Stack.Protected>
+        ))}
+      </Stack>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

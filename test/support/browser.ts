@@ -1,0 +1,138 @@
+import { signInApi } from '@app/core/api/sign-in.ts';
+import type { Language } from '@app/core/text/define-text.ts';
+import type { Session } from '@app/dev/borrowers/steps/sign-in.ts';
+import { createBrowserGateway, type BrowserGateway } from '@app/dev/stand-ins/browser-gateway.ts';
+import { serveOnLoopback } from '@app/dev/stand-ins/loopback.ts';
+import { serveStatic } from '@hono/node-server/serve-static';
+import type { Browser, Locator, Page } from 'playwright';
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { EXPORT_DIRECTORY } from './browser-export.ts';
+import { launchChromium } from './browser-launch.ts';
+import { startTestEnvironment, type TestEnvironment } from './environment.ts';
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const ACTION_TIMEOUT_MS = 30_000;
+/** Several times the throttle on the cache's writes. */
+const CACHE_WRITE_DELAY_MS = 750;
+
+export interface OpenAppOptions {
+  /** Without one, the app opens as a fresh install. */
+  borrower?: Session;
+  path?: string;
+  /** The device's language. */
+  language?: Language;
+  theme?: 'light' | 'dark';
+  width?: number;
+  height?: number;
+}
+
+export interface BrowserEnvironment extends TestEnvironment {
+  appUrl: string;
+  browser: Browser;
+  /** Sits between the app and the API. Its mode and its log are reset after each test. */
+  gateway: BrowserGateway;
+  /** Opens the app on a new phone, which is closed after the test. */
+  openApp(options?: OpenAppOptions): Promise<Page>;
+}
+
+/** dev/phone/main.tsx starts a session from this entry of localStorage. */
+async function createSignInSeed({ accessToken, refreshToken, call }: Session) {
+  const account = await call(signInApi.getAccount);
+  return { name: 'seededSignIn', value: JSON.stringify({ accessToken, refreshToken, account }) };
+}
+
+/**
+ * Gives a test file its own database, API, worker, stand-ins and Chromium. The result is filled in
+ * `beforeAll`. An uncaught error in a page fails the test.
+ */
+export function setUpBrowser(
+  options: Parameters<typeof startTestEnvironment>[0] = {},
+): BrowserEnvironment {
+  const environment = {} as BrowserEnvironment;
+  const resources = new AsyncDisposableStack();
+  const pageErrors: Error[] = [];
+
+  async function openApp(appOptions: OpenAppOptions = {}): Promise<Page> {
+    const { borrower, path = '/', language = 'en', theme = 'light', ...viewport } = appOptions;
+    const localStorage = borrower ? [await createSignInSeed(borrower)] : [];
+    const context = await environment.browser.newContext({
+      baseURL: environment.appUrl,
+      viewport: { ...PHONE_VIEWPORT, ...viewport },
+      locale: `${language}-IN`,
+      colorScheme: theme,
+      reducedMotion: 'reduce',
+      storageState: { cookies: [], origins: [{ origin: environment.appUrl, localStorage }] },
+    });
+    context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    context.on('weberror', (webError) => pageErrors.push(webError.error()));
+    const page = await context.newPage();
+    await page.goto(path);
+    return page;
+  }
+
+  beforeAll(async () => {
+    const server = await startTestEnvironment({
+      ...options,
+      settings: { ROLE: 'both', ...options.settings },
+    });
+    resources.defer(() => server.stop());
+    const gateway = createBrowserGateway(server.apiUrl);
+    gateway.app.use(
+      serveStatic({ root: EXPORT_DIRECTORY }),
+      serveStatic({ root: EXPORT_DIRECTORY, path: 'index.html' }),
+    );
+    const listener = await serveOnLoopback(gateway.app.fetch);
+    resources.defer(() => listener.stop());
+    const browser = resources.use(await launchChromium());
+    Object.assign(environment, server, { appUrl: listener.url, browser, gateway, openApp });
+  });
+
+  afterEach(async () => {
+    await Promise.all(environment.browser.contexts().map((context) => context.close()));
+    Object.assign(environment.gateway, { mode: 'normal', requests: [] });
+    expect(pageErrors.splice(0), 'uncaught errors in the page').toEqual([]);
+  });
+
+  afterAll(() => resources.disposeAsync());
+  return environment;
+}
+
+/** Skips the screens under the current one, which stay in the page. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  try {
+    await getVisibleText(page, text).first().waitFor();
+  } catch (cause) {
+    const pageText = await page.locator('body').innerText();
+    throw new Error(`Text ${text} did not appear at ${page.url()}, which shows:\n${pageText}`, {
+      cause,
+    });
+  }
+}
+
+/** A cold start: only what the app saved on the device survives it. */
+export async function restartApp(page: Page, path = '/'): Promise<void> {
+  await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
+  await page.goto(path);
+}
+
+/** Captures a whole screen, by growing the viewport until nothing scrolls. */
+export async function saveScreenshot(page: Page, outputFile: string): Promise<void> {
+  const viewport = page.viewportSize() ?? PHONE_VIEWPORT;
+  const overflowHeights = await page
+    .locator('div')
+    .evaluateAll((elements) =>
+      elements
+        .filter((element) => getComputedStyle(element).overflowY === 'auto')
+        .map((element) => element.scrollHeight - element.clientHeight),
+    );
+  await page.setViewportSize({
+    ...viewport,
+    height: viewport.height + Math.max(0, ...overflowHeights),
+  });
+  await page.screenshot({ path: outputFile, animations: 'disabled' });
+  await page.setViewportSize(viewport);
+}
