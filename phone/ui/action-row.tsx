@@ -16,7 +16,11 @@ export function ActionRow({
   onPress,
 }: ActionRowProps): ReactNode {
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={{ justifyContent: 'center' }}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={{ justifyContent: 'center' }}
+    >
       <Row justify="space-between">
         <Text isBold color="action">
           {label}

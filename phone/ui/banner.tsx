@@ -27,7 +27,13 @@ const TONE_ICONS: Record<Tone, IconComponent> = {
   bad: CircleAlert,
 };
 
-export function Banner({ tone = 'neutral', title, message, icon, children }: BannerProps): ReactNode {
+export function Banner({
+  tone = 'neutral',
+  title,
+  message,
+  icon,
+  children,
+}: BannerProps): ReactNode {
   const { tints } = useTheme();
   return (
     <Row
@@ -46,9 +52,9 @@ export function Banner({ tone = 'neutral', title, message, icon, children }: Ban
 }
 
 /** Explains a failed request. Renders nothing while `error` is null or undefined. */
-export function ErrorBanner({ error }: { error: unknown }): ReactNode {
+export function ErrorBanner({ error, message }: { error: unknown; message?: string }): ReactNode {
   const getErrorText = useErrorText();
-  const message = error ? getErrorText(error) : undefined;
-  useAnnouncement(message);
-  return message !== undefined && <Banner tone="bad" message={message} />;
+  const errorText = error ? (message ?? getErrorText(error)) : undefined;
+  useAnnouncement(errorText);
+  return errorText !== undefined && <Banner tone="bad" message={errorText} />;
 }

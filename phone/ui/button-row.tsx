@@ -9,7 +9,9 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
       {Children.map(
         children,
         (button) =>
-          button && <View style={{ flexGrow: 1, minWidth: '45%', maxWidth: '100%' }}>{button}</View>,
+          button && (
+            <View style={{ flexGrow: 1, minWidth: '45%', maxWidth: '100%' }}>{button}</View>
+          ),
       )}
     </Row>
   );

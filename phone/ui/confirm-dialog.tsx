@@ -35,7 +35,11 @@ export function ConfirmDialog({
       {children}
       <ErrorBanner error={error} />
       <ButtonRow>
-        <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={sheetProps.onClose} />
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t('cancel')}
+          onPress={sheetProps.onClose}
+        />
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}

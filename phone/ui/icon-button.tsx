@@ -27,7 +27,12 @@ export function IconButton({
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       <Icon icon={icon} color={isDisabled ? 'outline' : color} size={24} />
       {badgeCount > 0 && (
         <View aria-hidden style={[styles.badge, { backgroundColor: colors.action }]}>

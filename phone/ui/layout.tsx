@@ -10,7 +10,14 @@ interface StackProps extends ViewProps {
   flex?: number;
 }
 
-export function Stack({ gap = 'md', align, justify, flex, style, ...props }: StackProps): ReactNode {
+export function Stack({
+  gap = 'md',
+  align,
+  justify,
+  flex,
+  style,
+  ...props
+}: StackProps): ReactNode {
   return (
     <View
       style={[{ gap: SPACING[gap], alignItems: align, justifyContent: justify, flex }, style]}

@@ -32,6 +32,9 @@ export function ListRow({ title, subtitle, icon, trailing, onPress }: ListRowPro
 }
 
 /** A row that opens another screen. */
-export function LinkRow({ href, ...props }: Omit<ListRowProps, 'onPress'> & { href: Href }): ReactNode {
+export function LinkRow({
+  href,
+  ...props
+}: Omit<ListRowProps, 'onPress'> & { href: Href }): ReactNode {
   return <ListRow {...props} onPress={() => router.push(href)} />;
 }

@@ -13,7 +13,8 @@ interface ProgressBarProps {
   tone?: Tone;
 }
 
-const toPercent = (fraction: number): number => Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+const toPercent = (fraction: number): number =>
+  Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
 
 export function ProgressBar({
   label,
@@ -33,7 +34,10 @@ export function ProgressBar({
       gap="xs"
     >
       {Array.from({ length: segmentCount }, (_, index) => (
-        <View key={index} style={{ flex: 1, borderRadius: RADII.round, backgroundColor: colors.line }}>
+        <View
+          key={index}
+          style={{ flex: 1, borderRadius: RADII.round, backgroundColor: colors.line }}
+        >
           <View
             style={{
               width: `${toPercent(fraction * segmentCount - index)}%`,

@@ -33,7 +33,10 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.xxl }]}
+        style={[
+          styles.backdrop,
+          { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.xxl },
+        ]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
@@ -44,7 +47,11 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
             <Heading variant="title">{title}</Heading>
             <IconButton icon={X} color="muted" label={t('close')} onPress={onClose} />
           </Row>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         </View>
@@ -63,5 +70,10 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet,
   },
   header: { paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+  content: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xl,
+  },
 });

@@ -19,7 +19,10 @@ export function Skeleton({ cardCount = 3 }: { cardCount?: number }): ReactNode {
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} gap="md" style={{ opacity: 1 - index / (cardCount + 1) }}>
           {LINE_SIZES.map((size) => (
-            <View key={size.width} style={[size, { borderRadius: RADII.small, backgroundColor: tints.neutral }]} />
+            <View
+              key={size.width}
+              style={[size, { borderRadius: RADII.small, backgroundColor: tints.neutral }]}
+            />
           ))}
         </Card>
       ))}

@@ -14,7 +14,13 @@ interface ValueRowProps {
 }
 
 /** The value moves under its label when the two do not fit on one line. */
-export function ValueRow({ label, value, term, isTotal = false, valueColor }: ValueRowProps): ReactNode {
+export function ValueRow({
+  label,
+  value,
+  term,
+  isTotal = false,
+  valueColor,
+}: ValueRowProps): ReactNode {
   return (
     <Row accessible={!term} canWrap gap="none" style={{ columnGap: SPACING.md }}>
       <TermLabel term={term} label={label} color={isTotal ? 'text' : 'muted'} isBold={isTotal} />

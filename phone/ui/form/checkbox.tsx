@@ -9,7 +9,14 @@ export interface CheckboxProps extends FieldProps {
   isDisabled?: boolean;
 }
 
-export function Checkbox({ label, hint, error, value = false, onChange, isDisabled }: CheckboxProps): ReactNode {
+export function Checkbox({
+  label,
+  hint,
+  error,
+  value = false,
+  onChange,
+  isDisabled,
+}: CheckboxProps): ReactNode {
   return (
     <Stack gap="none">
       <ChoiceRow

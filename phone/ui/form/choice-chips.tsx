@@ -16,7 +16,10 @@ export function ChoiceChips<Value extends OptionValue>({
   ...fieldProps
 }: ChoiceProps<Value>): ReactNode {
   const { colors, tints } = useTheme();
-  const controlStyle = useControlStyle({ hasError: fieldProps.error !== undefined, isFocused: false });
+  const controlStyle = useControlStyle({
+    hasError: fieldProps.error !== undefined,
+    isFocused: false,
+  });
   return (
     <Field {...fieldProps}>
       <Row role="radiogroup" aria-label={fieldProps.label} gap="sm" canWrap>

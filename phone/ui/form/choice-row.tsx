@@ -32,7 +32,13 @@ export function ChoiceRow({
     backgroundColor: isChecked ? colors.action : colors.card,
   };
   return (
-    <Touchable role={role} aria-checked={isChecked} disabled={isDisabled} onPress={onPress} style={styles.row}>
+    <Touchable
+      role={role}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
       <View style={[styles.indicator, indicatorStyle]}>
         {isChecked && <Icon icon={Check} color="onAction" size={16} />}
       </View>
@@ -46,5 +52,11 @@ export function ChoiceRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
-  indicator: { width: 24, height: 24, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
+  indicator: {
+    width: 24,
+    height: 24,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -26,7 +26,12 @@ export function FieldMessage({ hint, error }: Omit<FieldProps, 'label'>): ReactN
 }
 
 /** A label above a control, and its hint or error below. */
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
   return (
     <Stack gap="xs">
       <Text isBold>{label}</Text>

@@ -28,8 +28,17 @@ export function Input({
   const controlStyle = useControlStyle({ hasError, isFocused });
 
   return (
-    <View style={[controlStyle, props.readOnly && { backgroundColor: tints.neutral, borderColor: colors.line }]}>
-      {prefix !== undefined && <Text color="muted" style={styles.affix}>{prefix}</Text>}
+    <View
+      style={[
+        controlStyle,
+        props.readOnly && { backgroundColor: tints.neutral, borderColor: colors.line },
+      ]}
+    >
+      {prefix !== undefined && (
+        <Text color="muted" style={styles.affix}>
+          {prefix}
+        </Text>
+      )}
       <TextInput
         aria-label={label}
         aria-invalid={hasError}
@@ -48,7 +57,11 @@ export function Input({
         style={[styles.input, { color: colors.text }, props.multiline && styles.multiline, style]}
         {...props}
       />
-      {suffix !== undefined && <Text color="muted" style={styles.affix}>{suffix}</Text>}
+      {suffix !== undefined && (
+        <Text color="muted" style={styles.affix}>
+          {suffix}
+        </Text>
+      )}
     </View>
   );
 }

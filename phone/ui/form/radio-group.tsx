@@ -18,7 +18,12 @@ export interface ChoiceProps<Value extends OptionValue> extends FieldProps {
 }
 
 /** The radio buttons alone. `label` reaches screen readers only. */
-export function RadioList<Value extends OptionValue>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function RadioList<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label}>
       {options.map((option) => (

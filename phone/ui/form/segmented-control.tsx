@@ -36,7 +36,11 @@ export function SegmentedControl<Value extends OptionValue>({
             value === selectedValue && selectedStyle,
           ]}
         >
-          <Text align="center" isBold={value === selectedValue} color={value === selectedValue ? 'text' : 'muted'}>
+          <Text
+            align="center"
+            isBold={value === selectedValue}
+            color={value === selectedValue ? 'text' : 'muted'}
+          >
             {optionLabel}
           </Text>
         </Touchable>

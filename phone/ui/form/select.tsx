@@ -43,7 +43,12 @@ export function Select<Value extends OptionValue>({
 
   return (
     <Field label={label} hint={hint} error={error}>
-      <Touchable aria-label={`${label}: ${valueLabel}`} aria-expanded={sheet.isOpen} onPress={sheet.open} style={controlStyle}>
+      <Touchable
+        aria-label={`${label}: ${valueLabel}`}
+        aria-expanded={sheet.isOpen}
+        onPress={sheet.open}
+        style={controlStyle}
+      >
         <Text color={selectedOption ? 'text' : 'muted'} style={{ flex: 1 }}>
           {valueLabel}
         </Text>
@@ -51,7 +56,13 @@ export function Select<Value extends OptionValue>({
       </Touchable>
       <Sheet isOpen={sheet.isOpen} title={label} onClose={closeSheet}>
         {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
-          <Input label={t('search')} placeholder={t('search')} autoCorrect={false} value={searchText} onChangeText={setSearchText} />
+          <Input
+            label={t('search')}
+            placeholder={t('search')}
+            autoCorrect={false}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
         )}
         {matchingOptions.length === 0 && <Text color="muted">{t('noMatches')}</Text>}
         <RadioList label={label} options={matchingOptions} value={value} onChange={selectValue} />

@@ -8,14 +8,16 @@ import type { Submission } from './use-schema-form.ts';
 
 interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
   form: Submission;
+  /** Replaces the standard text of `form.submitError`. */
+  errorMessage?: string;
 }
 
 /** Submits `form`, and says above the button why the last attempt failed. */
-export function SubmitButton({ form, ...buttonProps }: SubmitButtonProps): ReactNode {
+export function SubmitButton({ form, errorMessage, ...buttonProps }: SubmitButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Stack gap="sm">
-      <ErrorBanner error={form.submitError} />
+      <ErrorBanner error={form.submitError} message={errorMessage} />
       {form.hasFieldErrors && (
         <Caption color="bad" align="center">
           {t('checkFields')}

@@ -11,7 +11,14 @@ export interface SwitchRowProps extends Omit<CheckboxProps, 'error'> {
   icon?: IconComponent;
 }
 
-export function SwitchRow({ label, hint, icon, value = false, onChange, isDisabled }: SwitchRowProps): ReactNode {
+export function SwitchRow({
+  label,
+  hint,
+  icon,
+  value = false,
+  onChange,
+  isDisabled,
+}: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Row>

@@ -59,7 +59,9 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   function submit(): void {
     if (isSubmitting) return;
     setSubmitError(undefined);
-    form.handleSubmit((values) => onSubmit(values))().catch(showRejection);
+    form
+      .handleSubmit((values) => onSubmit(values))()
+      .catch(showRejection);
   }
 
   return {

@@ -48,10 +48,15 @@ export function Frame({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.background }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: colors.background }}
+    >
       <View style={[styles.column, safeAreaStyle]}>
         <Row gap="none" style={styles.header}>
-          {kind === 'pushed' && <IconButton icon={ArrowLeft} label={t('back')} onPress={navigateBack} />}
+          {kind === 'pushed' && (
+            <IconButton icon={ArrowLeft} label={t('back')} onPress={navigateBack} />
+          )}
           <Heading
             level={1}
             variant="title"
@@ -76,7 +81,12 @@ export function Frame({
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  header: { minHeight: 60, paddingVertical: SPACING.xs, paddingLeft: SPACING.xs, paddingRight: SPACING.md },
+  header: {
+    minHeight: 60,
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
+  },
   title: { flex: 1, marginRight: SPACING.sm },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderTopWidth: 1 },
 });

@@ -35,7 +35,9 @@ export function ListScreen<Data, Item>({
   const hasData = data !== undefined;
   const listHeader = (
     <Stack>
-      <QueryContent query={props.query}>{(loadedData) => renderListHeader?.(loadedData)}</QueryContent>
+      <QueryContent query={props.query}>
+        {(loadedData) => renderListHeader?.(loadedData)}
+      </QueryContent>
     </Stack>
   );
 

@@ -35,7 +35,11 @@ export function OfflineBanner({ updatedAt, hasRefreshFailed }: OfflineBannerProp
 
   const cause = isOnline ? 'refreshFailed' : 'offline';
   return (
-    <View role="status" aria-live="polite" style={{ marginHorizontal: SPACING.lg, marginBottom: SPACING.sm }}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={{ marginHorizontal: SPACING.lg, marginBottom: SPACING.sm }}
+    >
       <Banner tone="warning" icon={isOnline ? undefined : WifiOff} title={t(`${cause}.title`)}>
         <Caption color="text">
           {t(`${cause}.message`)} {updatedAt !== undefined && <DataAge updatedAt={updatedAt} />}

@@ -30,12 +30,22 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
   if (query.data !== undefined) return children(query.data);
   if (!isOnline) {
     return (
-      <EmptyState icon={WifiOff} tone="warning" title={t('offline.title')} message={t('offline.nothingSaved')} />
+      <EmptyState
+        icon={WifiOff}
+        tone="warning"
+        title={t('offline.title')}
+        message={t('offline.nothingSaved')}
+      />
     );
   }
   if (query.error) {
     return (
-      <EmptyState icon={CircleAlert} tone="bad" title={t('loadFailed')} message={getErrorText(query.error)}>
+      <EmptyState
+        icon={CircleAlert}
+        tone="bad"
+        title={t('loadFailed')}
+        message={getErrorText(query.error)}
+      >
         <Button variant="secondary" label={t('retry')} onPress={() => void query.refetch()} />
       </EmptyState>
     );

@@ -1,0 +1,1 @@
+export { PanCheckScreen as default } from '../features/sign-in/pan-check-screen.tsx';

@@ -1,0 +1,45 @@
+import { DOCUMENT_KINDS, documentsApi, findMissingDocumentKinds } from '@app/core/api/documents.ts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/use-api-query.ts';
+import { Button, QueryScreen } from '../../ui/index.ts';
+import { useProfileQuery } from '../profile/queries.ts';
+import { DocumentSlot } from './parts/document-slot.tsx';
+import { DocumentsSummary } from './parts/documents-summary.tsx';
+
+export function DocumentsScreen(): ReactNode {
+  const { t } = useTranslation('documents');
+  // The list holds each document's status and size, never its content.
+  const query = useApiQuery(documentsApi.listDocuments, undefined, { persist: true });
+  const profile = useProfileQuery().data?.profile;
+  const isEligible = profile?.eligibilityGaps.length === 0;
+  const missingCount = findMissingDocumentKinds(query.data?.documents ?? []).length;
+
+  return (
+    <QueryScreen
+      title={t('title')}
+      query={query}
+      renderFooter={() =>
+        isEligible &&
+        missingCount === 0 && (
+          <Button label={t('seeOffers')} onPress={() => router.dismissTo('/offers')} />
+        )
+      }
+    >
+      {({ documents }) => (
+        <>
+          <DocumentsSummary missingCount={missingCount} />
+          {DOCUMENT_KINDS.map((kind) => (
+            <DocumentSlot
+              key={kind}
+              kind={kind}
+              document={documents.find((document) => document.kind === kind)}
+              employmentType={profile?.employmentType ?? 'salaried'}
+            />
+          ))}
+        </>
+      )}
+    </QueryScreen>
+  );
+}

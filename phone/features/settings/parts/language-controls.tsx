@@ -1,0 +1,36 @@
+import { LANGUAGES, type Language } from '@app/core/text/define-text.ts';
+import Languages from 'lucide-react-native/icons/languages';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../api/use-language.ts';
+import { Button, SegmentedControl } from '../../../ui/index.ts';
+
+/** Not translated: a reader must recognise their language whichever one is active. */
+const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', hi: 'हिंदी' };
+
+export function LanguageSelector(): ReactNode {
+  const { t } = useTranslation('settings');
+  const { language, setLanguage } = useLanguage();
+  return (
+    <SegmentedControl
+      label={t('language')}
+      options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+      value={language}
+      onChange={(selectedLanguage) => void setLanguage(selectedLanguage)}
+    />
+  );
+}
+
+/** A header action that switches to the other language. */
+export function LanguageButton(): ReactNode {
+  const { language, setLanguage } = useLanguage();
+  const otherLanguage = language === 'en' ? 'hi' : 'en';
+  return (
+    <Button
+      variant="link"
+      icon={Languages}
+      label={LANGUAGE_NAMES[otherLanguage]}
+      onPress={() => void setLanguage(otherLanguage)}
+    />
+  );
+}
