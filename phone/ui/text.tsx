@@ -12,6 +12,7 @@ export interface TextProps extends NativeTextProps {
 /** Large figures scale less, so that an amount never breaks across lines. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.6,
+  headline: 1.3,
   figure: 1.3,
   display: 1.2,
 };

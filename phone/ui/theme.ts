@@ -13,6 +13,7 @@ export const TYPE_SCALE = {
   body: { fontSize: 16, lineHeight: 24, fontFamily: FONTS.regular },
   heading: { fontSize: 18, lineHeight: 27, fontFamily: FONTS.semibold },
   title: { fontSize: 22, lineHeight: 32, fontFamily: FONTS.semibold },
+  headline: { fontSize: 28, lineHeight: 38, fontFamily: FONTS.semibold },
   figure: { fontSize: 36, lineHeight: 50, fontFamily: FONTS.semibold },
   display: { fontSize: 56, lineHeight: 68, fontFamily: FONTS.semibold },
 } as const;

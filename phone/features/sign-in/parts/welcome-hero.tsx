@@ -11,7 +11,7 @@ export function WelcomeHero(): ReactNode {
   return (
     <Stack gap="sm">
       <Row>
-        <Heading variant="title" style={{ flex: 1, fontSize: 28, lineHeight: 38 }}>
+        <Heading variant="headline" style={{ flex: 1 }}>
           {t('welcome.headline')}
         </Heading>
         <WelcomeIllustration />
