@@ -26,7 +26,6 @@ export const foreclosureFormSchema = z
       message: 'instalment-range',
     },
   );
-export type ForeclosureFormInput = z.input<typeof foreclosureFormSchema>;
 export type ForeclosureForm = z.output<typeof foreclosureFormSchema>;
 
 export const prepaymentFormSchema = foreclosureFormSchema.safeExtend({

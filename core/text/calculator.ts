@@ -47,7 +47,6 @@ export const calculatorText = defineText({
       open: 'Open',
       openNamed: 'Open {{name}}',
       remove: 'Remove {{name}}',
-      removed: '{{name}} removed',
       replaceTitle: 'Which one should it replace?',
     },
     example: {
@@ -107,7 +106,6 @@ export const calculatorText = defineText({
       open: 'खोलें',
       openNamed: '{{name}} खोलें',
       remove: '{{name}} हटाएँ',
-      removed: '{{name}} हटाया गया',
       replaceTitle: 'इसे किसकी जगह रखें?',
     },
     example: {

@@ -6,18 +6,10 @@ import { formatRupees } from '@app/core/money.ts';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionRow,
-  Card,
-  Figure,
-  FormRupeeField,
-  FormSliderField,
-  Note,
-  ValueRow,
-} from '../../ui/index.ts';
-import { LOAN_SLIDERS } from './parts/field-presets.ts';
+import { ActionRow, Card, Figure, FormRupeeField, Note, ValueRow } from '../../ui/index.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
+import { LoanSlider } from './parts/loan-fields.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { openWithScenario, useScenarioParams } from './parts/route-params.ts';
 import { useLiveForm } from './use-live-form.ts';
@@ -79,18 +71,8 @@ export function AffordabilityScreen(): ReactNode {
           name="emi"
           label={t('affordability.emi')}
         />
-        <FormSliderField
-          control={control}
-          name="tenureMonths"
-          label={t('fields.tenureMonths')}
-          {...LOAN_SLIDERS.tenureMonths}
-        />
-        <FormSliderField
-          control={control}
-          name="ratePa"
-          label={t('fields.ratePa')}
-          {...LOAN_SLIDERS.ratePa}
-        />
+        <LoanSlider name="tenureMonths" />
+        <LoanSlider name="ratePa" />
       </Card>
       <IndicativeNote />
     </ToolLayout>

@@ -2,10 +2,9 @@ import { foreclosureFormSchema, type ForeclosureForm } from '@app/core/loan/plan
 import { planForeclosure, type PrepaymentOutcome } from '@app/core/loan/prepayment.ts';
 import { formatRupees } from '@app/core/money.ts';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, FormTextField, ValueRow } from '../../ui/index.ts';
-import { ExistingLoanFields } from './parts/existing-loan-fields.tsx';
+import { ExistingLoanFields } from './parts/loan-fields.tsx';
 import { COUNT_INPUT } from './parts/field-presets.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
@@ -65,9 +64,7 @@ export function ForeclosureScreen(): ReactNode {
           {...COUNT_INPUT}
         />
       </Card>
-      <FormProvider {...form}>
-        <ExistingLoanFields chargeLabel={t('foreclosure.chargePct')} />
-      </FormProvider>
+      <ExistingLoanFields chargeLabel={t('foreclosure.chargePct')} />
       <IndicativeNote />
     </ToolLayout>
   );

@@ -7,7 +7,6 @@ import {
 } from '@app/core/loan/prepayment.ts';
 import { formatRupees } from '@app/core/money.ts';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -18,7 +17,7 @@ import {
   Stack,
   ValueRow,
 } from '../../ui/index.ts';
-import { ExistingLoanFields } from './parts/existing-loan-fields.tsx';
+import { ExistingLoanFields } from './parts/loan-fields.tsx';
 import { COUNT_INPUT } from './parts/field-presets.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
@@ -126,9 +125,7 @@ export function PrepaymentScreen(): ReactNode {
           {...COUNT_INPUT}
         />
       </Card>
-      <FormProvider {...form}>
-        <ExistingLoanFields chargeLabel={t('prepayment.chargePct')} />
-      </FormProvider>
+      <ExistingLoanFields chargeLabel={t('prepayment.chargePct')} />
       <IndicativeNote />
     </ToolLayout>
   );

@@ -6,6 +6,7 @@ import { Card, FormRupeeField, FormTextField, SegmentedControl } from '../../ui/
 import { COUNT_INPUT, PERCENT_INPUT } from './parts/field-presets.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
+import { AmountField, TenureField } from './parts/loan-fields.tsx';
 import { FlatRateResult, InstalmentsResult } from './parts/quote-check-results.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { useScenarioParams } from './parts/route-params.ts';
@@ -64,18 +65,8 @@ export function QuoteCheckScreen(): ReactNode {
             hint={t('quoteCheck.flatRateHint')}
             {...PERCENT_INPUT}
           />
-          <FormRupeeField
-            selectTextOnFocus
-            control={control}
-            name="amount"
-            label={t('fields.amount')}
-          />
-          <FormTextField
-            control={control}
-            name="tenureMonths"
-            label={t('fields.tenureMonths')}
-            {...COUNT_INPUT}
-          />
+          <AmountField />
+          <TenureField />
           <FormRupeeField
             selectTextOnFocus
             control={control}
@@ -107,12 +98,7 @@ export function QuoteCheckScreen(): ReactNode {
           hint={t('quoteCheck.netDisbursedHint')}
         />
         <FormRupeeField selectTextOnFocus control={control} name="emi" label={t('results.emi')} />
-        <FormTextField
-          control={control}
-          name="tenureMonths"
-          label={t('fields.tenureMonths')}
-          {...COUNT_INPUT}
-        />
+        <TenureField />
       </Card>
       <IndicativeNote />
     </ToolLayout>

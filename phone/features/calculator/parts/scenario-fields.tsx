@@ -3,15 +3,9 @@ import type { Scenario, ScenarioInput } from '@app/core/loan/scenario.ts';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionRow,
-  Card,
-  FormRupeeField,
-  FormSliderField,
-  FormSwitchRow,
-} from '../../../ui/index.ts';
+import { ActionRow, Card, FormRupeeField, FormSwitchRow } from '../../../ui/index.ts';
 import type { LiveForm } from '../use-live-form.ts';
-import { LOAN_SLIDERS } from './field-presets.ts';
+import { LoanSlider } from './loan-fields.tsx';
 
 export type ScenarioForm = LiveForm<ScenarioInput, Scenario>;
 
@@ -23,30 +17,10 @@ export function ScenarioFields({ form }: { form: ScenarioForm }): ReactNode {
   );
   return (
     <Card gap="none">
-      <FormSliderField
-        control={control}
-        name="amount"
-        label={t('fields.amount')}
-        {...LOAN_SLIDERS.amount}
-      />
-      <FormSliderField
-        control={control}
-        name="tenureMonths"
-        label={t('fields.tenureMonths')}
-        {...LOAN_SLIDERS.tenureMonths}
-      />
-      <FormSliderField
-        control={control}
-        name="ratePa"
-        label={t('fields.ratePa')}
-        {...LOAN_SLIDERS.ratePa}
-      />
-      <FormSliderField
-        control={control}
-        name="feePct"
-        label={t('fields.feePct')}
-        {...LOAN_SLIDERS.feePct}
-      />
+      <LoanSlider name="amount" />
+      <LoanSlider name="tenureMonths" />
+      <LoanSlider name="ratePa" />
+      <LoanSlider name="feePct" />
       <FormSwitchRow
         control={control}
         name="hasGst"

@@ -3,7 +3,7 @@ import { computeExactEmi, type LoanTerms } from '@app/core/loan/annuity.ts';
 import { buildDatedSchedule, type DatedScheduleRow } from '@app/core/loan/schedule.ts';
 import { formatRupees } from '@app/core/money.ts';
 import { formatShortDay } from '@app/core/text/format.ts';
-import { Fragment, memo, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../../api/use-language.ts';
@@ -61,10 +61,7 @@ function InstalmentRow({ row }: { row: DatedScheduleRow }): ReactNode {
 }
 
 /** A card with one row per instalment, grouped by year. */
-export const ScheduleTable = memo(function ScheduleTable({
-  terms,
-  firstDueOn,
-}: ScheduleTableProps): ReactNode {
+export function ScheduleTable({ terms, firstDueOn }: ScheduleTableProps): ReactNode {
   const { t } = useTranslation('calculator');
   return (
     <Card>
@@ -90,7 +87,7 @@ export const ScheduleTable = memo(function ScheduleTable({
       <Caption>{t('schedule.rounding')}</Caption>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   yearRow: { paddingTop: SPACING.sm, borderBottomWidth: 1 },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Screen, Text, type FrameProps } from '../../../ui/index.ts';
 import { useIsKeyboardVisible } from '../use-is-keyboard-visible.ts';
@@ -32,10 +32,12 @@ export function ToolLayout<Input extends FieldValues, Output>({
 }: SummaryProps<Input, Output> & Pick<FrameProps, 'title' | 'kind' | 'children'>): ReactNode {
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
-    <Screen
-      hasOfflineBanner={false}
-      footer={isKeyboardVisible && <Summary form={form} getSummary={getSummary} />}
-      {...screenProps}
-    />
+    <FormProvider {...form}>
+      <Screen
+        hasOfflineBanner={false}
+        footer={isKeyboardVisible && <Summary form={form} getSummary={getSummary} />}
+        {...screenProps}
+      />
+    </FormProvider>
   );
 }
