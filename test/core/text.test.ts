@@ -74,7 +74,8 @@ test('every plural has both forms', () => {
 
 test('every error code that can reach the app has a text', () => {
   const codesWithText = listCodes('errors');
-  const appCodes = Object.keys(ERROR_STATUSES).filter((code) => !(code in staffErrors));
+  const consoleCodes = [...Object.keys(staffErrors), 'lender-exists'];
+  const appCodes = Object.keys(ERROR_STATUSES).filter((code) => !consoleCodes.includes(code));
 
   expect(appCodes.filter((code) => !codesWithText.includes(code))).toEqual([]);
 });
