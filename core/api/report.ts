@@ -2,8 +2,16 @@ import { z } from 'zod';
 import { STATE_CODES } from '../credit/codes.ts';
 import { reportChangeSchema } from '../credit/report-changes.ts';
 import { creditReportSchema, reportIdentitySchema } from '../credit/report.ts';
+import { normalizeTypedText } from '../typed-input.ts';
 import { defineEndpoint } from './endpoint.ts';
-import { createLineField, daySchema, emailField, idSchema, monthSchema } from './fields.ts';
+import {
+  createLineField,
+  daySchema,
+  emailField,
+  idSchema,
+  mobileField,
+  monthSchema,
+} from './fields.ts';
 
 export const reportErrors = {
   'report-required': 409,
@@ -23,6 +31,7 @@ export const reportErrors = {
 } as const;
 
 export const MAX_CHALLENGE_QUESTIONS = 10;
+const MAX_ANSWER_LENGTH = 500;
 
 /** What only the bureau needs, beyond the profile. */
 export const bureauDetailsSchema = z.object({
@@ -46,12 +55,35 @@ export const challengeQuestionSchema = z.object({
 });
 export type ChallengeQuestion = z.infer<typeof challengeQuestionSchema>;
 
+/** The rule for the answer to one question, for the form and the server. */
+export function createAnswerField({ kind, choices }: ChallengeQuestion): z.ZodType<string, string> {
+  switch (kind) {
+    case 'code':
+      return createLineField(MAX_ANSWER_LENGTH)
+        .overwrite((text) => normalizeTypedText(text).replace(/[ -]/g, ''))
+        .regex(/^\d{4,8}$/, 'bureau-code-format');
+    case 'mobile':
+      return mobileField;
+    case 'choice':
+      return z
+        .string('required')
+        .refine((id) => choices.some((choice) => choice.id === id), 'required');
+    case 'text':
+      return createLineField(MAX_ANSWER_LENGTH).overwrite(normalizeTypedText);
+  }
+}
+
 export const challengeResponseSchema = z.discriminatedUnion('action', [
   z.object({
     action: z.literal('answer'),
     /** `value` is the typed text, or the id of the chosen answer. */
     answers: z
-      .array(z.object({ questionKey: z.string().max(200), value: createLineField(200) }))
+      .array(
+        z.object({
+          questionKey: z.string().max(MAX_ANSWER_LENGTH),
+          value: z.string().max(MAX_ANSWER_LENGTH),
+        }),
+      )
       .max(MAX_CHALLENGE_QUESTIONS),
   }),
   z.object({ action: z.literal('resend') }),

@@ -1,5 +1,8 @@
 import type { PaymentMonth, ReportAccount, ReportEnquiry } from './report.ts';
 
+export const HISTORY_MONTH_COUNT = 36;
+export const UNREPORTED_STATUS = 'XXX';
+
 const CARD_TYPE_CODES = new Set(['10', '16', '31', '35']);
 const REVIEW_PURPOSE_CODES = new Set(['88', '90', '91', '92', '97', '98', '99']);
 
@@ -11,6 +14,19 @@ const MIN_DPD_BY_ASSET_CLASS = new Map([
   ['DBT', 456],
   ['LSS', 456],
 ]);
+
+/** Each group of account types shares the name of its first code. */
+const TYPE_CODE_GROUPS = [
+  ['18', '19', '20'],
+  ['40', '41', '42', '43'],
+  ['45', '46', '47'],
+  ['50', '51', '52', '53', '54', '55', '56', '57', '58', '59', '61'],
+];
+
+/** Returns the key of an account type or enquiry purpose under `report:accountTypes`. */
+export function getTypeNameKey(typeCode: string): string {
+  return TYPE_CODE_GROUPS.find((group) => group.includes(typeCode))?.[0] ?? typeCode;
+}
 
 export function isCard({ typeCode }: Pick<ReportAccount, 'typeCode'>): boolean {
   return typeCode !== null && CARD_TYPE_CODES.has(typeCode);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { monthSchema } from '../api/fields.ts';
 import { getDaysPastDue } from './codes.ts';
+import { isSameAddress, isSamePhone } from './monitoring/contacts.ts';
 import {
   reportAccountSchema,
   reportEnquirySchema,
@@ -10,7 +11,14 @@ import {
 } from './report.ts';
 
 const AMOUNT_FIELDS = ['overdueAmount', 'creditLimit', 'balance'] as const;
-const CONTACT_FIELDS = ['addresses', 'phones', 'emails'] as const;
+export const CONTACT_FIELDS = ['addresses', 'phones', 'emails'] as const;
+type ContactField = (typeof CONTACT_FIELDS)[number];
+
+const CONTACT_COMPARATORS: Record<ContactField, (first: string, second: string) => boolean> = {
+  addresses: isSameAddress,
+  phones: isSamePhone,
+  emails: (first, second) => first.toLowerCase() === second.toLowerCase(),
+};
 
 /** Enough of an account to name it and to link to it. */
 export const accountReferenceSchema = reportAccountSchema.pick({
@@ -82,11 +90,16 @@ export function toAccountReference({
   return { id, lender, last4, typeCode };
 }
 
-/** The same for two spellings that differ only in case, spacing, punctuation or dialling prefix. */
-export function getContactKey(field: (typeof CONTACT_FIELDS)[number], value: string): string {
-  if (field === 'emails') return value.toLowerCase();
-  if (field === 'phones') return value.replace(/\D/g, '').slice(-10);
-  return value.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+function listContactChanges(
+  field: ContactField,
+  previous: string[],
+  current: string[],
+): ReportChange[] {
+  const listUnmatched = (values: string[], others: string[], isAdded: boolean): ReportChange[] =>
+    values
+      .filter((value) => !others.some((other) => CONTACT_COMPARATORS[field](value, other)))
+      .map((value) => ({ kind: 'contact', field, value, isAdded }));
+  return [...listUnmatched(current, previous, true), ...listUnmatched(previous, current, false)];
 }
 
 function listLatePaymentChanges(previous: ReportAccount, current: ReportAccount): ReportChange[] {
@@ -144,14 +157,7 @@ export function listReportChanges(
       return previousAccount ? listAccountChanges(previousAccount, account) : [];
     }),
     ...CONTACT_FIELDS.flatMap((field) =>
-      diffLists(previous.identity[field], current.identity[field], (value) =>
-        getContactKey(field, value),
-      ).map(({ item, isAdded }): ReportChange => ({
-        kind: 'contact',
-        field,
-        value: item,
-        isAdded,
-      })),
+      listContactChanges(field, previous.identity[field], current.identity[field]),
     ),
   ];
 }

@@ -18,6 +18,8 @@ export const reportAccountSchema = z.object({
   typeCode: z.string().nullable(),
   ownership: z.enum(['individual', 'authorised-user', 'guarantor', 'joint']).nullable(),
   status: z.enum(['active', 'closed', 'written-off', 'settled', 'restructured']),
+  /** CIBIL's two-digit facility status, which can say more than `status`. An unknown code is kept. */
+  facilityCode: z.string().nullish(),
   suit: z.enum(['suit-filed', 'wilful-default', 'suit-and-wilful-default']).nullable(),
   balance: z.number().nullable(),
   /** Revolving credit only. */

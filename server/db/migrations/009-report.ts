@@ -14,7 +14,7 @@ export const reportMigration = `
     "attemptCount" integer not null check ("attemptCount" between 1 and 3),
     status text not null
       check (status in ('open', 'challenge', 'challenge-failed', 'no-record', 'completed')),
-    "challengeEncrypted" bytea check (("challengeEncrypted" is not null) = (status = 'challenge')),
+    "challengeEncrypted" bytea check ("challengeEncrypted" is null or status = 'challenge'),
     "leaseExpiresAt" timestamptz,
     unique ("userId", month)
   );

@@ -23,6 +23,7 @@ export interface ReportTables {
     /** Increases when the order is placed again after a corrected identity or a failed challenge. */
     attemptCount: number;
     status: OrderStatus;
+    /** BureauChallenge as JSON, once its questions have been fetched. */
     challengeEncrypted: Buffer | null;
     /** Real time. Until then one request or job has the sole right to call the bureau. */
     leaseExpiresAt: Timestamp | null;
