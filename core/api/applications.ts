@@ -41,7 +41,6 @@ export type EventProblem = z.infer<typeof eventProblemSchema>;
 
 const deliverySchema = z.object({
   status: deliveryStatusSchema,
-  wasAttempted: z.boolean(),
   failureCount: z.number(),
 });
 export type Delivery = z.infer<typeof deliverySchema>;
@@ -89,6 +88,7 @@ const disbursalSchema = z.object({
 export type Disbursal = z.infer<typeof disbursalSchema>;
 
 export const applicationSchema = applicationSummarySchema.extend({
+  lenderId: z.string(),
   lender: lenderDetailsSchema,
   offer: offerFiguresSchema,
   history: z.array(z.object({ status: applicationStatusSchema, recordedAt: timestampSchema })),
@@ -134,7 +134,7 @@ const applicationPreviewSchema = z.object({
   documentKinds: z.array(documentKindSchema),
   isIdentityVerified: z.boolean(),
   /** The application made on this offer, or else the active one with the same lender. */
-  existingApplication: z.object({ id: idSchema, offerId: idSchema }).nullable(),
+  existingApplication: z.object({ id: idSchema }).nullable(),
 });
 export type ApplicationPreview = z.infer<typeof applicationPreviewSchema>;
 

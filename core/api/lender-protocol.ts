@@ -15,6 +15,9 @@ export const MAX_LENDER_BODY_BYTES = 1024 * 1024;
 export const MAX_MESSAGE_LENGTH = 2000;
 const MAX_REASON_LENGTH = 1000;
 
+/** A lender's test endpoint quotes for this tier when `npm run lender:check` asks. */
+export const PROTOCOL_CHECK_TIER_CODE = 'protocol-check';
+
 /** A signed body is read as text, because its signature covers the exact bytes. */
 export const jsonTextSchema = z.string().transform((text, context): unknown => {
   try {

@@ -4,32 +4,63 @@ export const applicationTrackerText = defineText({
   en: {
     title: 'Application',
     reference: 'Reference {{reference}}',
-    headlines: {
-      sending: 'Sending your application',
-      undelivered: 'The lender has not received it yet',
-      submitted: 'The lender has your application',
-      'under-review': 'The lender is reviewing it',
-      approved: 'Your loan is approved',
-      rejected: 'The lender did not approve it',
-      withdrawn: 'This application was withdrawn',
-      expired: 'This application has expired',
+    states: {
+      'delivery-pending': {
+        title: 'Sending your application',
+        detail: 'This usually takes a few seconds. You can leave this screen.',
+      },
+      'delivery-retrying': {
+        title: 'The lender has not received it yet',
+        detail: 'Its system is not answering. We keep trying, and you need not apply again.',
+      },
+      'delivery-failed': {
+        title: 'The lender has not received it yet',
+        detail:
+          'We tried for many hours and our staff have been told. Send it again, or withdraw it and choose another offer.',
+      },
+      submitted: {
+        title: 'The lender has your application',
+        detail: 'We will tell you when it starts its review.',
+      },
+      'under-review': {
+        title: 'The lender is reviewing it',
+        detail: 'We will tell you as soon as it decides.',
+      },
+      approved: {
+        title: 'Your loan is approved',
+        detail: 'The lender pays the money straight into your bank account.',
+      },
+      rejected: { title: 'The lender did not approve it', detail: 'It gave this reason:' },
+      'rejected-without-reason': {
+        title: 'The lender did not approve it',
+        detail: 'It gave no reason. You can ask for one in Messages.',
+      },
+      withdrawn: { title: 'This application was withdrawn', detail: 'The lender has been told.' },
+      'withdrawn-unsent': {
+        title: 'This application was withdrawn',
+        detail: 'None of your details were sent to the lender.',
+      },
+      'withdrawal-pending': {
+        title: 'This application was withdrawn',
+        detail: 'The lender has not received your withdrawal yet. We keep sending it.',
+      },
+      'withdrawal-failed': {
+        title: 'This application was withdrawn',
+        detail:
+          'We could not reach the lender. Send the withdrawal again, or tell the lender yourself.',
+      },
+      'withdrawal-cancelled': {
+        title: 'This application was withdrawn',
+        detail: 'The lender has not confirmed it. To be sure, tell the lender yourself.',
+      },
+      expired: {
+        title: 'This application has expired',
+        detail: 'There was no update from the lender for 30 days.',
+      },
     },
-    details: {
-      sending: 'This usually takes a few seconds. You can leave this screen.',
-      retrying: 'Its system is not answering. We keep trying, and you need not apply again.',
-      failed:
-        'We tried for many hours and our staff have been told. Send it again, or withdraw it and choose another offer.',
-      waiting:
-        'We will tell you of each change. With no update by {{expiresOn, day}}, the application expires.',
-      approved:
-        'The lender pays the money straight into your bank account. With no update by {{expiresOn, day}}, the application expires.',
-      expired: 'The lender sent no update for 30 days.',
-      neverShared: 'None of your details were sent to the lender.',
-      withdrawalDelivered: 'The lender has been told.',
-      withdrawalPending: 'The lender has not received your withdrawal yet. We keep sending it.',
-      withdrawalFailed:
-        'We could not get your withdrawal to the lender. To be sure, tell the lender yourself.',
-    },
+    expiry: 'With no update by {{day, day}}, the application expires.',
+    openPlan: 'See your improvement plan',
+    appliedFor: 'You applied for',
     sendAgain: 'Send again',
     nextStep: {
       kyc: { title: 'Next: complete your KYC', detail: 'The lender needs to confirm who you are.' },
@@ -44,18 +75,11 @@ export const applicationTrackerText = defineText({
       open: 'Continue on {{host}}',
       safety: 'Never pay anyone to release a loan.',
     },
-    rejection: {
-      reason: 'The lender’s reason',
-      noReason: 'The lender gave no reason. You can ask for one in Messages.',
-      openPlan: 'See your improvement plan',
-    },
     counterOffer: {
       title: 'It offers different terms',
+      change: '{{after}} (was {{before}})',
       detail:
-        'You do not have to take this. It has its own Key Facts Statement and needs your consent again.',
-      applied: 'You applied for',
-      offered: 'New offer',
-      validUntil: 'Valid until {{day, day}}',
+        'Valid until {{day, day}}. You do not have to take it. Read its new Key Facts Statement first, as other terms can differ too.',
       expired: 'This offer expired on {{day, day}}.',
       open: 'See the new offer',
     },
@@ -79,7 +103,7 @@ export const applicationTrackerText = defineText({
       coolingOffOpen: 'You can change your mind until {{day, day}}',
       coolingOffLastDay: 'Today is the last day to change your mind',
       coolingOffSteps:
-        'Call or write to the lender with reference {{reference}} and say you are leaving in the cooling-off period. You repay the loan amount and its cost for the days you had it, with no penalty. The lender may keep the processing fee.',
+        'Call or write to the lender with reference {{reference}} and say you are leaving in the cooling-off period. You repay {{amount, rupees}} and its cost for the days you had it, with no penalty. The lender may keep the processing fee.',
       coolingOffEnded: 'The cooling-off period ended on {{day, day}}.',
       schedule: 'Repayment schedule',
       scheduleNote:
@@ -94,7 +118,6 @@ export const applicationTrackerText = defineText({
     contact: {
       title: 'Contact the lender',
       officer: '{{name}}, grievance officer',
-      call: 'Call {{phone}}',
     },
     withdraw: {
       action: 'Withdraw',
@@ -109,31 +132,53 @@ export const applicationTrackerText = defineText({
   hi: {
     title: 'आवेदन',
     reference: 'संदर्भ {{reference}}',
-    headlines: {
-      sending: 'आपका आवेदन भेजा जा रहा है',
-      undelivered: 'आवेदन अभी लेंडर को नहीं मिला',
-      submitted: 'आवेदन लेंडर को मिल गया है',
-      'under-review': 'लेंडर इसकी जाँच कर रहा है',
-      approved: 'आपका लोन मंज़ूर हो गया है',
-      rejected: 'लेंडर ने इसे मंज़ूर नहीं किया',
-      withdrawn: 'यह आवेदन वापस ले लिया गया',
-      expired: 'इस आवेदन की समय-सीमा खत्म हो गई',
+    states: {
+      'delivery-pending': {
+        title: 'आपका आवेदन भेजा जा रहा है',
+        detail: 'इसमें आम तौर पर कुछ सेकंड लगते हैं। आप यह स्क्रीन छोड़ सकते हैं।',
+      },
+      'delivery-retrying': {
+        title: 'आवेदन अभी लेंडर को नहीं मिला',
+        detail: 'उसका सिस्टम जवाब नहीं दे रहा। हम कोशिश करते रहेंगे, आपको फिर से आवेदन नहीं करना है।',
+      },
+      'delivery-failed': {
+        title: 'आवेदन अभी लेंडर को नहीं मिला',
+        detail:
+          'हमने कई घंटे कोशिश की और अपनी टीम को बता दिया है। आवेदन फिर भेजें, या वापस लेकर दूसरा ऑफ़र चुनें।',
+      },
+      submitted: { title: 'आवेदन लेंडर को मिल गया है', detail: 'जाँच शुरू होते ही हम आपको बताएँगे।' },
+      'under-review': { title: 'लेंडर इसकी जाँच कर रहा है', detail: 'फ़ैसला होते ही हम आपको बताएँगे।' },
+      approved: { title: 'आपका लोन मंज़ूर हो गया है', detail: 'लेंडर पैसा सीधे आपके बैंक खाते में भेजेगा।' },
+      rejected: { title: 'लेंडर ने इसे मंज़ूर नहीं किया', detail: 'उसने यह वजह बताई:' },
+      'rejected-without-reason': {
+        title: 'लेंडर ने इसे मंज़ूर नहीं किया',
+        detail: 'उसने कोई वजह नहीं बताई। आप संदेश भेजकर पूछ सकते हैं।',
+      },
+      withdrawn: { title: 'यह आवेदन वापस ले लिया गया', detail: 'लेंडर को बता दिया गया है।' },
+      'withdrawn-unsent': {
+        title: 'यह आवेदन वापस ले लिया गया',
+        detail: 'आपकी कोई जानकारी लेंडर को नहीं भेजी गई।',
+      },
+      'withdrawal-pending': {
+        title: 'यह आवेदन वापस ले लिया गया',
+        detail: 'इसकी सूचना अभी लेंडर को नहीं मिली। हम इसे भेजते रहेंगे।',
+      },
+      'withdrawal-failed': {
+        title: 'यह आवेदन वापस ले लिया गया',
+        detail: 'लेंडर से संपर्क नहीं हो पाया। सूचना फिर भेजें, या खुद लेंडर को बताएँ।',
+      },
+      'withdrawal-cancelled': {
+        title: 'यह आवेदन वापस ले लिया गया',
+        detail: 'लेंडर ने इसकी पुष्टि नहीं की है। पक्का करने के लिए खुद लेंडर को बताएँ।',
+      },
+      expired: {
+        title: 'इस आवेदन की समय-सीमा खत्म हो गई',
+        detail: 'लेंडर से 30 दिन तक कोई अपडेट नहीं आया।',
+      },
     },
-    details: {
-      sending: 'इसमें आम तौर पर कुछ सेकंड लगते हैं। आप यह स्क्रीन छोड़ सकते हैं।',
-      retrying: 'उसका सिस्टम जवाब नहीं दे रहा। हम कोशिश करते रहेंगे, आपको फिर से आवेदन नहीं करना है।',
-      failed: 'हमने कई घंटे कोशिश की और अपनी टीम को बता दिया है। आवेदन फिर भेजें, या वापस लेकर दूसरा ऑफ़र चुनें।',
-      waiting:
-        'हर बदलाव पर हम आपको बताएँगे। {{expiresOn, day}} तक कोई अपडेट न आया तो आवेदन बंद हो जाएगा।',
-      approved:
-        'लेंडर पैसा सीधे आपके बैंक खाते में भेजेगा। {{expiresOn, day}} तक कोई अपडेट न आया तो आवेदन बंद हो जाएगा।',
-      expired: 'लेंडर ने 30 दिन तक कोई अपडेट नहीं भेजा।',
-      neverShared: 'आपकी कोई जानकारी लेंडर को नहीं भेजी गई।',
-      withdrawalDelivered: 'लेंडर को बता दिया गया है।',
-      withdrawalPending: 'आवेदन वापस लेने की सूचना अभी लेंडर को नहीं मिली। हम इसे भेजते रहेंगे।',
-      withdrawalFailed:
-        'हम आवेदन वापस लेने की सूचना लेंडर तक नहीं पहुँचा पाए। पक्का करने के लिए खुद लेंडर को बताएँ।',
-    },
+    expiry: '{{day, day}} तक कोई अपडेट न आया तो आवेदन बंद हो जाएगा।',
+    openPlan: 'अपनी सुधार योजना देखें',
+    appliedFor: 'आपके आवेदन की शर्तें',
     sendAgain: 'फिर भेजें',
     nextStep: {
       kyc: { title: 'अब केवाईसी पूरी करें', detail: 'लेंडर को आपकी पहचान पक्की करनी है।' },
@@ -145,17 +190,11 @@ export const applicationTrackerText = defineText({
       open: '{{host}} पर आगे बढ़ें',
       safety: 'लोन जारी करवाने के लिए कभी किसी को पैसे न दें।',
     },
-    rejection: {
-      reason: 'लेंडर की बताई वजह',
-      noReason: 'लेंडर ने कोई वजह नहीं बताई। आप संदेश भेजकर पूछ सकते हैं।',
-      openPlan: 'अपनी सुधार योजना देखें',
-    },
     counterOffer: {
       title: 'उसने अलग शर्तों पर ऑफ़र दिया है',
-      detail: 'इसे लेना ज़रूरी नहीं है। इसका मुख्य तथ्य विवरण अलग है और आपकी सहमति फिर से ली जाएगी।',
-      applied: 'आपका आवेदन',
-      offered: 'नया ऑफ़र',
-      validUntil: '{{day, day}} तक मान्य',
+      change: '{{after}} (पहले {{before}})',
+      detail:
+        '{{day, day}} तक मान्य। इसे लेना ज़रूरी नहीं है। पहले इसका नया मुख्य तथ्य विवरण पढ़ें, क्योंकि बाकी शर्तें भी अलग हो सकती हैं।',
       expired: 'यह ऑफ़र {{day, day}} को खत्म हो गया।',
       open: 'नया ऑफ़र देखें',
     },
@@ -178,7 +217,7 @@ export const applicationTrackerText = defineText({
       coolingOffOpen: 'आप {{day, day}} तक फ़ैसला बदल सकते हैं',
       coolingOffLastDay: 'फ़ैसला बदलने का आज आखिरी दिन है',
       coolingOffSteps:
-        'संदर्भ {{reference}} के साथ लेंडर को फ़ोन करें या लिखें कि आप कूलिंग-ऑफ़ अवधि में लोन छोड़ रहे हैं। आपको लोन की रकम और उतने दिनों का खर्च लौटाना होगा, कोई जुर्माना नहीं लगेगा। लेंडर प्रोसेसिंग शुल्क रख सकता है।',
+        'संदर्भ {{reference}} के साथ लेंडर को फ़ोन करें या लिखें कि आप कूलिंग-ऑफ़ अवधि में लोन छोड़ रहे हैं। आपको {{amount, rupees}} और उतने दिनों का खर्च लौटाना होगा, कोई जुर्माना नहीं लगेगा। लेंडर प्रोसेसिंग शुल्क रख सकता है।',
       coolingOffEnded: 'कूलिंग-ऑफ़ अवधि {{day, day}} को खत्म हो गई।',
       schedule: 'किस्तों की सूची',
       scheduleNote:
@@ -193,7 +232,6 @@ export const applicationTrackerText = defineText({
     contact: {
       title: 'लेंडर से संपर्क करें',
       officer: '{{name}}, शिकायत अधिकारी',
-      call: '{{phone}} पर फ़ोन करें',
     },
     withdraw: {
       action: 'आवेदन वापस लें',

@@ -17,8 +17,7 @@ export const applicationsText = defineText({
     unread_one: '{{count}} new message',
     unread_other: '{{count}} new messages',
     card: {
-      title: '{{lenderName}} · {{amount, rupees}}',
-      appliedOn: 'Applied on {{day, day}}',
+      applied: '{{amount, rupees}} · applied {{day, day}}',
       undelivered: 'Not yet received by the lender',
       progress: 'Application progress',
     },
@@ -27,8 +26,6 @@ export const applicationsText = defineText({
       emptyTitle: 'No applications yet',
       emptyMessage: 'Compare offers first. No lender knows who you are until you apply.',
       seeOffers: 'See offers',
-      newer: 'Newer applications',
-      older: 'Older applications',
     },
     apply: {
       title: 'What only this lender will get',
@@ -53,15 +50,13 @@ export const applicationsText = defineText({
         'It will check your credit report. That adds an enquiry, which can lower your score a little.',
       consent: 'I have read the key facts and agree to share this with {{lenderName}}',
       action: 'Apply',
-      alreadyApplied: 'You have applied for this offer.',
-      alreadyActive:
+      alreadyApplied:
         'You already have an application under way with {{lenderName}}. A lender takes one at a time.',
       openApplication: 'Open your application',
       offline: 'You can apply when you are back online.',
     },
     messages: {
       title: 'Messages',
-      invitation: 'Ask the lender a question',
       emptyTitle: 'No messages yet',
       emptyMessage:
         'Messages between you and {{lenderName}} appear here. Never share an OTP, PIN or password.',
@@ -109,8 +104,7 @@ export const applicationsText = defineText({
     unread_one: '{{count}} नया संदेश',
     unread_other: '{{count}} नए संदेश',
     card: {
-      title: '{{lenderName}} · {{amount, rupees}}',
-      appliedOn: '{{day, day}} को आवेदन किया',
+      applied: '{{amount, rupees}} · {{day, day}} को आवेदन किया',
       undelivered: 'अभी लेंडर को नहीं मिला',
       progress: 'आवेदन की प्रगति',
     },
@@ -119,8 +113,6 @@ export const applicationsText = defineText({
       emptyTitle: 'अभी कोई आवेदन नहीं',
       emptyMessage: 'पहले ऑफ़र की तुलना करें। आवेदन करने तक किसी लेंडर को पता नहीं चलता कि आप कौन हैं।',
       seeOffers: 'ऑफ़र देखें',
-      newer: 'नए आवेदन',
-      older: 'पुराने आवेदन',
     },
     apply: {
       title: 'सिर्फ़ इस लेंडर को क्या मिलेगा',
@@ -144,15 +136,13 @@ export const applicationsText = defineText({
       enquiry: 'वह आपकी क्रेडिट रिपोर्ट देखेगा। इससे एक पूछताछ जुड़ेगी, जिससे स्कोर थोड़ा घट सकता है।',
       consent: 'मैंने मुख्य तथ्य पढ़ लिए हैं और यह जानकारी {{lenderName}} को देने के लिए सहमत हूँ',
       action: 'आवेदन करें',
-      alreadyApplied: 'आप इस ऑफ़र के लिए आवेदन कर चुके हैं।',
-      alreadyActive:
+      alreadyApplied:
         '{{lenderName}} के पास आपका एक आवेदन पहले से चल रहा है। एक लेंडर एक बार में एक ही आवेदन लेता है।',
       openApplication: 'अपना आवेदन खोलें',
       offline: 'ऑनलाइन होने पर आप आवेदन कर सकेंगे।',
     },
     messages: {
       title: 'संदेश',
-      invitation: 'लेंडर से सवाल पूछें',
       emptyTitle: 'अभी कोई संदेश नहीं',
       emptyMessage: 'आपके और {{lenderName}} के संदेश यहाँ दिखेंगे। ओटीपी, पिन या पासवर्ड कभी न बताएँ।',
       you: 'आप',

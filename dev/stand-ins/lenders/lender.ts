@@ -1,3 +1,4 @@
+import { PROTOCOL_CHECK_TIER_CODE } from '@app/core/api/lender-protocol.ts';
 import { openStateFile } from '../../state-file.ts';
 import { findFreePort, serveOnLoopback } from '../loopback.ts';
 import type { StandInOptions } from '../options.ts';
@@ -55,7 +56,9 @@ export async function startLender(
     behaviour,
     log,
     quoteTerms(request) {
-      const terms = buildSampleTerms(lender, request, clock.getToday());
+      const isProtocolCheck = request.tierCode === PROTOCOL_CHECK_TIER_CODE;
+      const tierCode = isProtocolCheck ? (lender.tiers[0]?.code ?? '') : request.tierCode;
+      const terms = buildSampleTerms(lender, { ...request, tierCode }, clock.getToday());
       return terms && behaviour.isQuotingExcessiveApr
         ? { ...terms, quotedApr: EXCESSIVE_APR }
         : terms;

@@ -65,7 +65,7 @@ export async function getApplication(
     .orderBy('id');
   const row = await selectSummaries(context, userId)
     .innerJoin('offers', 'offers.id', 'applications.offerId')
-    .select(['offerId', 'lender', 'terms', 'price', 'rejectionReason'])
+    .select(['applications.lenderId', 'offerId', 'lender', 'terms', 'price', 'rejectionReason'])
     .select(['disbursedAmount', 'disbursedOn', 'firstDueOn'])
     .select((eb) => [
       jsonArrayFrom(historyQuery).as('history'),
@@ -133,7 +133,7 @@ export async function previewApplication(
       jsonObjectFrom(
         eb
           .selectFrom('applications')
-          .select(['applications.id', 'offerId'])
+          .select('applications.id')
           .where('applications.userId', '=', userId)
           .whereRef('applications.lenderId', '=', 'offers.lenderId')
           .where((eb) => eb('offerId', '=', offerId).or('status', 'in', ACTIVE_STATUSES))

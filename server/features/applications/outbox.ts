@@ -14,7 +14,7 @@ export const deliverToLenderJob = defineJobType({
 export const UNDELIVERED_STATUSES: DeliveryStatus[] = ['pending', 'failed'];
 
 /** What a borrower sees of an item. */
-export const DELIVERY_COLUMNS = ['status', 'wasAttempted', 'failureCount'] as const;
+export const DELIVERY_COLUMNS = ['status', 'failureCount'] as const;
 
 interface DeliveryFilter {
   applicationId: string;

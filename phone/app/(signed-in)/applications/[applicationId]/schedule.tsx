@@ -1,0 +1,1 @@
+export { LoanScheduleScreen as default } from '../../../../features/applications/loan-schedule-screen.tsx';

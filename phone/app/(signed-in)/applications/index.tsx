@@ -1,0 +1,1 @@
+export { ApplicationListScreen as default } from '../../../features/applications/application-list-screen.tsx';
