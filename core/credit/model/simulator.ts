@@ -10,6 +10,7 @@ import {
   payArrears,
   payBalance,
 } from './account-changes.ts';
+import { estimateScoreChange, type PointRange } from './estimate.ts';
 import { computeRisk, type CreditRecord } from './scorecard.ts';
 
 const NEW_LOAN_ID = 'simulated-loan';
@@ -71,4 +72,10 @@ export function applyScenario(record: CreditRecord, scenario: Scenario, today: D
 export function computeScenarioRisk(record: CreditRecord, scenario: Scenario, today: Day): number {
   const endDay = addMonths(today, scenario.waitMonths ?? 0);
   return computeRisk(applyScenario(record, scenario, today), endDay);
+}
+
+/** Estimates how far the scenario would move `score`, the bureau's score for `record`. */
+export function simulateScenario(record: CreditRecord, score: number, scenario: Scenario, today: Day): PointRange {
+  const riskReduction = computeRisk(record, today) - computeScenarioRisk(record, scenario, today);
+  return estimateScoreChange(score, riskReduction);
 }

@@ -1,4 +1,5 @@
 // Spreads a monthly budget over the plan's open payment steps.
+import { rupeesField } from '../../api/fields.ts';
 import { addMonths, toMonth, type Day, type Month } from '../../calendar.ts';
 import { estimateScoreChange, toPoints, type PointRange } from '../model/estimate.ts';
 import { sumBy } from '../model/numbers.ts';
@@ -9,6 +10,9 @@ import type { CreditReport } from '../report.ts';
 import type { PlanStep } from './step.ts';
 
 export const PAYMENT_PLAN_MONTHS = 12;
+const MIN_MONTHLY_BUDGET = 100;
+
+export const monthlyBudgetField = rupeesField.refine((budget) => budget >= MIN_MONTHLY_BUDGET, 'budget-too-small');
 
 /** A debt, or a payment toward one. */
 export interface Debt {
@@ -35,7 +39,7 @@ export interface PaymentPlan {
   months: { month: Month; payments: Payment[] }[];
   /** What the steps still need after the last month. */
   remainingDebt: number;
-  remainingArrears: number;
+  hasArrearsAfterFirstMonth: boolean;
   /** The gain from all the payments. Null when there is no score. */
   points: PointRange | null;
 }
@@ -136,7 +140,7 @@ export function buildPaymentPlan(input: PaymentPlanInput): PaymentPlan {
   return {
     months: schedule.map((payments, index) => ({ month: toMonth(addMonths(today, index)), payments })),
     remainingDebt: sumDebts(debts) - sumDebts(payments),
-    remainingArrears: sumArrears(debts) - sumArrears(payments),
+    hasArrearsAfterFirstMonth: sumArrears(debts) > sumArrears(schedule[0] ?? []),
     points: report.score === null ? null : estimateScoreChange(report.score, computeGain(payments)),
   };
 }

@@ -53,7 +53,7 @@ function draftCardStep(card: ReportAccount): PaymentDraft[] {
   const use = computeCardUse([card]);
   if (use === null) return isCarryingBalance(card) ? [{ ...draft, kind: 'pay-off-card' }] : [];
   const params = {
-    arrears,
+    context: arrears > 0 ? 'overdue' : '',
     limit: getLimit(card),
     usePercent: toWholePercent(use),
     targetPercent: toWholePercent(TARGET_CARD_USE),

@@ -56,7 +56,7 @@ export const planStepSchema = z.object({
   account: accountReferenceSchema.nullable(),
   /** The rupees to pay. Null unless this is a payment step. */
   amount: z.number().nullable(),
-  /** Values for the other placeholders in the step's text. */
+  /** Values for the other placeholders in the step's text. `context` selects a variant of it. */
   params: z.record(z.string(), z.union([z.string(), z.number()])),
   disputeId: z.string().nullable(),
   impact: z.enum(IMPACTS),

@@ -1,0 +1,1 @@
+export { AssessmentScreen as default } from '../../../features/plan/assessment-screen.tsx';

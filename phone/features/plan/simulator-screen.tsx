@@ -1,0 +1,69 @@
+import type { ReportSnapshot } from '@app/core/api/report.ts';
+import { createEmptyInput, createScenarioSchema, listScenarioOptions } from '@app/core/credit/model/scenario-form.ts';
+import { simulateScenario } from '@app/core/credit/model/simulator.ts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useMemo, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Caption, EmptyState, QueryScreen, Text } from '../../ui/index.ts';
+import { useReportQuery } from '../report/queries.ts';
+import { NoReportState } from './parts/no-report-state.tsx';
+import { ScenarioControls } from './parts/scenario-controls.tsx';
+import { ScenarioResult } from './parts/scenario-result.tsx';
+
+interface SimulatorProps {
+  query: ReturnType<typeof useReportQuery>;
+  snapshot: ReportSnapshot;
+  score: number;
+}
+
+function Simulator({ query, snapshot: { report, pulledOn }, score }: SimulatorProps): ReactNode {
+  const { t } = useTranslation(['simulator', 'plan']);
+  const options = useMemo(() => listScenarioOptions(report.accounts), [report]);
+  const schema = useMemo(() => createScenarioSchema(options), [options]);
+  const { control, reset } = useForm({ resolver: zodResolver(schema), defaultValues: createEmptyInput(options), mode: 'onChange' });
+  const scenario = schema.safeParse(useWatch({ control })).data;
+  const points = scenario && simulateScenario(report, score, scenario, pulledOn);
+  return (
+    <QueryScreen
+      title={t('title')}
+      query={query}
+      headerAction={<Button variant="link" label={t('result.reset')} onPress={() => reset()} />}
+      renderFooter={() => <ScenarioResult score={score} points={points} />}
+    >
+      {() => (
+        <>
+          <Text color="muted">{t('intro')}</Text>
+          <ScenarioControls control={control} options={options} />
+          <Caption>{t('plan:disclaimer')}</Caption>
+        </>
+      )}
+    </QueryScreen>
+  );
+}
+
+function NoScoreState(): ReactNode {
+  const { t } = useTranslation('simulator', { keyPrefix: 'noScore' });
+  return (
+    <EmptyState icon={Sprout} title={t('title')} message={t('message')}>
+      <Button label={t('action')} onPress={() => router.navigate('/plan')} />
+    </EmptyState>
+  );
+}
+
+export function SimulatorScreen(): ReactNode {
+  const { t } = useTranslation('simulator');
+  const query = useReportQuery();
+  const snapshot = query.data?.snapshot;
+  if (snapshot && snapshot.report.score !== null) {
+    // The key resets the form when a new report brings other accounts.
+    return <Simulator key={snapshot.id} query={query} snapshot={snapshot} score={snapshot.report.score} />;
+  }
+  return (
+    <QueryScreen title={t('title')} query={query}>
+      {() => (snapshot ? <NoScoreState /> : <NoReportState />)}
+    </QueryScreen>
+  );
+}
