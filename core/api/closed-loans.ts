@@ -25,20 +25,14 @@ const last4Field = createLineField(64)
   )
   .pipe(z.string().length(4, 'last4-format'));
 
-export const pickedClaimSchema = z.object({
-  accountId: z.uuid('required'),
-  closedOn: closedOnField,
-});
-
-export const typedClaimSchema = z.object({
-  lender: createLineField(100),
-  last4: last4Field,
-  closedOn: closedOnField,
-});
-
-const claimInputSchema = z.discriminatedUnion('source', [
-  pickedClaimSchema.extend({ source: z.literal('report') }),
-  typedClaimSchema.extend({ source: z.literal('typed') }),
+export const claimInputSchema = z.discriminatedUnion('source', [
+  z.object({ source: z.literal('report'), accountId: z.uuid('required'), closedOn: closedOnField }),
+  z.object({
+    source: z.literal('typed'),
+    lender: createLineField(100),
+    last4: last4Field,
+    closedOn: closedOnField,
+  }),
 ]);
 export type ClaimInput = z.infer<typeof claimInputSchema>;
 

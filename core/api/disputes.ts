@@ -13,6 +13,7 @@ import {
   idSchema,
   languageSchema,
   monthSchema,
+  sanitizeText,
   timestampSchema,
 } from './fields.ts';
 
@@ -30,12 +31,21 @@ export const MAX_PROOF_COUNT = 3;
 export const MAX_NOTE_LENGTH = 1000;
 const MAX_HISTORY_MONTHS = 36;
 
+/** A form sends an untouched text field as blank, which counts as absent. */
+function allowBlank(field: z.ZodString): z.ZodOptional<z.ZodType<string | undefined, string>> {
+  return z
+    .string()
+    .transform((text) => sanitizeText(text) || undefined)
+    .pipe(field.optional())
+    .optional();
+}
+
 export const disputeFormSchema = z
   .object({
     reason: z.enum(DISPUTE_REASONS, 'dispute-reason-required'),
     /** With `paid-on-time`: the months to dispute. The default is every late month. */
     lateMonths: z.array(monthSchema).max(MAX_HISTORY_MONTHS).optional(),
-    note: createParagraphField(MAX_NOTE_LENGTH).optional(),
+    note: allowBlank(createParagraphField(MAX_NOTE_LENGTH)),
   })
   .refine(({ reason, note }) => reason !== 'other' || note !== undefined, {
     path: ['note'],
@@ -57,7 +67,7 @@ export type DisputeInput = z.infer<typeof disputeInputSchema>;
 export const filingSchema = z.object({
   receivedOn: dateField,
   /** The dispute id that the bureau issued. */
-  bureauReference: createLineField(60).optional(),
+  bureauReference: allowBlank(createLineField(60)),
 });
 export type Filing = z.infer<typeof filingSchema>;
 

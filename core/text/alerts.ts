@@ -40,9 +40,7 @@ export const alertsText = defineText({
       cleared: 'No longer on your report',
     },
     answered: {
-      open: 'Answer undone',
       confirmed: 'Marked as correct',
-      disputed: 'Dispute raised',
       dismissed: 'Alert dismissed',
     },
     flagged: { title: 'Possible errors', none: 'Our checks found no errors in this report.' },
@@ -52,7 +50,7 @@ export const alertsText = defineText({
       isMine: 'Marked as yours',
       unmark: 'Remove mark',
       claimClosed: 'I closed this',
-      viewClaim: 'View closed loans',
+      claimed: 'You closed this. {{verdict}}.',
     },
     errors: {
       'item-disputed-as-not-mine':
@@ -109,9 +107,7 @@ export const alertsText = defineText({
       cleared: 'अब रिपोर्ट में नहीं है',
     },
     answered: {
-      open: 'जवाब वापस लिया',
       confirmed: 'सही मान लिया',
-      disputed: 'विवाद दर्ज हुआ',
       dismissed: 'अलर्ट अनदेखा किया',
     },
     flagged: { title: 'संभावित गलतियाँ', none: 'हमारी जाँच में इस रिपोर्ट में कोई गलती नहीं मिली।' },
@@ -121,7 +117,7 @@ export const alertsText = defineText({
       isMine: 'आपने इसे अपना बताया',
       unmark: 'निशान हटाएँ',
       claimClosed: 'मैंने यह बंद कर दिया है',
-      viewClaim: 'बंद लोन देखें',
+      claimed: 'आपने इसे बंद किया है। {{verdict}}।',
     },
     errors: {
       'item-disputed-as-not-mine': 'आपके एक खुले विवाद में लिखा है कि यह आपका नहीं है। पहले वह विवाद खोलें।',

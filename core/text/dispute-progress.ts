@@ -42,7 +42,11 @@ export const disputeProgressText = defineText({
       },
     },
     disputeAgain: 'Dispute again',
-    timeline: { borrower: '{{day, day}}, filed by you', staff: '{{day, day}}, filed by our staff' },
+    timeline: {
+      borrower: '{{day, day}}, filed by you',
+      staff: '{{day, day}}, filed by our staff',
+      outcome: 'Resolved or rejected',
+    },
     selfFiling: {
       title: 'File it sooner yourself',
       description:
@@ -140,7 +144,11 @@ export const disputeProgressText = defineText({
       },
     },
     disputeAgain: 'फिर से विवाद दर्ज करें',
-    timeline: { borrower: '{{day, day}}, आपने भेजा', staff: '{{day, day}}, हमारी टीम ने भेजा' },
+    timeline: {
+      borrower: '{{day, day}}, आपने भेजा',
+      staff: '{{day, day}}, हमारी टीम ने भेजा',
+      outcome: 'सुलझा या नामंज़ूर',
+    },
     selfFiling: {
       title: 'खुद जल्दी भेजें',
       description:

@@ -6,7 +6,7 @@ import { toAccountItem } from './items.ts';
 import { isSameLender, isSimilarLender } from './lender-names.ts';
 
 /** The time that a lender has to report a closure. */
-export const REPORTING_GRACE_DAYS = 30;
+const REPORTING_GRACE_DAYS = 30;
 
 export const CLAIM_VERDICTS = ['pending', 'ok', 'mismatch'] as const;
 export type ClaimVerdict = (typeof CLAIM_VERDICTS)[number];
@@ -43,10 +43,14 @@ export function findClaimedAccount(
   return candidates.find(({ status }) => status !== 'closed') ?? candidates[0] ?? null;
 }
 
+export function getGraceEndDay(closedOn: Day): Day {
+  return addDays(closedOn, REPORTING_GRACE_DAYS);
+}
+
 function judgeClosure(closedOn: Day, account: ReportAccount, pulledOn: Day): ClaimVerdict {
   if (account.status === 'closed') return 'ok';
   const hasLenderReported = account.reportedOn !== null && account.reportedOn > closedOn;
-  const isGraceOver = pulledOn >= addDays(closedOn, REPORTING_GRACE_DAYS);
+  const isGraceOver = pulledOn >= getGraceEndDay(closedOn);
   return hasLenderReported || isGraceOver ? 'mismatch' : 'pending';
 }
 

@@ -1,6 +1,7 @@
 import { alertsApi } from '@app/core/api/alerts.ts';
 import { runInTransaction } from '../../context.ts';
 import { implementEndpoint, type Route } from '../../http/route.ts';
+import { rebuildPlan } from '../plan/service.ts';
 import { answerAlert, markItem } from './answers.ts';
 import { getItemStates, listAlerts } from './queries.ts';
 
@@ -9,6 +10,7 @@ export const alertsRoutes: Route[] = [
   implementEndpoint(alertsApi.answerAlert, (context, { userId, params, body }) =>
     runInTransaction(context, async (context) => {
       const alert = await answerAlert(context, userId, params.alertId, body.status);
+      await rebuildPlan(context, userId);
       return alert;
     }),
   ),
@@ -18,6 +20,7 @@ export const alertsRoutes: Route[] = [
   implementEndpoint(alertsApi.markItem, (context, { userId, params, body }) =>
     runInTransaction(context, async (context) => {
       await markItem(context, userId, params.itemId, body.isMine);
+      await rebuildPlan(context, userId);
       return {};
     }),
   ),

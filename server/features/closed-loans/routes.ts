@@ -2,6 +2,7 @@ import { closedLoansApi } from '@app/core/api/closed-loans.ts';
 import { runInTransaction } from '../../context.ts';
 import { implementEndpoint, type Route } from '../../http/route.ts';
 import { deleteClosureAlert, raiseClosureAlert } from '../alerts/service.ts';
+import { rebuildPlan } from '../plan/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { findLatestSnapshot } from '../report/service.ts';
 import { addClaim, listClaims, removeClaim } from './service.ts';
@@ -16,6 +17,7 @@ export const closedLoansRoutes: Route[] = [
       const snapshot = await findLatestSnapshot(context, userId);
       const claim = await addClaim(context, userId, body, snapshot);
       if (snapshot) await raiseClosureAlert(context, userId, claim, snapshot.report);
+      await rebuildPlan(context, userId);
       return claim;
     }),
   ),
@@ -24,6 +26,7 @@ export const closedLoansRoutes: Route[] = [
       await lockBorrower(context, userId);
       const { accountId } = await removeClaim(context, userId, params.claimId);
       if (accountId !== null) await deleteClosureAlert(context, userId, accountId);
+      await rebuildPlan(context, userId);
       return {};
     }),
   ),

@@ -1,7 +1,7 @@
 import type { Dispute, Filing } from '@app/core/api/disputes.ts';
 import { ApiError } from '@app/core/api/errors.ts';
 import { toDay, type Day } from '@app/core/calendar.ts';
-import { getToday, runInTransaction, type Context } from '../../context.ts';
+import { getToday, type Context } from '../../context.ts';
 import { lockOpenDispute, updateDispute } from './store.ts';
 
 interface TimelineDay {
@@ -40,22 +40,23 @@ export async function saveFiling(
   });
 }
 
-/** Records that the borrower filed the dispute. A null `filing` returns it to our staff's queue. */
-export function setOwnFiling(
+/**
+ * Records, in the caller's transaction, that the borrower filed the dispute. A null `filing`
+ * returns it to our staff's queue.
+ */
+export async function setOwnFiling(
   context: Context,
   userId: string,
   disputeId: string,
   filing: Filing | null,
 ): Promise<void> {
-  return runInTransaction(context, async (context) => {
-    const dispute = await lockOpenDispute(context, userId, disputeId);
-    if (dispute.filedBy === 'staff') throw new ApiError('dispute-already-filed');
-    if (filing) return saveFiling(context, dispute, filing, 'borrower');
-    return updateDispute(context, disputeId, {
-      status: 'raised',
-      receivedOn: null,
-      filedBy: null,
-      bureauReference: null,
-    });
+  const dispute = await lockOpenDispute(context, userId, disputeId);
+  if (dispute.filedBy === 'staff') throw new ApiError('dispute-already-filed');
+  if (filing) return saveFiling(context, dispute, filing, 'borrower');
+  return updateDispute(context, disputeId, {
+    status: 'raised',
+    receivedOn: null,
+    filedBy: null,
+    bureauReference: null,
   });
 }

@@ -4,7 +4,9 @@ import { implementEndpoint, type Route } from '../../http/route.ts';
 import { receiveUpload } from '../../http/upload.ts';
 import { cancelItemDispute, disputeItem } from '../alerts/service.ts';
 import { requireConsent } from '../consents/service.ts';
+import { rebuildPlan } from '../plan/service.ts';
 import { setOwnFiling } from './filing.ts';
+import { renderLetter } from './letters.ts';
 import { addProof, readProof, removeProof } from './proofs.ts';
 import { getDispute, listDisputes } from './queries.ts';
 
@@ -19,23 +21,34 @@ export const disputesRoutes: Route[] = [
   implementEndpoint(disputesApi.raiseDispute, (context, { userId, body }) =>
     runInTransaction(context, async (context) => {
       const disputeId = await disputeItem(context, userId, body);
+      await rebuildPlan(context, userId);
       return getDispute(context, userId, disputeId);
     }),
   ),
   implementEndpoint(disputesApi.cancelDispute, (context, { userId, params }) =>
     runInTransaction(context, async (context) => {
       await cancelItemDispute(context, userId, params.disputeId);
+      await rebuildPlan(context, userId);
       return {};
     }),
   ),
-  implementEndpoint(disputesApi.recordOwnFiling, async (context, { userId, params, body }) => {
-    await setOwnFiling(context, userId, params.disputeId, body);
-    return {};
-  }),
-  implementEndpoint(disputesApi.removeOwnFiling, async (context, { userId, params }) => {
-    await setOwnFiling(context, userId, params.disputeId, null);
-    return {};
-  }),
+  implementEndpoint(disputesApi.recordOwnFiling, (context, { userId, params, body }) =>
+    runInTransaction(context, async (context) => {
+      await setOwnFiling(context, userId, params.disputeId, body);
+      await rebuildPlan(context, userId);
+      return {};
+    }),
+  ),
+  implementEndpoint(disputesApi.removeOwnFiling, (context, { userId, params }) =>
+    runInTransaction(context, async (context) => {
+      await setOwnFiling(context, userId, params.disputeId, null);
+      await rebuildPlan(context, userId);
+      return {};
+    }),
+  ),
+  implementEndpoint(disputesApi.downloadDisputeLetter, (context, { userId, params, query }) =>
+    renderLetter(context, userId, { ...params, ...query }),
+  ),
   implementEndpoint(disputesApi.uploadProof, async (context, { userId, params, http }) => {
     const { id } = await getDispute(context, userId, params.disputeId);
     await requireConsent(context, userId, 'data-use');

@@ -1,0 +1,1 @@
+export { ClosedLoansScreen as default } from '../../../features/closed-loans/closed-loans-screen.tsx';

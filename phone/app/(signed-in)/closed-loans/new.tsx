@@ -1,0 +1,1 @@
+export { NewClaimScreen as default } from '../../../features/closed-loans/new-claim-screen.tsx';

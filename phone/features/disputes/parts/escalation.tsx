@@ -1,0 +1,43 @@
+import type { Dispute } from '@app/core/api/disputes.ts';
+import { RBI_OMBUDSMAN } from '@app/core/complaints.ts';
+import { findDefraudedLender } from '@app/core/credit/monitoring/dispute-reasons.ts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption, Card, Heading, Stack } from '../../../ui/index.ts';
+import { ExternalLink } from './external-link.tsx';
+import { LetterButton } from './letter-button.tsx';
+
+export function FraudCard({ dispute: { id, reason, item } }: { dispute: Dispute }): ReactNode {
+  const { t } = useTranslation('disputes');
+  if (reason !== 'not-mine') return null;
+  return (
+    <Card>
+      <Heading>{t('fraud.title')}</Heading>
+      <Caption>{t('fraud.description')}</Caption>
+      <Stack gap="none">
+        <ExternalLink label={t('fraud.helpline')} url="tel:1930" />
+        <ExternalLink label={t('fraud.website')} url="https://cybercrime.gov.in" />
+      </Stack>
+      {findDefraudedLender(reason, item) !== null && (
+        <LetterButton disputeId={id} recipient="lender" label={t('fraud.letter')} />
+      )}
+    </Card>
+  );
+}
+
+export function OmbudsmanCard({ dispute: { ombudsman } }: { dispute: Dispute }): ReactNode {
+  const { t } = useTranslation('disputes');
+  if (ombudsman === null) return null;
+  const day = ombudsman.deadlineOn;
+  if (ombudsman.isExpired) return <Caption>{t('ombudsman.expired', { day })}</Caption>;
+  return (
+    <Card>
+      <Heading>{t('ombudsman.title')}</Heading>
+      <Caption>{t('ombudsman.description', { day })}</Caption>
+      <Stack gap="none">
+        <ExternalLink label={t('ombudsman.website')} url={`https://${RBI_OMBUDSMAN.host}`} />
+        <ExternalLink label={t('ombudsman.helpline')} url={`tel:${RBI_OMBUDSMAN.phone}`} />
+      </Stack>
+    </Card>
+  );
+}
