@@ -3,10 +3,10 @@ import { defineText } from './define-text.ts';
 export const signInText = defineText({
   en: {
     welcome: {
-      headline: 'Know your credit. Borrow for less.',
-      score: 'See your CIBIL score and how to raise it, free',
+      headline: 'Know your credit.\nBorrow for less.',
+      score: 'Your CIBIL score and how to raise it, free',
       alerts: 'Catch errors and fraud on your report',
-      offers: 'Compare loans without giving lenders your name',
+      offers: 'Compare loans without giving your name',
       mobile: 'Mobile number',
       sendCode: 'Send code',
       calculator: 'EMI calculator',
@@ -68,7 +68,7 @@ export const signInText = defineText({
   },
   hi: {
     welcome: {
-      headline: 'अपना क्रेडिट समझें। सस्ता लोन चुनें।',
+      headline: 'क्रेडिट समझें।\nसस्ता लोन चुनें।',
       score: 'अपना CIBIL स्कोर और उसे बढ़ाने के तरीके मुफ़्त देखें',
       alerts: 'रिपोर्ट की गलती और धोखाधड़ी पकड़ें',
       offers: 'लेंडर को नाम बताए बिना लोन की तुलना करें',

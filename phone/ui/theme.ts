@@ -41,7 +41,7 @@ const LIGHT_COLORS = {
   good: '#136C43',
   warning: '#8A5200',
   bad: '#B3261E',
-  switchThumb: '#FFFFFF',
+  selectedSegment: '#FFFFFF',
   scrim: 'rgba(6, 16, 14, 0.55)',
 };
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -90,7 +90,7 @@ export const DARK_THEME: Theme = {
     good: '#7FD8A4',
     warning: '#F0B65A',
     bad: '#F2968A',
-    switchThumb: '#E8EFED',
+    selectedSegment: '#41534F',
     scrim: 'rgba(0, 0, 0, 0.7)',
   },
   tints: {

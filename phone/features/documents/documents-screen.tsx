@@ -14,7 +14,7 @@ export function DocumentsScreen(): ReactNode {
   const query = useApiQuery(documentsApi.listDocuments, undefined, { persist: true });
   const profile = useProfileQuery().data?.profile;
   const isEligible = profile?.eligibilityGaps.length === 0;
-  const missingCount = findMissingDocumentKinds(query.data?.documents ?? []).length;
+  const missingKinds = findMissingDocumentKinds(query.data?.documents ?? []);
 
   return (
     <QueryScreen
@@ -22,18 +22,19 @@ export function DocumentsScreen(): ReactNode {
       query={query}
       renderFooter={() =>
         isEligible &&
-        missingCount === 0 && (
+        missingKinds.length === 0 && (
           <Button label={t('seeOffers')} onPress={() => router.dismissTo('/offers')} />
         )
       }
     >
       {({ documents }) => (
         <>
-          <DocumentsSummary missingCount={missingCount} />
+          <DocumentsSummary missingCount={missingKinds.length} />
           {DOCUMENT_KINDS.map((kind) => (
             <DocumentSlot
               key={kind}
               kind={kind}
+              isNext={kind === missingKinds[0]}
               document={documents.find((document) => document.kind === kind)}
               employmentType={profile?.employmentType ?? 'salaried'}
             />

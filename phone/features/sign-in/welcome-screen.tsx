@@ -51,7 +51,7 @@ export function WelcomeScreen(): ReactNode {
       hasOfflineBanner={false}
     >
       <WelcomeHero />
-      <Card gap="xs" style={{ marginTop: SPACING.xs }}>
+      <Card gap="xs" style={{ marginTop: SPACING.sm }}>
         <FormTextField
           control={form.control}
           name="mobile"

@@ -13,8 +13,7 @@ export function SegmentedControl<Value extends OptionValue>({
   value: selectedValue,
   onChange,
 }: Omit<ChoiceProps<Value>, 'hint' | 'error'>): ReactNode {
-  const { colors, tints, isDark } = useTheme();
-  const selectedStyle = { backgroundColor: isDark ? colors.background : colors.card };
+  const { colors, tints } = useTheme();
   return (
     <Row
       role="radiogroup"
@@ -33,7 +32,7 @@ export function SegmentedControl<Value extends OptionValue>({
           style={[
             styles.segment,
             { borderColor: tints.neutral, minWidth: `${75 / options.length}%` },
-            value === selectedValue && selectedStyle,
+            value === selectedValue && { backgroundColor: colors.selectedSegment },
           ]}
         >
           <Text

@@ -1,9 +1,9 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
-import type { IconComponent } from '../icon.tsx';
-import { Row } from '../layout.tsx';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from '../icon.tsx';
 import { ListRow } from '../list-row.tsx';
-import { useTheme } from '../theme.ts';
+import { RADII, useTheme } from '../theme.ts';
 import { Touchable } from '../touchable.tsx';
 import type { CheckboxProps } from './checkbox.tsx';
 
@@ -11,6 +11,7 @@ export interface SwitchRowProps extends Omit<CheckboxProps, 'error'> {
   icon?: IconComponent;
 }
 
+/** The whole row is the switch, so that it is one full-size target with one label. */
 export function SwitchRow({
   label,
   hint,
@@ -20,27 +21,43 @@ export function SwitchRow({
   isDisabled,
 }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
+  const track = (
+    <View
+      style={[
+        styles.track,
+        {
+          alignItems: value ? 'flex-end' : 'flex-start',
+          backgroundColor: value ? colors.action : colors.outline,
+          opacity: isDisabled ? 0.4 : 1,
+        },
+      ]}
+    >
+      <View style={[styles.thumb, { backgroundColor: colors.onAction }]}>
+        {value && <Icon icon={Check} color="action" size={14} />}
+      </View>
+    </View>
+  );
   return (
-    <Row>
-      {/* Widens the touch target only. Screen readers use the switch itself. */}
-      <Touchable
-        role={undefined}
-        accessible={false}
-        tabIndex={-1}
-        disabled={isDisabled}
-        onPress={() => onChange(!value)}
-        style={{ flex: 1 }}
-      >
-        <ListRow title={label} subtitle={hint} icon={icon} />
-      </Touchable>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={isDisabled}
-        trackColor={{ false: colors.outline, true: colors.action }}
-        thumbColor={colors.switchThumb}
-      />
-    </Row>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={hint}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow title={label} subtitle={hint} icon={icon} trailing={track} />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { width: 48, padding: 3, borderRadius: RADII.round },
+  thumb: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.round,
+  },
+});

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingVertical: SPACING.xs,
     paddingLeft: SPACING.xs,
-    paddingRight: SPACING.md,
+    paddingRight: SPACING.lg,
   },
   title: { flex: 1, marginRight: SPACING.sm },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderTopWidth: 1 },

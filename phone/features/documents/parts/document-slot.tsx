@@ -48,9 +48,16 @@ interface DocumentSlotProps {
   kind: DocumentKind;
   document: BorrowerDocument | undefined;
   employmentType: EmploymentType;
+  /** The first missing document has the screen's main action. */
+  isNext: boolean;
 }
 
-export function DocumentSlot({ kind, document, employmentType }: DocumentSlotProps): ReactNode {
+export function DocumentSlot({
+  kind,
+  document,
+  employmentType,
+  isNext,
+}: DocumentSlotProps): ReactNode {
   const { t } = useTranslation('documents');
   const api = useApi();
   const slotName = kind === 'professional' ? employmentType : kind;
@@ -88,6 +95,7 @@ export function DocumentSlot({ kind, document, employmentType }: DocumentSlotPro
         />
       )}
       <UploadButton
+        variant={isNext ? 'primary' : 'secondary'}
         label={t(action)}
         accessibilityLabel={t(`${action}Slot`, { title })}
         upload={(input) => api.upload(documentsApi.uploadDocument, { params: { kind }, ...input })}

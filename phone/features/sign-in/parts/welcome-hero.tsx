@@ -3,8 +3,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Heading, Note, Row, Stack } from '../../../ui/index.ts';
+import { Heading, IconCircle, Row, Stack, Text } from '../../../ui/index.ts';
 import { WelcomeIllustration } from './welcome-illustration.tsx';
+
+const BENEFITS = [
+  { name: 'score', icon: TrendingUp },
+  { name: 'alerts', icon: ShieldCheck },
+  { name: 'offers', icon: EyeOff },
+] as const;
 
 export function WelcomeHero(): ReactNode {
   const { t } = useTranslation('signIn');
@@ -16,9 +22,12 @@ export function WelcomeHero(): ReactNode {
         </Heading>
         <WelcomeIllustration />
       </Row>
-      <Note icon={TrendingUp} message={t('welcome.score')} />
-      <Note icon={ShieldCheck} message={t('welcome.alerts')} />
-      <Note icon={EyeOff} message={t('welcome.offers')} />
+      {BENEFITS.map(({ name, icon }) => (
+        <Row key={name}>
+          <IconCircle icon={icon} size={32} />
+          <Text>{t(`welcome.${name}`)}</Text>
+        </Row>
+      ))}
     </Stack>
   );
 }
