@@ -40,6 +40,11 @@ export function describeLatePayment({ contingentCharges }: OfferTerms, t: Transl
     : t('lateAmountAndPct', { amount, monthlyPct });
 }
 
+export function describeForeclosure({ contingentCharges }: OfferTerms, t: TranslateKfs): string {
+  const { foreclosurePct } = contingentCharges;
+  return foreclosurePct > 0 ? t('foreclosureValue', { foreclosurePct }) : t('none');
+}
+
 function listLoanFacts({ terms, price, t }: KfsSource): Fact[] {
   const { floatingRate, ratePa } = terms;
   return [
@@ -100,7 +105,7 @@ function listAprFacts({ price: { allInApr, quotedApr }, t }: KfsSource): Fact[] 
 }
 
 function listContingentFacts({ terms, t, language }: KfsSource): Fact[] {
-  const { otherPenalties, foreclosurePct, switchingAmount, other } = terms.contingentCharges;
+  const { otherPenalties, switchingAmount, other } = terms.contingentCharges;
   const describeText = (text: TranslatedText | null): string =>
     text ? selectTranslation(text, language) : t('none');
   return [
@@ -108,7 +113,7 @@ function listContingentFacts({ terms, t, language }: KfsSource): Fact[] {
     { label: t('otherPenalties'), value: describeText(otherPenalties) },
     {
       label: t('foreclosure'),
-      value: foreclosurePct > 0 ? t('foreclosureValue', { foreclosurePct }) : t('none'),
+      value: describeForeclosure(terms, t),
     },
     {
       label: t('switching'),

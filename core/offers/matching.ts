@@ -5,6 +5,7 @@ import { computeCharge } from '../loan/charges.ts';
 import { quoteLoan, type LoanQuote } from '../loan/quote.ts';
 import { roundRupees } from '../money.ts';
 import type { LenderSettings, LendingRules, Tier } from './catalogue.ts';
+import { computeEmiSharePct } from './emi-share.ts';
 
 export interface BorrowerFacts {
   /** Null with no history, or too little for a score. */
@@ -58,10 +59,6 @@ function checkMaximum(code: Mismatch['code'], value: number, limit?: number): Mi
 
 function checkCondition(code: Mismatch['code'], isMet = true): Mismatch[] {
   return isMet ? [] : [{ code }];
-}
-
-export function computeEmiSharePct(emis: number, monthlyIncome: number): number {
-  return (emis * 100) / monthlyIncome;
 }
 
 export function getTierRules(policy: LenderPolicy, tier: Tier): LendingRules {

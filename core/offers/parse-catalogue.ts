@@ -35,7 +35,7 @@ export function parseCatalogue(text: string): CatalogueReading {
     catalogue = JSON.parse(text);
   } catch (error) {
     const position = /\(line \d+ column \d+\)/.exec(String(error))?.[0] ?? '';
-    return { ok: false, problems: [`not valid JSON in UTF-8 ${position}`.trim()] };
+    return { ok: false, problems: [`not valid JSON ${position}`.trim()] };
   }
   const result = catalogueSchema.safeParse(catalogue);
   return result.success

@@ -3,9 +3,6 @@ import type { OfferPrice } from './pricing.ts';
 export const OFFER_SORT_KEYS = ['allInApr', 'emi', 'totalCost'] as const;
 export type OfferSortKey = (typeof OFFER_SORT_KEYS)[number];
 
-/** Above this percentage of income, all EMIs together draw a warning. */
-export const EMI_SHARE_WARNING_PCT = 50;
-
 interface RankableOffer {
   lender: { name: string };
   terms: { ratePa: number };

@@ -16,7 +16,6 @@ export const complaintsText = defineText({
     form: {
       title: 'Make a complaint',
       subject: 'Who is it about?',
-      aboutUs: 'Saaf Credit',
       description: 'What happened?',
       descriptionHint:
         'Give dates and amounts, and say what would put it right. Never write an OTP or password.',
@@ -77,7 +76,6 @@ export const complaintsText = defineText({
     form: {
       title: 'शिकायत करें',
       subject: 'शिकायत किसके बारे में है?',
-      aboutUs: 'साफ़ क्रेडिट',
       description: 'क्या हुआ?',
       descriptionHint:
         'तारीख़ें और रकम लिखें, और बताएँ कि आप क्या समाधान चाहते हैं। ओटीपी या पासवर्ड कभी न लिखें।',

@@ -6,6 +6,7 @@ export const kfsText = defineText({
     title: 'Key Facts Statement',
     introduction:
       '{{lenderName}}, registration number {{registrationNumber}}. Issued on {{issuedOn, day}} and valid until {{validUntil, day}}. The loan needs the lender’s approval.',
+    save: 'Save as PDF',
     none: 'None',
     notApplicable: 'Not applicable',
     yes: 'Yes',
@@ -90,6 +91,7 @@ export const kfsText = defineText({
     title: 'मुख्य तथ्य विवरण',
     introduction:
       '{{lenderName}}, पंजीकरण संख्या {{registrationNumber}}। {{issuedOn, day}} को जारी, {{validUntil, day}} तक मान्य। लोन के लिए लेंडर की मंज़ूरी ज़रूरी है।',
+    save: 'PDF सहेजें',
     none: 'कोई नहीं',
     notApplicable: 'लागू नहीं',
     yes: 'हाँ',

@@ -36,7 +36,7 @@ function createTier(
 export const SAMPLE_LENDERS: SampleLender[] = [
   // The cheapest, and the strictest.
   {
-    ...createIdentity('banyan', 1, 'Meera Iyer'),
+    ...createIdentity('banyan', 1, 'Nandini Pillai'),
     name: 'Banyan Sample Bank',
     type: 'bank',
     bureauNames: ['BANYAN BANK', 'BANYAN SAMPLE BANK'],
@@ -58,7 +58,7 @@ export const SAMPLE_LENDERS: SampleLender[] = [
   },
   // A low fee.
   {
-    ...createIdentity('teal-river', 2, 'Arjun Nair'),
+    ...createIdentity('teal-river', 2, 'Tarun Bhatia'),
     name: 'Teal River Sample Bank',
     type: 'bank',
     bureauNames: ['TEAL RIVER', 'TEAL RIVER BANK'],
@@ -72,7 +72,7 @@ export const SAMPLE_LENDERS: SampleLender[] = [
   },
   // A lower rate than Teal River's, and a fee that makes it dearer.
   {
-    ...createIdentity('marigold', 3, 'Farah Sheikh'),
+    ...createIdentity('marigold', 3, 'Zoya Merchant'),
     name: 'Marigold Sample Finance',
     type: 'nbfc',
     bureauNames: ['MARIGOLD FIN'],
@@ -87,7 +87,7 @@ export const SAMPLE_LENDERS: SampleLender[] = [
   },
   // The fastest. It adds insurance, and lends small amounts to first-time borrowers.
   {
-    ...createIdentity('kite', 4, 'Rohan Das'),
+    ...createIdentity('kite', 4, 'Pranab Bora'),
     name: 'Kite Sample Credit',
     type: 'nbfc',
     bureauNames: ['KITE CREDIT'],
@@ -102,7 +102,7 @@ export const SAMPLE_LENDERS: SampleLender[] = [
   },
   // Regional: the west and the south. Its rate floats, so foreclosure is free.
   {
-    ...createIdentity('monsoon', 5, 'Lakshmi Rao'),
+    ...createIdentity('monsoon', 5, 'Leela Hegde'),
     name: 'Monsoon Sample Small Finance Bank',
     type: 'bank',
     bureauNames: ['MONSOON SFB'],

@@ -1,0 +1,1 @@
+export { NewComplaintScreen as default } from '../../../features/complaints/new-complaint-screen.tsx';

@@ -1,0 +1,1 @@
+export { KfsScreen as default } from '../../../../features/offers/kfs-screen.tsx';

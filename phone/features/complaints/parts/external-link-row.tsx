@@ -1,0 +1,23 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { ActionRow, Banner } from '../../../ui/index.ts';
+
+interface ExternalLinkRowProps extends Omit<ComponentProps<typeof ActionRow>, 'onPress'> {
+  url: string;
+}
+
+/** Opens the dialler, the mail app or the browser. */
+export function ExternalLinkRow({ url, ...rowProps }: ExternalLinkRowProps): ReactNode {
+  const { t } = useTranslation('lenders');
+  const [hasFailed, setHasFailed] = useState(false);
+  return (
+    <>
+      <ActionRow
+        {...rowProps}
+        onPress={() => void Linking.openURL(url).catch(() => setHasFailed(true))}
+      />
+      {hasFailed && <Banner tone="bad" message={t('openFailed')} />}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption, QueryScreen } from '../../ui/index.ts';
+import { ApplyBlock } from '../applications/parts/apply-block.tsx';
+import { ClosedOfferNotice } from './parts/closed-offer-notice.tsx';
+import { ConditionsCard } from './parts/conditions-card.tsx';
+import { CostCard } from './parts/cost-card.tsx';
+import { CounterOfferChanges } from './parts/counter-offer-changes.tsx';
+import { EmiShareBanner } from './parts/emi-share-banner.tsx';
+import { OfferLinks } from './parts/offer-links.tsx';
+import { useOfferQuery } from './queries.ts';
+
+export function OfferScreen(): ReactNode {
+  const { t } = useTranslation(['offers', 'common']);
+  const { offerId } = useLocalSearchParams<{ offerId: string }>();
+  const query = useOfferQuery(offerId);
+  return (
+    <QueryScreen title={query.data?.lender.name ?? t('detail.title')} query={query}>
+      {(offer) => (
+        <>
+          <ClosedOfferNotice offer={offer} />
+          {offer.originalOfferId !== null && (
+            <CounterOfferChanges offer={offer} originalOfferId={offer.originalOfferId} />
+          )}
+          <CostCard offer={offer} />
+          {offer.status === 'open' && <EmiShareBanner emi={offer.price.emi} />}
+          <ConditionsCard offer={offer} />
+          <OfferLinks offer={offer} />
+          {offer.status === 'open' && <ApplyBlock offerId={offer.id} />}
+          <Caption align="center">{t('common:notALender')}</Caption>
+        </>
+      )}
+    </QueryScreen>
+  );
+}

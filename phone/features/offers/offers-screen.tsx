@@ -1,0 +1,35 @@
+import type { OffersOverview } from '@app/core/api/offers.ts';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Heading, Note, QueryScreen } from '../../ui/index.ts';
+import { GateNotice } from './parts/gate-notice.tsx';
+import { RequestForm } from './parts/request-form.tsx';
+import { SearchResults } from './parts/search-results.tsx';
+import { useOffersQuery } from './queries.ts';
+
+const FIRST_REQUEST = { amount: 100_000, tenureMonths: 24 };
+
+function OffersContent({ gate, search }: OffersOverview): ReactNode {
+  const { t } = useTranslation('offers');
+  if (gate) return <GateNotice gate={gate} />;
+  if (search) return <SearchResults search={search} />;
+  return (
+    <>
+      <Card gap="md">
+        <Heading>{t('request.title')}</Heading>
+        <RequestForm request={FIRST_REQUEST} />
+      </Card>
+      <Note icon={ShieldCheck} message={t('anonymous')} />
+    </>
+  );
+}
+
+export function OffersScreen(): ReactNode {
+  const { t } = useTranslation('offers');
+  return (
+    <QueryScreen title={t('title')} query={useOffersQuery()}>
+      {(overview) => <OffersContent {...overview} />}
+    </QueryScreen>
+  );
+}

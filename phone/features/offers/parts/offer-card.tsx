@@ -1,0 +1,115 @@
+import type { Offer } from '@app/core/api/offers.ts';
+import { formatPercent, formatRupees } from '@app/core/money.ts';
+import type { EmiShare } from '@app/core/offers/emi-share.ts';
+import { describeLatePayment } from '@app/core/offers/kfs.ts';
+import { selectDisplayedAprs } from '@app/core/offers/pricing.ts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionRow,
+  Badge,
+  Banner,
+  Caption,
+  Card,
+  Figure,
+  Heading,
+  Row,
+  SPACING,
+  Stack,
+  Term,
+} from '../../../ui/index.ts';
+import { usePayoutPeriod } from './use-payout-period.ts';
+
+interface OfferCardProps {
+  offer: Offer;
+  emiShare: EmiShare;
+  /** What the offer costs over a cheaper one with a higher rate. */
+  lowerRateExtraCost: number | null;
+}
+
+function TermsSummary({ offer: { lender, terms, price }, emiShare }: OfferCardProps): ReactNode {
+  const { t } = useTranslation('offers');
+  const { t: translateKfs } = useTranslation('kfs');
+  const period = usePayoutPeriod(lender);
+  const { lowerQuotedApr } = selectDisplayedAprs(price);
+  const { amount, tenureMonths, ratePa, validUntil } = terms;
+  const charges = [
+    price.processingFee > 0 && t('card.fee', price),
+    price.otherCharges > 0 && t('card.otherCharges', price),
+    price.gst > 0 && t('detail.gst'),
+  ];
+  const priceParts = [
+    t('request.summary', { amount, tenureMonths }),
+    t(terms.floatingRate ? 'card.floatingRate' : 'card.fixedRate', { ratePa }),
+    charges.filter(Boolean).join(' + ') || t('card.noFee'),
+  ];
+  const conditionParts = [
+    t('card.latePayment', { charge: describeLatePayment(terms, translateKfs) }),
+    t('card.validUntil', { validUntil }),
+  ];
+  return (
+    <Stack gap="none">
+      <Caption color="text">
+        {t('card.payout', { netDisbursed: price.netDisbursed, period })}
+      </Caption>
+      <Caption>{priceParts.join(' · ')}</Caption>
+      <Caption>{conditionParts.join(' · ')}</Caption>
+      {lowerQuotedApr !== null && (
+        <Caption>{t('card.quotedApr', { quotedApr: lowerQuotedApr })}</Caption>
+      )}
+      {!emiShare.isAboveHalf && (
+        <Caption>{t('emiShare.title', { sharePct: emiShare.sharePct })}</Caption>
+      )}
+    </Stack>
+  );
+}
+
+export function OfferCard(props: OfferCardProps): ReactNode {
+  const { t } = useTranslation(['offers', 'lenders']);
+  const { offer, emiShare, lowerRateExtraCost } = props;
+  const { lender, price, status } = offer;
+  const actionLabel = t(status === 'open' ? 'card.open' : 'card.view');
+  return (
+    <Card testID="offer" style={{ paddingBottom: SPACING.xs }}>
+      <Row justify="space-between" align="flex-start">
+        <Heading level={3} style={{ flex: 1 }}>
+          {lender.name}
+        </Heading>
+        {lender.type === 'nbfc' ? (
+          <Term name="nbfc" variant="caption" />
+        ) : (
+          <Badge label={t('lenders:type.bank')} />
+        )}
+      </Row>
+      {status !== 'open' && (
+        <Badge label={t(`status.${status}`)} tone={status === 'applied' ? 'good' : 'bad'} />
+      )}
+      <Row justify="space-between" canWrap gap="sm">
+        <Figure label={t('sort.emi')} value={formatRupees(price.emi)} />
+        <Figure
+          term="apr"
+          label={t('sort.allInApr')}
+          value={formatPercent(selectDisplayedAprs(price).apr)}
+        />
+        <Figure
+          term="totalCost"
+          label={t('sort.totalCost')}
+          value={formatRupees(price.totalCost)}
+        />
+      </Row>
+      <TermsSummary {...props} />
+      {lowerRateExtraCost !== null && (
+        <Banner tone="warning" message={t('card.dearer', { extraCost: lowerRateExtraCost })} />
+      )}
+      {emiShare.isAboveHalf && (
+        <Banner tone="warning" message={t('card.aboveHalf', { sharePct: emiShare.sharePct })} />
+      )}
+      <ActionRow
+        label={actionLabel}
+        accessibilityLabel={`${actionLabel}: ${lender.name}`}
+        onPress={() => router.push(`/offers/${offer.id}`)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Offer } from '@app/core/api/offers.ts';
+import { createScenario } from '@app/core/loan/scenario.ts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionRow, ListCard } from '../../../ui/index.ts';
+import { openWithScenario } from '../../calculator/parts/route-params.ts';
+
+function openInCalculator({ lender, terms, price }: Offer): void {
+  const scenario = createScenario(terms, price.processingFee, terms.amount - price.netDisbursed);
+  openWithScenario('/emi-calculator', scenario, lender.name);
+}
+
+export function OfferLinks({ offer }: { offer: Offer }): ReactNode {
+  const { t } = useTranslation(['offers', 'kfs']);
+  return (
+    <ListCard>
+      <ActionRow label={t('kfs:title')} onPress={() => router.push(`/offers/${offer.id}/kfs`)} />
+      <ActionRow
+        label={t('agreement.title')}
+        onPress={() => router.push(`/offers/${offer.id}/agreement`)}
+      />
+      <ActionRow label={t('detail.calculator')} onPress={() => openInCalculator(offer)} />
+    </ListCard>
+  );
+}

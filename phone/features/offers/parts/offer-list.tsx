@@ -1,0 +1,35 @@
+import type { OfferSearch } from '@app/core/api/offers.ts';
+import { assessEmiShare } from '@app/core/offers/emi-share.ts';
+import {
+  findLowerRateExtraCost,
+  OFFER_SORT_KEYS,
+  rankOffers,
+  type OfferSortKey,
+} from '@app/core/offers/ranking.ts';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '../../../ui/index.ts';
+import { OfferCard } from './offer-card.tsx';
+
+export function OfferList({ search }: { search: OfferSearch }): ReactNode {
+  const { t } = useTranslation('offers');
+  const [sortKey, setSortKey] = useState<OfferSortKey>('allInApr');
+  return (
+    <>
+      <SegmentedControl
+        label={t('sort.label')}
+        options={OFFER_SORT_KEYS.map((value) => ({ value, label: t(`sort.${value}`) }))}
+        value={sortKey}
+        onChange={setSortKey}
+      />
+      {rankOffers(search.offers, sortKey).map((offer) => (
+        <OfferCard
+          key={offer.id}
+          offer={offer}
+          emiShare={assessEmiShare(search, offer.price.emi)}
+          lowerRateExtraCost={findLowerRateExtraCost(offer, search.offers)}
+        />
+      ))}
+    </>
+  );
+}
