@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween, type Day } from './calendar.ts';
 
 export const COMPLAINT_REPLY_DAYS = 30;
-const OMBUDSMAN_WINDOW_DAYS = 90;
+export const OMBUDSMAN_WINDOW_DAYS = 90;
 
 export const RBI_OMBUDSMAN = { host: 'cms.rbi.org.in', phone: '14448' } as const;
 

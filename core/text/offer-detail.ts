@@ -29,10 +29,7 @@ export const offerDetailText = defineText({
     },
     counterOffer: {
       title: 'The lender offers different terms',
-      body: 'You do not have to take them. This is what changed from your application.',
-      change: '{{after}} (was {{before}})',
-      tenure: 'Tenure',
-      readKfs: 'Other terms can differ too, so read the new Key Facts Statement.',
+      body: 'They are not the terms that you applied for, and you do not have to take them. Read the new Key Facts Statement first.',
     },
     closed: {
       applied: 'You applied for this offer. Its terms are kept here as you agreed to them.',
@@ -75,10 +72,7 @@ export const offerDetailText = defineText({
     },
     counterOffer: {
       title: 'लेंडर ने अलग शर्तें रखी हैं',
-      body: 'इन्हें मानना ज़रूरी नहीं है। आपके आवेदन से ये बातें बदली हैं।',
-      change: '{{after}} (पहले {{before}})',
-      tenure: 'अवधि',
-      readKfs: 'बाकी शर्तें भी अलग हो सकती हैं, इसलिए नया मुख्य तथ्य विवरण पढ़ें।',
+      body: 'ये आपके आवेदन वाली शर्तें नहीं हैं, और इन्हें मानना ज़रूरी नहीं है। पहले नया मुख्य तथ्य विवरण पढ़ें।',
     },
     closed: {
       applied: 'आपने इस ऑफ़र के लिए आवेदन किया है। जिन शर्तों पर आप राज़ी हुए, वे यहाँ वैसी ही रखी हैं।',

@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, QueryScreen } from '../../ui/index.ts';
+import { Banner, Caption, QueryScreen } from '../../ui/index.ts';
 import { ApplyBlock } from '../applications/parts/apply-block.tsx';
 import { ClosedOfferNotice } from './parts/closed-offer-notice.tsx';
 import { ConditionsCard } from './parts/conditions-card.tsx';
 import { CostCard } from './parts/cost-card.tsx';
-import { CounterOfferChanges } from './parts/counter-offer-changes.tsx';
 import { EmiShareBanner } from './parts/emi-share-banner.tsx';
 import { OfferLinks } from './parts/offer-links.tsx';
 import { useOfferQuery } from './queries.ts';
@@ -20,8 +19,8 @@ export function OfferScreen(): ReactNode {
       {(offer) => (
         <>
           <ClosedOfferNotice offer={offer} />
-          {offer.originalOfferId !== null && (
-            <CounterOfferChanges offer={offer} originalOfferId={offer.originalOfferId} />
+          {offer.status === 'open' && offer.originalOfferId !== null && (
+            <Banner title={t('counterOffer.title')} message={t('counterOffer.body')} />
           )}
           <CostCard offer={offer} />
           {offer.status === 'open' && <EmiShareBanner emi={offer.price.emi} />}

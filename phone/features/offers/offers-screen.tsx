@@ -27,8 +27,12 @@ function OffersContent({ gate, search }: OffersOverview): ReactNode {
 
 export function OffersScreen(): ReactNode {
   const { t } = useTranslation('offers');
+  const query = useOffersQuery();
+  const search = query.data?.search;
+  // A new key remounts the scroll view, so that new results are shown from their top.
+  const resultsKey = [search?.amount, search?.tenureMonths, search?.offers[0]?.id].join();
   return (
-    <QueryScreen title={t('title')} query={useOffersQuery()}>
+    <QueryScreen key={resultsKey} title={t('title')} query={query}>
       {(overview) => <OffersContent {...overview} />}
     </QueryScreen>
   );

@@ -1,6 +1,6 @@
+import { openURL } from 'expo-linking';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { ActionRow, Banner } from '../../../ui/index.ts';
 
 interface ExternalLinkRowProps extends Omit<ComponentProps<typeof ActionRow>, 'onPress'> {
@@ -13,10 +13,7 @@ export function ExternalLinkRow({ url, ...rowProps }: ExternalLinkRowProps): Rea
   const [hasFailed, setHasFailed] = useState(false);
   return (
     <>
-      <ActionRow
-        {...rowProps}
-        onPress={() => void Linking.openURL(url).catch(() => setHasFailed(true))}
-      />
+      <ActionRow {...rowProps} onPress={() => void openURL(url).catch(() => setHasFailed(true))} />
       {hasFailed && <Banner tone="bad" message={t('openFailed')} />}
     </>
   );
