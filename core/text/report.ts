@@ -1,11 +1,17 @@
 import { defineText } from './define-text.ts';
+import { reportAccountText } from './report-account.ts';
 import { reportCodesText } from './report-codes.ts';
+import { reportContentsText } from './report-contents.ts';
 import { reportErrorsText } from './report-errors.ts';
+import { reportScoreText } from './report-score.ts';
 
 export const reportText = defineText({
   en: {
     ...reportCodesText.en,
     ...reportErrorsText.en,
+    ...reportScoreText.en,
+    ...reportContentsText.en,
+    ...reportAccountText.en,
     notifications: {
       refreshed: {
         title: 'Your new credit report is ready',
@@ -20,6 +26,9 @@ export const reportText = defineText({
   hi: {
     ...reportCodesText.hi,
     ...reportErrorsText.hi,
+    ...reportScoreText.hi,
+    ...reportContentsText.hi,
+    ...reportAccountText.hi,
     notifications: {
       refreshed: {
         title: 'आपकी नई क्रेडिट रिपोर्ट तैयार है',

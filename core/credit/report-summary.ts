@@ -1,0 +1,25 @@
+import { computeCardUse, getDebt, listOpenCards } from './model/cards.ts';
+import { sumBy } from './model/numbers.ts';
+import { isOwnAccount } from './obligations.ts';
+import type { ReportAccount } from './report.ts';
+
+export interface AccountsSummary {
+  totalOwed: number;
+  totalOverdue: number;
+  /** A whole percentage, or null when no open card reports a limit. */
+  cardUsePercent: number | null;
+}
+
+/** A written-off debt is still owed. A guaranteed loan and an add-on card are someone else's. */
+export function summarizeAccounts(accounts: ReportAccount[]): AccountsSummary {
+  const debts = accounts.filter(
+    (account) =>
+      isOwnAccount(account) && account.status !== 'closed' && account.status !== 'settled',
+  );
+  const cardUse = computeCardUse(listOpenCards(accounts));
+  return {
+    totalOwed: sumBy(debts, getDebt),
+    totalOverdue: sumBy(debts, ({ overdueAmount }) => Math.max(overdueAmount ?? 0, 0)),
+    cardUsePercent: cardUse === null ? null : Math.round(cardUse * 100),
+  };
+}

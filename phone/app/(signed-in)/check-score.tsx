@@ -1,0 +1,1 @@
+export { CheckScoreScreen as default } from '../../features/report/check-score-screen.tsx';

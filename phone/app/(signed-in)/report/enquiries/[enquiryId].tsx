@@ -1,0 +1,1 @@
+export { EnquiryScreen as default } from '../../../../features/report/enquiry-screen.tsx';

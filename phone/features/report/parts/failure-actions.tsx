@@ -1,0 +1,37 @@
+import type { ErrorCode } from '@app/core/api/errors.ts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../../api/errors.ts';
+import { ActionRow } from '../../../ui/index.ts';
+import { ExternalLink } from '../../disputes/parts/external-link.tsx';
+
+const CIBIL_URL = 'https://www.cibil.com';
+
+const PROFILE_ERROR_CODES: ErrorCode[] = [
+  'bureau-name-mismatch',
+  'bureau-multiple-records',
+  'bureau-report-mismatch',
+  'challenge-failed',
+];
+const RECORD_ERROR_CODES: ErrorCode[] = [
+  'bureau-record-locked',
+  'bureau-multiple-records',
+  'bureau-pan-in-use',
+  'bureau-report-mismatch',
+];
+
+/** The links for what the text of a bureau failure asks the borrower to do. */
+export function FailureActions({ error }: { error: unknown }): ReactNode {
+  const { t } = useTranslation('report');
+  return (
+    <>
+      {hasErrorCode(error, ...PROFILE_ERROR_CODES) && (
+        <ActionRow label={t('check.correctDetails')} onPress={() => router.push('/profile')} />
+      )}
+      {hasErrorCode(error, ...RECORD_ERROR_CODES) && (
+        <ExternalLink label={t('check.openCibil')} url={CIBIL_URL} />
+      )}
+    </>
+  );
+}
