@@ -6,7 +6,7 @@ import { S3 } from '@aws-sdk/client-s3';
 import { afterAll, beforeAll } from 'vitest';
 import { testFileStoreContract } from '../support/file-store-contract.ts';
 
-const settings = parseSettings(s3SettingsSchema.required(), {
+const settings = parseSettings(s3SettingsSchema.required({ S3_ENDPOINT: true }), {
   ...process.env,
   S3_BUCKET: `test-${randomUUID()}`,
 });
