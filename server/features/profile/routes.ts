@@ -1,6 +1,8 @@
 import { profileApi } from '@app/core/api/profile.ts';
-import { getToday } from '../../context.ts';
+import { getToday, runInTransaction } from '../../context.ts';
 import { implementEndpoint, type Route } from '../../http/route.ts';
+import { requireConsent } from '../consents/service.ts';
+import { rebuildPlan } from '../plan/service.ts';
 import { findProfile, saveProfile } from './service.ts';
 
 export const profileRoutes: Route[] = [
@@ -9,7 +11,11 @@ export const profileRoutes: Route[] = [
     today: getToday(context),
   })),
   implementEndpoint(profileApi.saveProfile, async (context, { userId, body }) => {
-    await saveProfile(context, userId, body);
+    await requireConsent(context, userId, 'data-use');
+    await runInTransaction(context, async (context) => {
+      const hasChanged = await saveProfile(context, userId, body);
+      if (hasChanged) await rebuildPlan(context, userId);
+    });
     return { profile: await findProfile(context, userId), today: getToday(context) };
   }),
 ];

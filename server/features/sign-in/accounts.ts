@@ -3,6 +3,16 @@ import type { Account, Preferences } from '@app/core/api/sign-in.ts';
 import type { Context } from '../../context.ts';
 import type { BorrowerCaller } from '../../http/route.ts';
 
+export const ACCOUNT_COLUMNS = [
+  'users.id',
+  'mobile',
+  'email',
+  'language',
+  'emailCreditAlerts',
+  'emailApplicationUpdates',
+  'purgeOn',
+] as const;
+
 export function getRestriction(
   session: { needsPanCheck: boolean } & Pick<Account, 'purgeOn'>,
 ): Account['restriction'] {
@@ -18,16 +28,7 @@ export async function getAccount(
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('profiles', 'profiles.userId', 'users.id')
-    .select([
-      'users.id',
-      'mobile',
-      'email',
-      'language',
-      'emailCreditAlerts',
-      'emailApplicationUpdates',
-      'purgeOn',
-      'needsPanCheck',
-    ])
+    .select([...ACCOUNT_COLUMNS, 'needsPanCheck'])
     .select((eb) => eb('profiles.userId', 'is not', null).$castTo<boolean>().as('hasProfile'))
     .where('sessions.id', '=', sessionId)
     .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));

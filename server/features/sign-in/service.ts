@@ -8,7 +8,7 @@ import { getAccount } from './accounts.ts';
 import { detachMobile, lockMobile, markMobileVerified, verifyPan } from './mobile-ownership.ts';
 import { createSession, deleteExcessSessions } from './sessions.ts';
 
-export { getAccount, updateAccount } from './accounts.ts';
+export { ACCOUNT_COLUMNS, getAccount, updateAccount } from './accounts.ts';
 export { sendOneTimeCode, verifyOneTimeCode } from './one-time-codes.ts';
 export { deleteAllSessions, listDevices } from './sessions.ts';
 
