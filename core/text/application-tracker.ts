@@ -117,7 +117,7 @@ export const applicationTrackerText = defineText({
     },
     contact: {
       title: 'Contact the lender',
-      officer: '{{name}}, grievance officer',
+      officer: 'Its grievance officer',
     },
     withdraw: {
       action: 'Withdraw',
@@ -231,7 +231,7 @@ export const applicationTrackerText = defineText({
     },
     contact: {
       title: 'लेंडर से संपर्क करें',
-      officer: '{{name}}, शिकायत अधिकारी',
+      officer: 'उसके शिकायत अधिकारी',
     },
     withdraw: {
       action: 'आवेदन वापस लें',

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Collapsible, LinkRow, ListCard } from '../../../ui/index.ts';
-import { LenderContact } from './lender-contact.tsx';
+import { OfficerContact } from '../../complaints/parts/officer-contact.tsx';
 
 export function ApplicationLinks({ application }: { application: Application }): ReactNode {
   const { t } = useTranslation('applications');
@@ -28,8 +28,8 @@ export function ApplicationLinks({ application }: { application: Application }):
         href={`/offers/${offer.id}/kfs`}
       />
       <LinkRow title={t('tracker.links.agreement')} href={`/offers/${offer.id}/agreement`} />
-      <Collapsible title={t('tracker.contact.title')}>
-        <LenderContact officer={lender.grievanceOfficer} />
+      <Collapsible title={t('tracker.contact.title')} subtitle={t('tracker.contact.officer')}>
+        <OfficerContact officer={lender.grievanceOfficer} />
         <Button
           variant="secondary"
           label={t('tracker.links.complain')}

@@ -5,7 +5,7 @@ import { formatRupees } from '@app/core/money.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Caption, Card, Figure, Heading, Row, Term, Text } from '../../../ui/index.ts';
-import { LenderContact } from './lender-contact.tsx';
+import { OfficerContact } from '../../complaints/parts/officer-contact.tsx';
 import { StatusBadge } from './status-badge.tsx';
 
 interface DisbursalProps {
@@ -24,7 +24,7 @@ function CoolingOffCard({ application, disbursal }: DisbursalProps): ReactNode {
         {coolingOffDaysLeft === 0 ? t('coolingOffLastDay') : t('coolingOffOpen', { day })}
       </Heading>
       <Caption color="text">{t('coolingOffSteps', { reference, amount })}</Caption>
-      <LenderContact officer={lender.grievanceOfficer} />
+      <OfficerContact officer={lender.grievanceOfficer} />
     </Card>
   );
 }
