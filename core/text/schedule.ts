@@ -4,7 +4,6 @@ import { defineText } from './define-text.ts';
 export const scheduleText = defineText({
   en: {
     title: 'Repayment schedule',
-    description: 'Every due date, with calendar reminders',
     firstDueOn: 'First EMI date',
     eachInstalment: 'Each EMI is {{instalment, rupees}}',
     columns: {
@@ -17,7 +16,7 @@ export const scheduleText = defineText({
       closing: 'Balance',
     },
     row: 'EMI {{instalmentNumber}}, due {{dueOn, day}}: principal {{principal, rupees}}, interest {{interest, rupees}}, leaving {{closing, rupees}}',
-    rounding: 'Each figure is rounded to the rupee, so a row can be ₹1 off.',
+    rounding: 'In rounded rupees, so a row can be ₹1 off.',
     shareCsv: 'Share as CSV',
     shareCalendar: 'Add to calendar',
     eventTitle: 'Loan EMI of {{instalment, rupees}} due',
@@ -29,7 +28,6 @@ export const scheduleText = defineText({
   },
   hi: {
     title: 'किस्तों की सूची',
-    description: 'हर किस्त की तारीख, कैलेंडर रिमाइंडर के साथ',
     firstDueOn: 'पहली किस्त की तारीख',
     eachInstalment: 'हर किस्त {{instalment, rupees}} की है',
     columns: {

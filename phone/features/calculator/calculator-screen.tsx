@@ -1,9 +1,10 @@
 import { quoteScenario, scenarioSchema, type Scenario } from '@app/core/loan/scenario.ts';
 import { formatPercent, formatRupees } from '@app/core/money.ts';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Figure, Note, ValueRow, type FrameProps } from '../../ui/index.ts';
+import { Button, Figure, Note, ValueRow, type FrameProps } from '../../ui/index.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
 import { RepaymentBreakdown } from './parts/repayment-breakdown.tsx';
@@ -12,7 +13,7 @@ import { ScenarioComparison } from './parts/scenario-comparison.tsx';
 import { ScenarioFields } from './parts/scenario-fields.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { ToolLinks } from './parts/tool-links.tsx';
-import { useScenarioParams } from './parts/route-params.ts';
+import { openWithScenario, useScenarioParams } from './parts/route-params.ts';
 import { useLiveForm } from './use-live-form.ts';
 
 function ScenarioResult({ values }: { values: Scenario }): ReactNode {
@@ -40,6 +41,11 @@ export function CalculatorScreen({ kind }: Pick<FrameProps, 'kind'>): ReactNode 
     defaultValues,
     dependentField: 'otherCharges',
   });
+  // The schedule needs a valid loan. handleSubmit focuses the first invalid field otherwise.
+  const openSchedule = form.handleSubmit((scenario) =>
+    openWithScenario('/planner/schedule', scenario),
+  );
+
   return (
     <ToolLayout
       title={t('title')}
@@ -53,6 +59,12 @@ export function CalculatorScreen({ kind }: Pick<FrameProps, 'kind'>): ReactNode 
       <LiveResult form={form} Result={ScenarioResult} />
       <ScenarioFields form={form} />
       <SaveScenarioButton form={form} />
+      <Button
+        variant="secondary"
+        icon={CalendarDays}
+        label={t('schedule.title')}
+        onPress={() => void openSchedule()}
+      />
       <IndicativeNote />
       <ScenarioComparison />
       <ToolLinks form={form} />

@@ -28,7 +28,7 @@ function ForeclosureResult({ values }: { values: ForeclosureForm }): ReactNode {
   const outcome = computeOutcome(values);
   return (
     <>
-      <NetSaving outcome={outcome} />
+      <NetSaving terms={values} outcome={outcome} />
       <Divider />
       <ValueRow label={t('foreclosure.balance')} value={formatRupees(outcome.totalPrepaid)} />
       <ValueRow

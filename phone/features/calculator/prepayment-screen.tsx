@@ -47,7 +47,7 @@ function PrepaymentResult({ values }: { values: PrepaymentForm }): ReactNode {
   const outcome = computeOutcome(values);
   return (
     <>
-      <NetSaving outcome={outcome} />
+      <NetSaving terms={values} outcome={outcome} />
       <Divider />
       <Stack gap="xs">
         <ValueRow

@@ -25,14 +25,14 @@ interface ComparisonTableProps {
 }
 
 const MEASURES = [
+  { key: 'totalCost', labelKey: 'results.totalCost', formatValue: formatRupees },
+  { key: 'apr', labelKey: 'results.apr', formatValue: formatPercent },
+  { key: 'emi', labelKey: 'results.emi', formatValue: formatRupees },
   { key: 'amount', labelKey: 'fields.amount', formatValue: formatRupees },
   { key: 'tenureMonths', labelKey: 'fields.tenureMonths', formatValue: String },
   { key: 'ratePa', labelKey: 'fields.ratePa', formatValue: formatPercent },
-  { key: 'emi', labelKey: 'results.emi', formatValue: formatRupees },
   { key: 'totalInterest', labelKey: 'results.totalInterest', formatValue: formatRupees },
   { key: 'upfrontCharges', labelKey: 'results.upfrontCharges', formatValue: formatRupees },
-  { key: 'totalCost', labelKey: 'results.totalCost', formatValue: formatRupees },
-  { key: 'apr', labelKey: 'results.apr', formatValue: formatPercent },
 ] as const;
 
 export function ComparisonTable({ savedScenarios, onRemove }: ComparisonTableProps): ReactNode {

@@ -1,7 +1,7 @@
 import { splitDay, type Day } from '@app/core/calendar.ts';
 import { computeExactEmi, type LoanTerms } from '@app/core/loan/annuity.ts';
 import { buildDatedSchedule, type DatedScheduleRow } from '@app/core/loan/schedule.ts';
-import { formatRupees } from '@app/core/money.ts';
+import { groupDigits } from '@app/core/money.ts';
 import { formatShortDay } from '@app/core/text/format.ts';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,9 +34,9 @@ function InstalmentRow({ row }: { row: DatedScheduleRow }): ReactNode {
   const cells = {
     instalmentNumber: row.instalmentNumber,
     dueOn: formatShortDay(row.dueOn, language),
-    principal: formatRupees(row.principal),
-    interest: formatRupees(row.interest),
-    closing: formatRupees(row.closing),
+    principal: groupDigits(row.principal),
+    interest: groupDigits(row.interest),
+    closing: groupDigits(row.closing),
   };
   return (
     <Row
@@ -93,8 +93,8 @@ const styles = StyleSheet.create({
   yearRow: { paddingTop: SPACING.sm, borderBottomWidth: 1 },
   instalmentRow: { paddingVertical: SPACING.xs },
   instalmentNumber: { flex: 9 },
-  dueOn: { flex: 24 },
+  dueOn: { flex: 28 },
   principal: { flex: 21, textAlign: 'right' },
-  interest: { flex: 21, textAlign: 'right' },
-  closing: { flex: 25, textAlign: 'right' },
+  interest: { flex: 20, textAlign: 'right' },
+  closing: { flex: 22, textAlign: 'right' },
 });

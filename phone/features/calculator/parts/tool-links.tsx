@@ -1,5 +1,4 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import SearchCheck from 'lucide-react-native/icons/search-check';
@@ -21,19 +20,9 @@ const TOOLS = [
 
 export function ToolLinks({ form }: { form: ScenarioForm }): ReactNode {
   const { t } = useTranslation('calculator');
-  // The schedule needs a valid loan. handleSubmit focuses the first invalid field otherwise.
-  const openSchedule = form.handleSubmit((scenario) =>
-    openWithScenario('/planner/schedule', scenario),
-  );
   return (
     <Section title={t('toolsTitle')}>
       <ListCard>
-        <ListRow
-          icon={CalendarDays}
-          title={t('schedule.title')}
-          subtitle={t('schedule.description')}
-          onPress={() => void openSchedule()}
-        />
         {TOOLS.map(({ name, path, icon }) => (
           <ListRow
             key={name}
