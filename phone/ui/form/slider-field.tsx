@@ -63,6 +63,7 @@ export function SliderField({
           />
         </View>
       </Row>
+      <FieldMessage hint={props.hint} error={props.error} />
       <Slider
         aria-label={t('slider', { label: props.label })}
         aria-valuemin={0}
@@ -79,7 +80,6 @@ export function SliderField({
         thumbTintColor={colors.action}
         style={{ height: MIN_TARGET_SIZE }}
       />
-      <FieldMessage hint={props.hint} error={props.error} />
     </Stack>
   );
 }
