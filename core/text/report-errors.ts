@@ -18,7 +18,7 @@ export const reportErrorsText = defineText({
       'bureau-pan-in-use':
         'CIBIL already has this PAN under another sign-up. Use the account that you checked your score with before, or ask CIBIL to release it.',
       'bureau-name-mismatch':
-        'CIBIL has a different name for this PAN. Enter your name exactly as it is on your PAN card.',
+        'CIBIL has different details for this PAN. Enter your name and date of birth exactly as they are on your PAN card.',
       'bureau-order-refused': 'CIBIL will not issue another report yet. Try again in a few days.',
       'bureau-report-mismatch':
         'CIBIL sent a report with a different PAN, so we discarded it. Check your PAN. If it is right, ask CIBIL to correct its record.',
@@ -47,7 +47,8 @@ export const reportErrorsText = defineText({
         'इस जानकारी से CIBIL के एक से ज़्यादा रिकॉर्ड मिलते हैं। पूरा नाम और पता वैसे लिखें जैसे आपके बैंक में है। अगर ये सही हैं, तो CIBIL से रिकॉर्ड एक करने को कहें।',
       'bureau-pan-in-use':
         'CIBIL में यह पैन किसी दूसरे साइन-अप से जुड़ा है। वही खाता इस्तेमाल करें जिससे पहले स्कोर देखा था, या CIBIL से इसे हटाने को कहें।',
-      'bureau-name-mismatch': 'CIBIL में इस पैन पर दूसरा नाम है। अपना नाम ठीक वैसे लिखें जैसे पैन कार्ड पर है।',
+      'bureau-name-mismatch':
+        'CIBIL में इस पैन पर अलग जानकारी है। अपना नाम और जन्म तिथि ठीक वैसे लिखें जैसे पैन कार्ड पर हैं।',
       'bureau-order-refused': 'CIBIL अभी नई रिपोर्ट नहीं दे रहा। कुछ दिन बाद फिर कोशिश करें।',
       'bureau-report-mismatch':
         'CIBIL ने किसी दूसरे पैन की रिपोर्ट भेजी, इसलिए हमने उसे हटा दिया। अपना पैन जाँचें। अगर वह सही है, तो CIBIL से रिकॉर्ड सुधारने को कहें।',

@@ -6,13 +6,12 @@ import type {
   BureauSession,
 } from '../../ports/bureau-client.ts';
 import { buildAnswer, isAuthenticated, readChallenge, toNationalNumber } from './challenge.ts';
-import { hasFailureCode, readSuccess, type Operation } from './envelope.ts';
+import { hasFailureCode, NO_ORDER_CODES, readSuccess, type Operation } from './envelope.ts';
 import { readCibilReport } from './read-report.ts';
 import type { CibilSettings } from './settings.ts';
 import { createTransport } from './transport.ts';
 
 const GENDER_NAMES = { female: 'Female', male: 'Male', transgender: 'Transgender' };
-const NO_ORDER_CODES = ['CUSTOMER_NOT_FOUND', 'ASSET_NOT_FOUND', 'ASSET_EXPIRED'];
 
 /** What CIBIL's printed reports show where a lender's name is withheld. */
 const UNDISCLOSED_LENDER = 'NOT DISCLOSED';

@@ -22,12 +22,22 @@ const FAILURE_BY_CODE: Record<string, BureauFailure> = {
   SUBSEQUENT_ORDER_NOT_ALLOWED: 'order-refused',
 };
 
+/** CIBIL holds no order for the client key, or no longer does. */
+export const NO_ORDER_CODES = ['CUSTOMER_NOT_FOUND', 'ASSET_NOT_FOUND', 'ASSET_EXPIRED'];
+
+function toFailure(operation: Operation, code: string): BureauFailure {
+  // An order that expired while its challenge waited must be placed again, as after wrong answers.
+  const hasChallengeExpired =
+    operation === 'GetAuthenticationQuestions' && NO_ORDER_CODES.includes(code);
+  return hasChallengeExpired ? 'challenge-failed' : (FAILURE_BY_CODE[code] ?? 'unavailable');
+}
+
 /** A failure that CIBIL reported. `code` is its FailureEnum. */
 export class CibilFailure extends BureauError {
   readonly code: string;
 
   constructor(operation: Operation, code: string) {
-    super(FAILURE_BY_CODE[code] ?? 'unavailable', `CIBIL ${operation} failed with ${code}`);
+    super(toFailure(operation, code), `CIBIL ${operation} failed with ${code}`);
     this.code = code;
   }
 }

@@ -1,9 +1,7 @@
-import { existsSync } from 'node:fs';
 import { z } from 'zod';
+import { fileSetting } from '../../settings.ts';
 
 const MAX_TIMEOUT_MS = 20_000;
-
-const fileSetting = z.string().refine(existsSync, 'must be the path of an existing file');
 
 export const cibilSettingsSchema = z.object({
   CIBIL_BASE_URL: z.url({ protocol: /^https$/ }),

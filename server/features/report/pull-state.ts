@@ -38,6 +38,7 @@ export interface PullState {
     id: string;
     pulledOn: Day;
     identityVersion: number;
+    hasBureauRecord: boolean;
     controlNumber: string | null;
   } | null;
 }
@@ -51,7 +52,7 @@ export async function findPullState(context: Context, userId: string): Promise<P
     .where('userId', '=', userId)
     .where('month', '=', month);
   const latestSnapshotQuery = selectSnapshots(context, userId)
-    .select(['id', 'pulledOn', 'identityVersion'])
+    .select(['id', 'pulledOn', 'identityVersion', 'hasBureauRecord'])
     .select(sql<string | null>`report ->> 'controlNumber'`.as('controlNumber'))
     .limit(1);
   const row = await db

@@ -86,6 +86,8 @@ export function confirmNoRecord(context: Context, userId: string): Promise<Score
     const order = getValidOrder(state);
     if (order?.status !== 'no-record') throw new ApiError('score-check-outdated');
     await requireConsent(context, userId, 'bureau');
+    // An earlier report proves that this PAN has a record, so the name or birth date is wrong.
+    if (state.latestSnapshot?.hasBureauRecord) throw new ApiError('bureau-name-mismatch');
 
     const { current } = await saveSnapshot(context, {
       userId,

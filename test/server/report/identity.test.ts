@@ -173,6 +173,14 @@ describe('no record found', () => {
     await expect(startCheck(borrower)).rejects.toThrow('bureau-attempts-exhausted');
   });
 
+  test('it cannot replace an earlier report of the same PAN', async () => {
+    const borrower = await registerVerified();
+    await unlockIdentity(environment.context, borrower.userId);
+    environment.bureau.behaviour.failureCode = 'NO_HIT';
+    await startCheck(borrower);
+    await expect(borrower.call(reportApi.confirmNoRecord)).rejects.toThrow('bureau-name-mismatch');
+  });
+
   test('for a verified borrower it is an outage, never an empty report', async () => {
     const borrower = await registerVerified();
     environment.clock.advanceMonths(1);
