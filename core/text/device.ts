@@ -27,7 +27,7 @@ export const deviceText = defineText({
     notFound: {
       title: 'Page not found',
       body: 'This link is old or incomplete.',
-      action: 'Go to the start',
+      action: 'Back to the app',
     },
     crash: {
       title: 'This screen could not open',
@@ -70,7 +70,7 @@ export const deviceText = defineText({
     notFound: {
       title: 'पेज नहीं मिला',
       body: 'यह लिंक पुराना या अधूरा है।',
-      action: 'शुरुआत पर जाएँ',
+      action: 'ऐप पर लौटें',
     },
     crash: {
       title: 'यह स्क्रीन नहीं खुल सकी',

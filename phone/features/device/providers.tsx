@@ -1,42 +1,32 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { watchAppFocus, watchConnectivity } from '../../api/connectivity.ts';
-import { getServices, ServicesContext, type Services } from '../../api/services.ts';
+import { ServicesContext } from '../../api/services.ts';
 import { PortsContext, type Ports } from '../../ports.ts';
-import { FONT_ASSETS } from '../../ui/theme.ts';
+import { FailureScreen } from './crash-screen.tsx';
+import { useStartup } from './use-startup.ts';
 
-/** Keeps the splash screen up until the fonts and the device's saved state have loaded. */
 export function Providers({ ports, children }: PropsWithChildren<{ ports: Ports }>): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const [services, setServices] = useState<Services>();
-  const isReady = services !== undefined && (areFontsLoaded || fontError !== null);
+  const { startup, retry } = useStartup(ports);
+  if (startup === null) return null;
 
-  useEffect(() => {
-    watchConnectivity(ports);
-    watchAppFocus();
-    void getServices(ports).then(setServices);
-  }, [ports]);
-
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
-  if (!isReady) return null;
+  const { i18n, services } = startup;
   return (
     <GestureHandlerRootView>
       <StatusBar />
-      <PortsContext value={ports}>
-        <ServicesContext value={services}>
-          <QueryClientProvider client={services.queryClient}>
-            <I18nextProvider i18n={services.i18n}>{children}</I18nextProvider>
-          </QueryClientProvider>
-        </ServicesContext>
-      </PortsContext>
+      <I18nextProvider i18n={i18n}>
+        {services === null ? (
+          <FailureScreen failure="startFailure" onRetry={retry} />
+        ) : (
+          <PortsContext value={ports}>
+            <ServicesContext value={services}>
+              <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
+            </ServicesContext>
+          </PortsContext>
+        )}
+      </I18nextProvider>
     </GestureHandlerRootView>
   );
 }

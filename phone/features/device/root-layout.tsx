@@ -1,7 +1,10 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useSession } from '../../api/use-session.ts';
+import { usePorts } from '../../ports.ts';
 import { ToastHost, useTheme } from '../../ui/index.ts';
+import { AppLock } from './app-lock.tsx';
+import { useDeferredDeepLink } from './deep-links.ts';
 import { ENTRY_ROUTES, selectEntryRoute } from './entry-route.ts';
 import { SCREEN_OPTIONS } from './stack-layout.tsx';
 
@@ -22,17 +25,28 @@ function useNavigationTheme(): Theme {
 
 /** Routes in app/(public) have no guard, so they open for everyone. */
 export function RootLayout(): ReactNode {
+  const { setScreenHidden } = usePorts();
+  const navigationTheme = useNavigationTheme();
   const openRoute = selectEntryRoute(useSession().account);
+  const hasSession = openRoute !== '(signed-out)';
+  useDeferredDeepLink(openRoute === '(signed-in)');
+
+  useEffect(() => {
+    void setScreenHidden(hasSession);
+  }, [hasSession, setScreenHidden]);
+
   return (
-    <ThemeProvider value={useNavigationTheme()}>
-      <Stack screenOptions={SCREEN_OPTIONS}>
-        {ENTRY_ROUTES.map((route) => (
-          <Stack.Protected key={route} guard={route === openRoute} redirectTo={openRoute}>
-            <Stack.Screen name={route} />
-          </Stack.Protected>
-        ))}
-      </Stack>
-      <ToastHost />
+    <ThemeProvider value={navigationTheme}>
+      <AppLock>
+        <Stack screenOptions={SCREEN_OPTIONS}>
+          {ENTRY_ROUTES.map((route) => (
+            <Stack.Protected key={route} guard={route === openRoute} redirectTo={openRoute}>
+              <Stack.Screen name={route} />
+            </Stack.Protected>
+          ))}
+        </Stack>
+        <ToastHost />
+      </AppLock>
     </ThemeProvider>
   );
 }

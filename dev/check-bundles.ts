@@ -1,0 +1,47 @@
+// Exports the Android and iOS bundles, and fails if one holds tooling or is too large.
+import { globSync, mkdtempDisposableSync, readFileSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { PHONE_PROJECT_DIRECTORY, runExpo } from './expo-cli.ts';
+
+const PLATFORMS = ['android', 'ios'];
+const MAX_BYTECODE_BYTES = 7_250_000;
+
+/** Source maps name files from the repository's root. */
+const ENTRY_SOURCE = '/phone/main.tsx';
+const FORBIDDEN_SOURCE = /^\/(dev|test|bench|server|console)\//;
+
+function findBundleProblems(outputDirectory: string, platform: string): string[] {
+  const [bundleFile] = globSync(join(outputDirectory, '_expo/static/js', platform, '*.hbc'));
+  if (bundleFile === undefined) return ['the export holds no bytecode'];
+
+  const { size } = statSync(bundleFile);
+  const { sources } = JSON.parse(readFileSync(`${bundleFile}.map`, 'utf8')) as {
+    sources: string[];
+  };
+  console.log(`${platform}: ${size} bytes of bytecode from ${sources.length} modules`);
+
+  const problems = sources
+    .filter((source) => FORBIDDEN_SOURCE.test(source))
+    .map((source) => `the bundle includes ${source}`);
+  if (!sources.includes(ENTRY_SOURCE)) problems.push(`the source map lacks ${ENTRY_SOURCE}`);
+  if (size > MAX_BYTECODE_BYTES) problems.push(`the bytecode exceeds ${MAX_BYTECODE_BYTES} bytes`);
+  return problems;
+}
+
+using outputDirectory = mkdtempDisposableSync(join(tmpdir(), 'loan-bundles-'));
+const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+await runExpo(
+  PHONE_PROJECT_DIRECTORY,
+  ['export', ...platformArguments, '--output-dir', outputDirectory.path, '--source-maps'],
+  {
+    env: { EXPO_PUBLIC_API_URL: 'https://api.saaf-credit.example' },
+  },
+);
+
+for (const platform of PLATFORMS) {
+  for (const problem of findBundleProblems(outputDirectory.path, platform)) {
+    console.error(`${platform}: ${problem}`);
+    process.exitCode = 1;
+  }
+}

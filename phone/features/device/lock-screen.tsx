@@ -1,0 +1,23 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../api/use-session.ts';
+import { Button } from '../../ui/index.ts';
+import { FullScreenMessage } from './parts/full-screen-message.tsx';
+import { useIsBiometricsEnrolled } from './queries.ts';
+
+export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
+  const { t } = useTranslation('device');
+  const { signOut } = useSession();
+  const isEnrolled = useIsBiometricsEnrolled();
+  return (
+    <FullScreenMessage
+      icon={LockKeyhole}
+      title={t('lock.title')}
+      message={t(isEnrolled ? 'lock.body' : 'lock.notEnrolled')}
+    >
+      <Button label={t('lock.unlock')} isDisabled={!isEnrolled} onPress={onUnlock} />
+      <Button label={t('lock.signOut')} variant="link" onPress={() => void signOut()} />
+    </FullScreenMessage>
+  );
+}
