@@ -11,8 +11,9 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'node',
+          // The .tsx files in test/phone need React Native, so jest-expo runs them.
           include: ['test/**/*.test.ts'],
-          exclude: ['test/browser/**', 'test/phone/**', 'test/s3/**'],
+          exclude: ['test/browser/**', 'test/s3/**'],
         },
       },
       {

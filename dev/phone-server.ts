@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BROWSER_PROJECT_DIRECTORY, PHONE_PROJECT_DIRECTORY, runExpo } from './expo-cli.ts';
-import { createBrowserGateway } from './stand-ins/browser-gateway.ts';
+import { createBrowserGateway, type BrowserGateway } from './stand-ins/browser-gateway.ts';
 import { LOOPBACK_HOST, serveOnLoopback } from './stand-ins/loopback.ts';
 
 const POLL_INTERVAL_MS = 250;
@@ -18,12 +18,13 @@ export interface PhoneServer {
   browserUrl: string;
   /** What to enter in the development build's launcher. */
   developmentBuildUrl: string | undefined;
+  gateway: BrowserGateway;
   stop(): Promise<void>;
 }
 
 interface MetroOptions {
   projectDirectory: string;
-  url: string;
+  port: number;
   extraArguments: string[];
   env: Record<string, string>;
 }
@@ -43,9 +44,8 @@ function isMetroServing(url: string): Promise<boolean> {
 }
 
 async function startMetro(options: MetroOptions): Promise<AsyncDisposable> {
-  const { projectDirectory, url, extraArguments, env } = options;
-  const { port } = new URL(url);
-  const metro = runExpo(projectDirectory, ['start', '--port', port, ...extraArguments], {
+  const { projectDirectory, port, extraArguments, env } = options;
+  const metro = runExpo(projectDirectory, ['start', '--port', String(port), ...extraArguments], {
     // Expo turns live reload off when CI is set.
     env: { ...env, CI: '0' },
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -77,7 +77,7 @@ export async function startPhoneServer(options: PhoneServerOptions): Promise<Pho
   resources.use(
     await startMetro({
       projectDirectory: BROWSER_PROJECT_DIRECTORY,
-      url: browserUrl,
+      port,
       extraArguments: ['--localhost'],
       env: { EXPO_PUBLIC_API_URL: gatewayListener.url },
     }),
@@ -90,7 +90,7 @@ export async function startPhoneServer(options: PhoneServerOptions): Promise<Pho
     resources.use(
       await startMetro({
         projectDirectory: PHONE_PROJECT_DIRECTORY,
-        url: developmentBuildUrl,
+        port: developmentBuild.port,
         extraArguments: ['--dev-client', '--lan'],
         env: {
           EXPO_PUBLIC_API_URL: `http://${lanAddress}:${new URL(apiUrl).port}`,
@@ -101,5 +101,5 @@ export async function startPhoneServer(options: PhoneServerOptions): Promise<Pho
   }
 
   const runningResources = resources.move();
-  return { browserUrl, developmentBuildUrl, stop: () => runningResources.disposeAsync() };
+  return { browserUrl, developmentBuildUrl, gateway, stop: () => runningResources.disposeAsync() };
 }
