@@ -51,7 +51,7 @@ const rules = [
     name: 'only-entry-points-pick-adapters',
     from: {
       path: '^(server|phone)/',
-      pathNot: '^(server|phone)/(main\\.tsx?$|adapters/|commands/)',
+      pathNot: '^(server|phone)/(main\\.tsx?$|production-settings|adapters/|commands/)',
     },
     to: { path: '^(server|phone)/adapters/' },
   },

@@ -4,52 +4,37 @@ import type { Context } from '@app/server/context.ts';
 import type { Ports } from '@app/server/ports.ts';
 import { parseSettings, settingsSchema } from '@app/server/settings.ts';
 import { start } from '@app/server/start.ts';
+import { sql } from 'kysely';
 import { drainJobs, runDueWork } from './jobs.ts';
-import { loadDevSettings } from './settings.ts';
-import { startBureauStandIn, type BureauStandIn } from './stand-ins/bureau/stand-in.ts';
-import { createMovableClock } from './stand-ins/clock.ts';
-import { startInbox, type InboxMessage } from './stand-ins/inbox.ts';
-import { startLendersStandIn, type LendersStandIn } from './stand-ins/lenders/stand-in.ts';
+import { loadDevSettings, MAIL_FROM } from './settings.ts';
 import { LOOPBACK_HOST } from './stand-ins/loopback.ts';
-import type { StandInOptions } from './stand-ins/options.ts';
+import { startStandIns, type StandIns, type StandInsOptions } from './stand-ins/stand-ins.ts';
 
-export interface EnvironmentOptions {
+export interface EnvironmentOptions extends Omit<StandInsOptions, 'apiUrl'> {
   databaseUrl: string;
   apiPort: number;
-  stateDirectory: string;
   logDestination: Ports['logDestination'];
   /** Overrides, as environment variables. */
   settings?: Record<string, string>;
-  lenderStepDelayMs?: number;
-  onInboxMessage?: (message: InboxMessage) => void;
 }
 
 /** The real server, wired to a stand-in for each outside system. */
-export interface Environment extends StandInOptions {
+export interface Environment extends StandIns {
   context: Context;
-  bureau: BureauStandIn;
-  lenders: LendersStandIn;
   drainJobs(): Promise<void>;
   runDueWork(): Promise<void>;
-  stop(): Promise<void>;
+  resetRateLimits(): Promise<void>;
 }
 
 export async function startEnvironment(options: EnvironmentOptions): Promise<Environment> {
   const { databaseUrl, apiPort, stateDirectory, logDestination } = options;
   await using resources = new AsyncDisposableStack();
 
-  const apiUrl = `http://${LOOPBACK_HOST}:${apiPort}`;
-  const clock = createMovableClock(stateDirectory);
-  const inbox = await startInbox(options.onInboxMessage);
-  resources.defer(() => inbox.stop());
-  const standInOptions: StandInOptions = { apiUrl, clock, inbox, stateDirectory };
-  const bureau = await startBureauStandIn(standInOptions);
-  resources.defer(() => bureau.stop());
-  const lenders = await startLendersStandIn({
-    ...standInOptions,
-    stepDelayMs: options.lenderStepDelayMs,
+  const standIns = await startStandIns({
+    ...options,
+    apiUrl: `http://${LOOPBACK_HOST}:${apiPort}`,
   });
-  resources.defer(() => lenders.stop());
+  resources.defer(() => standIns.stop());
   const fileStore = createPostgresFileStore(databaseUrl);
   resources.defer(() => fileStore.close());
 
@@ -57,29 +42,31 @@ export async function startEnvironment(options: EnvironmentOptions): Promise<Env
     ...loadDevSettings(stateDirectory),
     DATABASE_URL: databaseUrl,
     PORT: String(apiPort),
-    PUBLIC_URL: apiUrl,
-    LENDER_CATALOGUE_FILE: lenders.catalogueFile,
+    PUBLIC_URL: standIns.apiUrl,
+    LENDER_CATALOGUE_FILE: standIns.lenders.catalogueFile,
     ...options.settings,
   });
   const server = await start(settings, {
-    clock,
-    smsSender: inbox.smsSender,
-    mailer: createSmtpMailer({ SMTP_URL: inbox.smtpUrl, MAIL_FROM: 'mail@saaf-credit.example' }),
+    clock: standIns.clock,
+    smsSender: standIns.inbox.smsSender,
+    mailer: createSmtpMailer({ SMTP_URL: standIns.inbox.smtpUrl, MAIL_FROM }),
     fileStore,
-    bureauClient: bureau.client,
-    lenderGateway: lenders.gateway,
+    bureauClient: standIns.bureau.client,
+    lenderGateway: standIns.lenders.gateway,
     logDestination,
   });
   resources.defer(() => server.stop());
 
+  const { context } = server;
   const runningResources = resources.move();
   return {
-    ...standInOptions,
-    context: server.context,
-    bureau,
-    lenders,
-    drainJobs: () => drainJobs(server.context),
-    runDueWork: () => runDueWork(server.context),
+    ...standIns,
+    context,
+    drainJobs: () => drainJobs(context),
+    runDueWork: () => runDueWork(context),
+    async resetRateLimits() {
+      await sql`delete from rate_limits`.execute(context.db);
+    },
     stop: () => runningResources.disposeAsync(),
   };
 }

@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { openStateFile } from './state-file.ts';
 
+export const MAIL_FROM = 'mail@saaf-credit.example';
+
 /** The `dev-` prefix makes the production entry refuse a secret that was copied from here. */
 function generateSecrets(): Record<string, string> {
   const generateSecret = (): string => `dev-${randomBytes(21).toString('base64url')}`;

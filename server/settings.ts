@@ -11,6 +11,16 @@ const portSetting = z.coerce.number().int().min(0).max(65_535);
 
 export const fileSetting = z.string().refine(existsSync, 'must name a file that exists');
 
+/** Clear text is allowed only to this machine, where it crosses no network. */
+export function isLoopbackUrl(url: URL): boolean {
+  return url.hostname === '127.0.0.1';
+}
+
+export const partnerUrlSetting = z.url({ protocol: /^https?$/, abort: true }).refine((text) => {
+  const url = new URL(text);
+  return url.protocol === 'https:' || isLoopbackUrl(url);
+}, 'must be an https address');
+
 const addressRangeSetting = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   'must list IP addresses or CIDR ranges',

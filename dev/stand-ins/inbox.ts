@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import type { SmsSender } from '@app/server/ports.ts';
+import type { Sms, SmsSender } from '@app/server/ports.ts';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
-import { LOOPBACK_HOST } from './loopback.ts';
+import { LOOPBACK_HOST, serveOnLoopback } from './loopback.ts';
 
 export interface InboxMessage {
   channel: 'sms' | 'mail';
@@ -24,12 +24,14 @@ export interface Inbox {
   /** Counts refused deliveries too. */
   mailAttemptCount: number;
   smsSender: SmsSender;
+  /** Takes an Sms as JSON, from a server in another process. */
+  smsGatewayUrl: string;
   smtpUrl: string;
   getLatestCode(recipient: string): string;
   stop(): Promise<void>;
 }
 
-/** Receives SMS in process and mail over real SMTP. */
+/** Receives SMS, and mail over real SMTP. */
 export async function startInbox(onMessage?: (message: InboxMessage) => void): Promise<Inbox> {
   function addMessage(content: Omit<InboxMessage, 'receivedAt'>): void {
     const message = { ...content, receivedAt: new Date() };
@@ -59,12 +61,18 @@ export async function startInbox(onMessage?: (message: InboxMessage) => void): P
   const socketServer = smtpServer.listen(0, LOOPBACK_HOST);
   await once(socketServer, 'listening');
 
+  const smsGateway = await serveOnLoopback(async (request) => {
+    await inbox.smsSender.send((await request.json()) as Sms);
+    return new Response();
+  });
+
   const inbox: Inbox = {
     messages: [],
     smsMode: 'normal',
     mailMode: 'normal',
     mailAttemptCount: 0,
     smtpUrl: `smtp://${LOOPBACK_HOST}:${(socketServer.address() as AddressInfo).port}`,
+    smsGatewayUrl: smsGateway.url,
     smsSender: {
       send({ mobile, templateId, variables }) {
         if (inbox.smsMode === 'down') return Promise.reject(new Error('SMS stand-in is down'));
@@ -83,7 +91,10 @@ export async function startInbox(onMessage?: (message: InboxMessage) => void): P
       if (code === undefined) throw new Error(`Inbox has no code for recipient ${recipient}`);
       return code;
     },
-    stop: () => new Promise((resolve) => smtpServer.close(resolve)),
+    async stop() {
+      await smsGateway.stop();
+      await new Promise<void>((resolve) => smtpServer.close(resolve));
+    },
   };
   return inbox;
 }

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { NoSuchKey, S3 } from '@aws-sdk/client-s3';
 import { z } from 'zod';
 import type { FileStore } from '../ports.ts';
+import { partnerUrlSetting } from '../settings.ts';
 
 const TIMEOUTS = { connectionTimeout: 5000, requestTimeout: 30_000, throwOnRequestTimeout: true };
 
@@ -10,7 +11,7 @@ export const s3SettingsSchema = z.object({
   S3_BUCKET: z.string().optional(),
   S3_REGION: z.string().default('ap-south-1'),
   /** For a store other than Amazon's. */
-  S3_ENDPOINT: z.url().optional(),
+  S3_ENDPOINT: partnerUrlSetting.optional(),
 });
 
 export function createS3FileStore(settings: z.infer<typeof s3SettingsSchema>): FileStore {

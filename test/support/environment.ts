@@ -1,20 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import {
-  createEmptyDatabase,
-  DATABASE_URL,
-  dropDatabase,
-  replaceDatabaseName,
-} from '@app/dev/database.ts';
 import {
   startEnvironment,
   type Environment,
   type EnvironmentOptions,
 } from '@app/dev/environment.ts';
+import { createScratchStorage } from '@app/dev/scratch.ts';
 import { findFreePort } from '@app/dev/stand-ins/loopback.ts';
-import { sql } from 'kysely';
 import { afterAll, beforeAll } from 'vitest';
 
 /** Mid-month and mid-morning in India, so that no test depends on the day it runs. */
@@ -23,21 +13,17 @@ export const TEST_START_TIME = new Date('2027-01-12T10:00:00+05:30');
 export interface TestEnvironment extends Environment {
   /** Each line that the server logged. */
   logLines: string[];
-  resetRateLimits(): Promise<void>;
 }
 
 type TestOptions = Pick<EnvironmentOptions, 'settings' | 'lenderStepDelayMs'>;
 
 /** No worker runs unless `settings.ROLE` is `both`: a test calls `drainJobs` or `runDueWork`. */
 export async function startTestEnvironment(options: TestOptions = {}): Promise<TestEnvironment> {
-  const databaseUrl = replaceDatabaseName(DATABASE_URL, `loan_test_${randomUUID().slice(0, 8)}`);
-  const stateDirectory = await mkdtemp(join(tmpdir(), 'loan-test-'));
+  const storage = await createScratchStorage();
   const logLines: string[] = [];
-  await createEmptyDatabase(databaseUrl);
   const environment = await startEnvironment({
     ...options,
-    databaseUrl,
-    stateDirectory,
+    ...storage,
     apiPort: await findFreePort(),
     settings: {
       ROLE: 'api',
@@ -56,13 +42,9 @@ export async function startTestEnvironment(options: TestOptions = {}): Promise<T
   return {
     ...environment,
     logLines,
-    async resetRateLimits() {
-      await sql`delete from rate_limits`.execute(environment.context.db);
-    },
     async stop() {
       await environment.stop();
-      await dropDatabase(databaseUrl);
-      await rm(stateDirectory, { recursive: true });
+      await storage[Symbol.asyncDispose]();
     },
   };
 }
