@@ -12,7 +12,7 @@ import { LiveResult } from './parts/live-result.tsx';
 import { LoanSlider } from './parts/loan-fields.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { openWithScenario, useScenarioParams } from './parts/route-params.ts';
-import { useLiveForm } from './use-live-form.ts';
+import { useLiveForm } from './parts/use-live-form.ts';
 
 const DEFAULT_EMI = '5,000';
 

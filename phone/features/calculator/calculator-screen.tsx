@@ -14,7 +14,7 @@ import { ScenarioFields } from './parts/scenario-fields.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { ToolLinks } from './parts/tool-links.tsx';
 import { openWithScenario, useScenarioParams } from './parts/route-params.ts';
-import { useLiveForm } from './use-live-form.ts';
+import { useLiveForm } from './parts/use-live-form.ts';
 
 function ScenarioResult({ values }: { values: Scenario }): ReactNode {
   const { t } = useTranslation('calculator');

@@ -24,7 +24,7 @@ import { LiveResult } from './parts/live-result.tsx';
 import { NetSaving, summarizeNetSaving } from './parts/net-saving.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { useScenarioParams } from './parts/route-params.ts';
-import { useLiveForm } from './use-live-form.ts';
+import { useLiveForm } from './parts/use-live-form.ts';
 
 const DEFAULT_PREPAYMENT = {
   prepaymentAmount: '20,000',

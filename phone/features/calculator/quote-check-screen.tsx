@@ -10,7 +10,7 @@ import { AmountField, TenureField } from './parts/loan-fields.tsx';
 import { FlatRateResult, InstalmentsResult } from './parts/quote-check-results.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { useScenarioParams } from './parts/route-params.ts';
-import { useLiveForm } from './use-live-form.ts';
+import { useLiveForm } from './parts/use-live-form.ts';
 
 const QUOTE_KINDS = ['flatRate', 'instalments'] as const;
 type QuoteKind = (typeof QUOTE_KINDS)[number];
