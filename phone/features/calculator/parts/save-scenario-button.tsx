@@ -20,6 +20,26 @@ function useOfferLenderName(scenario: Scenario | undefined): string | undefined 
   return scenario && offer && isSameScenario(scenario, offer) ? params.lenderName : undefined;
 }
 
+function ReplacementList({ onSelect }: { onSelect: (id: number) => void }): ReactNode {
+  const { t } = useTranslation('calculator');
+  const { savedScenarios } = useSavedScenarios();
+  return (
+    <>
+      <Caption>{t('scenarios.hint', { maxCount: MAX_SAVED_SCENARIOS })}</Caption>
+      <ListCard>
+        {savedScenarios.map((saved) => (
+          <ListRow
+            key={saved.id}
+            title={saved.name}
+            subtitle={t('terms', saved.scenario)}
+            onPress={() => onSelect(saved.id)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
 export function SaveScenarioButton({ form }: { form: ScenarioForm }): ReactNode {
   const { t } = useTranslation('calculator');
   const scenario = useParsedValues(form);
@@ -50,17 +70,7 @@ export function SaveScenarioButton({ form }: { form: ScenarioForm }): ReactNode 
         title={t('scenarios.replaceTitle')}
         onClose={replaceSheet.close}
       >
-        <Caption>{t('scenarios.hint', { maxCount: MAX_SAVED_SCENARIOS })}</Caption>
-        <ListCard>
-          {savedScenarios.map((saved) => (
-            <ListRow
-              key={saved.id}
-              title={saved.name}
-              subtitle={t('terms', saved.scenario)}
-              onPress={() => saveWithId(saved.id)}
-            />
-          ))}
-        </ListCard>
+        <ReplacementList onSelect={saveWithId} />
       </Sheet>
     </>
   );

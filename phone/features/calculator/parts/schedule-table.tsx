@@ -93,8 +93,8 @@ const styles = StyleSheet.create({
   yearRow: { paddingTop: SPACING.sm, borderBottomWidth: 1 },
   instalmentRow: { paddingVertical: SPACING.xs },
   instalmentNumber: { flex: 9 },
-  dueOn: { flex: 28 },
-  principal: { flex: 21, textAlign: 'right' },
+  dueOn: { flex: 27 },
+  principal: { flex: 20, textAlign: 'right' },
   interest: { flex: 20, textAlign: 'right' },
-  closing: { flex: 22, textAlign: 'right' },
+  closing: { flex: 24, textAlign: 'right' },
 });
