@@ -1,7 +1,8 @@
 import { registerBorrower } from '@app/dev/borrowers/steps/sign-in.ts';
 import { expect, test } from 'vitest';
 import { setUpBrowser, waitForText } from '../../support/browser.ts';
-import { expectResult, fillFields, getField, pressButton, expectTexts } from './page-actions.ts';
+import { getTextbox } from '../../support/onboarding-steps.ts';
+import { expectResult, fillFields, pressButton, expectTexts } from './page-actions.ts';
 
 const environment = setUpBrowser();
 
@@ -76,18 +77,18 @@ test('dragging a slider updates its field and the result', async () => {
   await slider.dragTo(slider, { targetPosition: { x: 1, y: 24 }, steps: 5 });
 
   await expectResult(page).toContain('Monthly EMI ₹444');
-  expect(await getField(page, 'Loan amount').inputValue()).toBe('5,000');
+  expect(await getTextbox(page, 'Loan amount').inputValue()).toBe('5,000');
 });
 
 test('a field keeps its position while the result is hidden', async () => {
   const page = await openCalculator();
   await expectResult(page).toContain('₹8,885');
-  const initialBox = await getField(page, 'Loan amount').boundingBox();
+  const initialBox = await getTextbox(page, 'Loan amount').boundingBox();
 
   await fillFields(page, { 'Loan amount': '5' });
 
   await expectResult(page).not.toContain('₹');
-  expect(await getField(page, 'Loan amount').boundingBox()).toEqual(initialBox);
+  expect(await getTextbox(page, 'Loan amount').boundingBox()).toEqual(initialBox);
 });
 
 test('an invalid route parameter shows its problem in the field', async () => {

@@ -1,12 +1,9 @@
 import { expect } from 'vitest';
-
-export function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { getTextbox } from '../../support/onboarding-steps.ts';
 
 /** `fields` maps a field's label to its new text. */
 export async function fillFields(page, fields) {
-  for (const [name, text] of Object.entries(fields)) await getField(page, name).fill(text);
+  for (const [name, text] of Object.entries(fields)) await getTextbox(page, name).fill(text);
 }
 
 export async function pressButton(page, name) {

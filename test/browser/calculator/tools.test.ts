@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { setUpBrowser, waitForText } from '../../support/browser.ts';
-import { expectResult, expectTexts, fillFields, getField, pressButton } from './page-actions.ts';
+import { getTextbox } from '../../support/onboarding-steps.ts';
+import { expectResult, expectTexts, fillFields, pressButton } from './page-actions.ts';
 
 const environment = setUpBrowser();
 
@@ -144,7 +145,7 @@ describe('quote check', () => {
     await selectOption(page, 'Only the EMI');
     await selectOption(page, 'A flat rate');
 
-    expect(await getField(page, 'Flat rate for a year').inputValue()).toBe('9.5');
+    expect(await getTextbox(page, 'Flat rate for a year').inputValue()).toBe('9.5');
   });
 });
 
