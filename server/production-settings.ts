@@ -23,6 +23,8 @@ function isStrongSecret(secret: Buffer): boolean {
 const { TOKEN_SECRET, HASH_SECRET, ENCRYPTION_KEYS } = settingsSchema.shape;
 const isStrongText = (secret: string): boolean => isStrongSecret(Buffer.from(secret));
 
+const httpsUrlSetting = z.url().startsWith('https://', 'must be an https address');
+
 /** `when` makes a check run even if other settings are missing, so that all are named at once. */
 const ALWAYS = { when: () => true };
 
@@ -33,7 +35,8 @@ export const productionSettingsSchema = z
     ...s3SettingsSchema.shape,
     ...smsSettingsSchema.shape,
     ...smtpSettingsSchema.shape,
-    PUBLIC_URL: z.url().startsWith('https://', 'must be an https address'),
+    PUBLIC_URL: httpsUrlSetting,
+    CIBIL_BASE_URL: httpsUrlSetting,
     TOKEN_SECRET: TOKEN_SECRET.refine(isStrongText, WEAK_SECRET_MESSAGE),
     HASH_SECRET: HASH_SECRET.refine(isStrongText, WEAK_SECRET_MESSAGE),
     ENCRYPTION_KEYS: ENCRYPTION_KEYS.refine(
