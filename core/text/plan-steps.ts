@@ -32,7 +32,10 @@ export const planStepsText = defineText({
     },
     'follow-dispute': {
       title: 'Follow up your dispute about the {{account}}',
-      reason: 'Make sure it has reached CIBIL, which then has 30 days to answer. Meanwhile, keep up any payments you really owe.',
+      reason: 'CIBIL has 30 days to answer. Meanwhile, keep up any payments you really owe.',
+reason_raised: 'It has not been filed with CIBIL yet. Open it to see how. Meanwhile, keep up any payments you really owe.',
+reason_resolved: 'It was resolved, but your report does not show the correction yet.',
+reason_rejected: 'It was rejected. If you did close this account, open the dispute to see how to take it further.',
     },
     'review-alerts': {
       title_one: 'Check {{count}} new entry on your report',
@@ -70,7 +73,7 @@ export const planStepsText = defineText({
       reason: '“Settled” tells lenders that you paid less than you owed. Once you can afford the rest, the lender can report it as closed. Get that in writing before you pay.',
     },
     'pay-on-time': {
-      title: 'Set up autopay and pay on time for 6 months',
+      title: 'Pay every EMI and bill on time for 6 months',
       reason_one: 'Your report shows {{count}} late month in the last 2 years. It counts for less with every month you pay on time.',
       reason_other: 'Your report shows {{count}} late months in the last 2 years. They count for less with every month you pay on time.',
     },
@@ -101,7 +104,7 @@ export const planStepsText = defineText({
   },
   hi: {
     'clear-overdue': {
-      title: '{{account}} का {{amount, rupees}} का पिछला बकाया चुकाएँ',
+      title: '{{account}} पर {{amount, rupees}} का पिछला बकाया चुकाएँ',
       reason: 'हर महीने की देरी से शुल्क बढ़ता है और रिपोर्ट में एक और देरी दर्ज होती है। पूरा न चुका सकें, तो लेंडर से किस्तों में चुकाने की बात करें।',
     },
     'ask-overdue-amount': {
@@ -130,7 +133,10 @@ export const planStepsText = defineText({
     },
     'follow-dispute': {
       title: '{{account}} के विवाद पर नज़र रखें',
-      reason: 'पक्का करें कि यह CIBIL तक पहुँच गया है। उसके बाद जवाब के लिए 30 दिन होते हैं। तब तक जो भुगतान सच में बनता है, वह करते रहें।',
+      reason: 'CIBIL के पास जवाब के लिए 30 दिन होते हैं। तब तक जो भुगतान सच में बनता है, वह करते रहें।',
+reason_raised: 'यह अभी CIBIL के पास दर्ज नहीं हुआ है। तरीका देखने के लिए इसे खोलें। तब तक जो भुगतान सच में बनता है, वह करते रहें।',
+reason_resolved: 'यह सुलझ गया है, पर रिपोर्ट में सुधार अभी नहीं दिखा।',
+reason_rejected: 'यह खारिज हो गया। अगर आपने सच में यह खाता बंद किया था, तो आगे का रास्ता देखने के लिए विवाद खोलें।',
     },
     'review-alerts': {
       title_one: 'रिपोर्ट की {{count}} नई एंट्री जाँचें',
@@ -168,7 +174,7 @@ export const planStepsText = defineText({
       reason: '“सेटल” से लेंडर समझते हैं कि आपने बकाया से कम चुकाया। जब आप बाकी रकम दे सकें, तो लेंडर इसे बंद दिखा सकता है। पैसा देने से पहले यह लिखित में लें।',
     },
     'pay-on-time': {
-      title: 'ऑटोपे लगाएँ और 6 महीने समय पर भुगतान करें',
+      title: '6 महीने तक हर किस्त और बिल समय पर भरें',
       reason_one: 'पिछले 2 साल में {{count}} महीने की देरी दर्ज है। समय पर किए हर भुगतान से इसका असर घटता है।',
       reason_other: 'पिछले 2 साल में {{count}} महीनों की देरी दर्ज है। समय पर किए हर भुगतान से इनका असर घटता है।',
     },

@@ -5,15 +5,8 @@ import { planStepsText } from './plan-steps.ts';
 export const planText = defineText({
   en: {
     title: 'Improvement plan',
+ toolsTitle: 'Look closer',
     disclaimer: 'CIBIL keeps its formula secret, so points are our estimate and not a promise. The gains of several steps may not add up.',
-    noReport: { title: 'Check your score first', message: 'This is worked out from your own credit report. Checking it does not lower your score.', action: 'Check score' },
-    accounts: { card: 'card ending {{last4}}', loan: 'loan ending {{last4}}', unnumbered: { card: '{{lender}} card', loan: '{{lender}} loan' } },
-    outlooks: {
-      'no-score': { title: 'Everyone starts without a score', message: 'That is not a bad score. It takes about 6 months of payments to get one.' },
-      'little-to-do': { title: 'There is little to do', message: 'Your score is excellent. Keep paying on time, and we will check your report every month.' },
-      'needs-time': { title: 'Nothing needs fixing', message: 'Keep paying on time. Your score should grow as your history gets longer.' },
-      'can-improve': { title: 'You have been through every step', message: 'We will check your next report and update your plan.' },
-    },
     history: {
       title: 'Score history',
       chartLabel: 'Score history: {{entries}}',
@@ -74,15 +67,8 @@ export const planText = defineText({
   },
   hi: {
     title: 'स्कोर सुधार योजना',
+ toolsTitle: 'और समझें',
     disclaimer: 'CIBIL अपना फ़ॉर्मूला नहीं बताता, इसलिए अंक हमारा अनुमान हैं, वादा नहीं। ज़रूरी नहीं कि कई कदमों के अंक सीधे जुड़ें।',
-    noReport: { title: 'पहले अपना स्कोर देखें', message: 'यह आपकी अपनी क्रेडिट रिपोर्ट से बनता है। रिपोर्ट देखने से स्कोर नहीं घटता।', action: 'स्कोर देखें' },
-    accounts: { card: '{{last4}} वाले कार्ड', loan: '{{last4}} वाले लोन', unnumbered: { card: '{{lender}} के कार्ड', loan: '{{lender}} के लोन' } },
-    outlooks: {
-      'no-score': { title: 'शुरुआत में किसी का स्कोर नहीं होता', message: 'इसका मतलब खराब स्कोर नहीं है। स्कोर बनने में करीब 6 महीने के भुगतान लगते हैं।' },
-      'little-to-do': { title: 'आपको ज़्यादा कुछ नहीं करना है', message: 'आपका स्कोर बहुत अच्छा है। समय पर भुगतान करते रहें, हम हर महीने आपकी रिपोर्ट जाँचेंगे।' },
-      'needs-time': { title: 'कुछ ठीक करने की ज़रूरत नहीं', message: 'समय पर भुगतान करते रहें। रिकॉर्ड पुराना होने के साथ स्कोर बढ़ना चाहिए।' },
-      'can-improve': { title: 'आप सारे कदम देख चुके हैं', message: 'हम अगली रिपोर्ट जाँचकर आपकी योजना अपडेट करेंगे।' },
-    },
     history: {
       title: 'अब तक के स्कोर',
       chartLabel: 'अब तक के स्कोर: {{entries}}',

@@ -14,8 +14,8 @@ const DPD_COLUMNS = ['dpd_1', 'dpd_2', 'dpd_3', 'dpd_4', 'dpd_5', 'dpd_6'] as co
 
 /** Three decimal places are refused, because 1.234 could be a grouped thousand. */
 const numberCell = z
-  .string('the column is missing')
-  .regex(/^[+-]?\d+(\.\d{1,2})?$/, 'expected a number with no grouping or unit, such as 1234.5')
+  .string()
+  .regex(/^[+-]?\d+(?!\.\d{3}$)(\.\d+)?(e[+-]?\d{1,2})?$/i, 'expected a number with no grouping or unit, such as 1234.5')
   .transform(Number);
 const dpdCell = numberCell.pipe(z.number().min(0, 'expected 0 or more days'));
 
@@ -56,6 +56,15 @@ function toOutcome(row: z.infer<typeof rowSchema>): Outcome {
   return { record: { accounts: [card], enquiries: [] }, hasDefaulted: row.defaulted === 1 };
 }
 
+function parseHeader(header: string[]): string[] {
+  const columns = header.map((name) => name.toLowerCase().replaceAll(' ', '_'));
+  const missingColumns = Object.keys(rowSchema.shape).filter((name) => !columns.includes(name));
+  if (missingColumns.length > 0) {
+    throw new Error(`The first row must be the header, and it lacks ${missingColumns.join(', ')}`);
+  }
+  return columns;
+}
+
 function parseRow(cells: Record<string, string>, lineNumber: number): Outcome {
   const result = rowSchema.safeParse(cells);
   if (result.success) return toOutcome(result.data);
@@ -69,7 +78,7 @@ function parseRow(cells: Record<string, string>, lineNumber: number): Outcome {
 export function readOutcomes(filePath: string): Outcome[] {
   const outcomes = parse<Outcome, Record<string, string>>(readFileSync(filePath), {
     bom: true,
-    columns: (header: string[]) => header.map((name) => name.trim().toLowerCase()),
+    columns: parseHeader,
     delimiter: [',', ';', '\t'],
     record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,

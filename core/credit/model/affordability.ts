@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { computeAffordableAmount } from '../../loan/affordability.ts';
 import { LOAN_LIMITS } from '../../loan/limits.ts';
-import { computeMonthlyObligation, sumMonthlyObligations } from '../obligations.ts';
+import { computeMonthlyObligation, isOwnAccount, sumMonthlyObligations } from '../obligations.ts';
 import type { ReportAccount } from '../report.ts';
+import { hasArrears } from './account-changes.ts';
 import { toWholePercent } from './numbers.ts';
 
 /** Lenders often allow half of income or more. This leaves room for a bad month. */
@@ -20,11 +21,17 @@ export const affordabilitySchema = z.object({
   hasEstimatedEmi: z.boolean(),
   /** Null when the income is 0. */
   emiPercent: z.number().nullable(),
+  isInArrears: z.boolean(),
+  /** 0 while the borrower is in arrears, whatever their income. */
   affordableEmi: z.number(),
   /** 0 when the smallest loan on offer is out of reach. */
   affordableLoan: z.number(),
 });
 export type Affordability = z.infer<typeof affordabilitySchema>;
+
+export function computeSafeEmis(monthlyIncome: number): number {
+  return Math.floor((monthlyIncome * SAFE_EMI_PERCENT) / 100);
+}
 
 function computeAffordableLoan(emi: number): number {
   const amount = computeAffordableAmount({ emi, ...REFERENCE_TERMS });
@@ -37,8 +44,8 @@ export function assessAffordability(
   monthlyIncome: number,
 ): Affordability {
   const monthlyEmis = sumMonthlyObligations(accounts);
-  const safeEmis = Math.floor((monthlyIncome * SAFE_EMI_PERCENT) / 100);
-  const affordableEmi = Math.max(0, safeEmis - monthlyEmis);
+  const isInArrears = accounts.filter(isOwnAccount).some(hasArrears);
+  const affordableEmi = isInArrears ? 0 : Math.max(0, computeSafeEmis(monthlyIncome) - monthlyEmis);
   return {
     monthlyIncome,
     monthlyEmis,
@@ -46,6 +53,7 @@ export function assessAffordability(
       (account) => account.isEmiEstimated && computeMonthlyObligation(account) > 0,
     ),
     emiPercent: monthlyIncome > 0 ? toWholePercent(monthlyEmis / monthlyIncome) : null,
+    isInArrears,
     affordableEmi,
     affordableLoan: computeAffordableLoan(affordableEmi),
   };

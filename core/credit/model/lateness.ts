@@ -1,13 +1,12 @@
 // Measures payment history: how late, how often and how recently.
 import { countMonthsBetween, type Day } from '../../calendar.ts';
-import { getDaysPastDue } from '../codes.ts';
+import { getDaysPastDue, HISTORY_MONTH_COUNT } from '../codes.ts';
 import { isLiableFor, isOpenAccount, isOverdue, listPaymentMonths } from '../obligations.ts';
 import type { ReportAccount } from '../report.ts';
 import { clamp, findMax, sumBy } from './numbers.ts';
 
 /** The training data covers six months. How lateness fades after them is a judgement. */
 const FULL_WEIGHT_MONTHS = 6;
-const HISTORY_MONTHS = 36;
 const MONTHLY_DECAY = 0.85;
 const MAX_COUNTED_DPD = 180;
 
@@ -20,15 +19,21 @@ export interface ReportedMonth {
 }
 
 /** Omits add-on cards, and unreported months, which are neither late nor on time. */
-export function listReportedMonths(accounts: ReportAccount[], today: Day): ReportedMonth[] {
-  return accounts
-    .filter(isLiableFor)
-    .flatMap((account) => listPaymentMonths(account, today))
-    .flatMap((paymentMonth) => {
+export function listReportedMonths(accounts: ReportAccount[], today: Day, minDpd = 0): ReportedMonth[] {
+  const months: ReportedMonth[] = [];
+  for (const account of accounts.filter(isLiableFor)) {
+    for (const paymentMonth of listPaymentMonths(account, today)) {
       const dpd = getDaysPastDue(paymentMonth);
+      if (dpd === null || dpd < minDpd) continue;
       const ageMonths = Math.max(0, countMonthsBetween(paymentMonth.month, today));
-      return dpd === null || ageMonths > HISTORY_MONTHS ? [] : [{ ageMonths, dpd }];
-    });
+      if (ageMonths <= HISTORY_MONTH_COUNT) months.push({ ageMonths, dpd });
+    }
+  }
+  return months;
+}
+
+export function listLateMonths(accounts: ReportAccount[], today: Day): ReportedMonth[] {
+  return listReportedMonths(accounts, today, 1);
 }
 
 /** Returns 0 unless the account is open and overdue, and then at least 1. */
@@ -45,14 +50,12 @@ export function measureCurrentLateness(accounts: ReportAccount[]): number {
 /** The highest days past due, fading to 0 between six months and three years of age. */
 export function measureWorstLateness(months: ReportedMonth[]): number {
   return findMax(months, ({ ageMonths, dpd }) => {
-    const weight = (HISTORY_MONTHS - ageMonths) / (HISTORY_MONTHS - FULL_WEIGHT_MONTHS);
+    const weight = (HISTORY_MONTH_COUNT - ageMonths) / (HISTORY_MONTH_COUNT - FULL_WEIGHT_MONTHS);
     return Math.min(dpd, MAX_COUNTED_DPD) * clamp(weight, 0, 1);
   });
 }
 
 /** Counts late months by recency. Last month counts in full, because lenders report in arrears. */
-export function measureLateMonths(months: ReportedMonth[]): number {
-  return sumBy(months, ({ ageMonths, dpd }) =>
-    dpd > 0 ? MONTHLY_DECAY ** Math.max(0, ageMonths - 1) : 0,
-  );
+export function measureLateMonths(lateMonths: ReportedMonth[]): number {
+  return sumBy(lateMonths, ({ ageMonths }) => MONTHLY_DECAY ** Math.max(0, ageMonths - 1));
 }

@@ -18,7 +18,7 @@ import {
 import { measureDefaults } from './defaults.ts';
 import { FITTED_WEIGHTS } from './fitted-weights.ts';
 import {
-  listReportedMonths,
+  listLateMonths,
   measureCurrentLateness,
   measureLateMonths,
   measureWorstLateness,
@@ -59,12 +59,12 @@ const WEIGHTS: Record<Characteristic, number[]> = { ...FITTED_WEIGHTS, ...JUDGED
 const CHARACTERISTICS = Object.keys(KNOTS) as Characteristic[];
 
 export function measureRecord({ accounts, enquiries }: CreditRecord, today: Day): Measurements {
-  const months = listReportedMonths(accounts, today);
+  const lateMonths = listLateMonths(accounts, today);
   const cards = listOpenCards(accounts);
   return {
     currentLateness: measureCurrentLateness(accounts),
-    worstLateness: measureWorstLateness(months),
-    lateMonths: measureLateMonths(months),
+    worstLateness: measureWorstLateness(lateMonths),
+    lateMonths: measureLateMonths(lateMonths),
     cardUse: measureCardUse(cards),
     billSharePaid: computeBillSharePaid(cards),
     cardInactivity: measureCardInactivity(accounts),

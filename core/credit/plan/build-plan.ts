@@ -87,6 +87,7 @@ export function buildPlan({ report, pulledOn, monthlyIncome, monitoring }: PlanI
   const uncontestedAccounts = accounts.filter(({ id }) => !concerns.has(id));
   const reported = assessAffordability(accounts, monthlyIncome);
   const affordability = assessAffordability(uncontestedAccounts, monthlyIncome);
+  const isAffordabilityContested = affordability.monthlyEmis !== reported.monthlyEmis || affordability.isInArrears !== reported.isInArrears;
 
   const facts = { report, pulledOn, monitoring, concerns, uncontestedAccounts, affordability };
   const drafts = [...draftDisputeSteps(facts), ...draftPaymentSteps(facts), ...draftHabitSteps(facts)];
@@ -101,8 +102,7 @@ export function buildPlan({ report, pulledOn, monthlyIncome, monitoring }: PlanI
       worstRecentDpd: findWorstRecentDpd(accounts, pulledOn),
       factors,
       affordability: reported,
-      uncontestedAffordability:
-        affordability.monthlyEmis === reported.monthlyEmis ? null : affordability,
+      uncontestedAffordability: isAffordabilityContested ? affordability : null,
     },
     steps,
   };

@@ -33,7 +33,7 @@ export interface Concern {
   kind: StepKind;
   /** Null while it is unknown whether anything is wrong. */
   reason: DisputeReason | null;
-  disputeId?: string;
+  dispute?: DisputeState;
 }
 
 /** Dismissing one of these alerts does not correct the error, so its concern remains. */
@@ -62,9 +62,13 @@ export function findConcerns(state: MonitoringState): Map<string, Concern> {
   for (const accountId of state.claimedAccountIds) {
     concerns.set(accountId, { kind: 'dispute-closure', reason: 'already-closed' });
   }
-  for (const dispute of state.disputes.filter(isDisputePending)) {
-    const { id, itemId, reason } = dispute;
-    concerns.set(itemId, { kind: 'follow-dispute', reason, disputeId: id });
+  for (const dispute of state.disputes) {
+    const { itemId, reason } = dispute;
+    // A claim that outlives its rejected dispute leads to that dispute, not to a second one.
+    const isClaimed = reason === 'already-closed' && concerns.get(itemId)?.reason === reason;
+    if (isDisputePending(dispute) || isClaimed) {
+      concerns.set(itemId, { kind: 'follow-dispute', reason, dispute });
+    }
   }
   return concerns;
 }

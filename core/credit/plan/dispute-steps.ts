@@ -30,8 +30,8 @@ function draftConcernStep(account: ReportAccount, concern: Concern, facts: PlanF
   return {
     kind: concern.kind,
     account,
-    disputeId: concern.disputeId,
-    params: { balance: getDebt(account) },
+    disputeId: concern.dispute?.id,
+    params: { balance: getDebt(account), context: concern.dispute?.status ?? '' },
     computeRiskAfter() {
       const accounts = report.accounts.flatMap((other) =>
         other === account ? correctAccount(account, concern, facts) : other,
@@ -53,7 +53,7 @@ function countOpenAlerts({ monitoring }: PlanFacts, causes: AlertCause[]): numbe
 /** Counts the disputes about enquiries and personal details. */
 function countOtherDisputes({ report, concerns }: PlanFacts): number {
   const accountIds = new Set(report.accounts.map(({ id }) => id));
-  return [...concerns].filter(([itemId, { disputeId }]) => disputeId && !accountIds.has(itemId))
+  return [...concerns].filter(([itemId, { dispute }]) => dispute && !accountIds.has(itemId))
     .length;
 }
 

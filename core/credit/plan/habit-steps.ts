@@ -1,6 +1,6 @@
 // Steps that change what the borrower does from now on.
 import { addMonths, countMonthsBetween, toMonth } from '../../calendar.ts';
-import { SAFE_EMI_PERCENT } from '../model/affordability.ts';
+import { computeSafeEmis, SAFE_EMI_PERCENT } from '../model/affordability.ts';
 import { MAX_COMFORTABLE_ENQUIRIES } from '../model/assessment.ts';
 import {
   listOwnOpenAccounts,
@@ -10,7 +10,7 @@ import {
   RECENT_MONTHS,
 } from '../model/borrowing.ts';
 import { getDebt, getLastPayment, listOpenCards } from '../model/cards.ts';
-import { listReportedMonths, measureLateMonths, measureWorstLateness } from '../model/lateness.ts';
+import { listLateMonths, measureLateMonths, measureWorstLateness } from '../model/lateness.ts';
 import { sumBy } from '../model/numbers.ts';
 import { measureRecord, sumRisk, type Measurements } from '../model/scorecard.ts';
 import { isOwnAccount } from '../obligations.ts';
@@ -28,13 +28,13 @@ function computeRiskWith({ report, pulledOn }: PlanFacts, changes: Partial<Measu
 
 function draftOnTimeStep(facts: PlanFacts): StepDraft[] {
   const { report, pulledOn, uncontestedAccounts: accounts } = facts;
-  const count = listReportedMonths(accounts.filter(isOwnAccount), pulledOn).filter(
-    ({ ageMonths, dpd }) => dpd > 0 && ageMonths <= LATE_PAYMENT_WINDOW_MONTHS,
+  const count = listLateMonths(accounts.filter(isOwnAccount), pulledOn).filter(
+    ({ ageMonths }) => ageMonths <= LATE_PAYMENT_WINDOW_MONTHS,
   ).length;
   if (count === 0 || listOwnOpenAccounts(accounts).length === 0) return [];
   const computeRiskAfter = (): number => {
     const endDay = addMonths(pulledOn, STEP_RULES['pay-on-time'].monthsToShow.min);
-    const months = listReportedMonths(report.accounts, endDay);
+    const months = listLateMonths(report.accounts, endDay);
     return computeRiskWith(facts, {
       worstLateness: measureWorstLateness(months),
       lateMonths: measureLateMonths(months),
@@ -52,8 +52,8 @@ function draftFullBillsStep(facts: PlanFacts): StepDraft[] {
 }
 
 function draftEmiLoadStep({ affordability }: PlanFacts): StepDraft[] {
-  const { monthlyEmis, monthlyIncome, affordableEmi } = affordability;
-  if (monthlyEmis === 0 || affordableEmi > 0) return [];
+  const { monthlyEmis, monthlyIncome } = affordability;
+  if (monthlyEmis <= computeSafeEmis(monthlyIncome)) return [];
   const params = { monthlyEmis, monthlyIncome, safePercent: SAFE_EMI_PERCENT };
   return [{ kind: 'avoid-new-emis', params }];
 }
@@ -77,8 +77,9 @@ function draftPauseStep(facts: PlanFacts): StepDraft[] {
   ];
 }
 
-function draftFirstScoreSteps({ report, pulledOn, uncontestedAccounts }: PlanFacts): StepDraft[] {
-  if (report.score !== null) return [];
+function draftFirstScoreSteps(facts: PlanFacts): StepDraft[] {
+  const { report, pulledOn, uncontestedAccounts } = facts;
+  if (report.score !== null || facts.affordability.isInArrears) return [];
   const [account] = listOwnOpenAccounts(uncontestedAccounts);
   if (!account) return [{ kind: 'start-history' }, { kind: 'apply-sparingly' }];
   const historyMonths = measureHistoryMonths(uncontestedAccounts, pulledOn);

@@ -1,9 +1,8 @@
 import type { PlanDetails } from '@app/core/api/plan.ts';
-import { listDebts } from '@app/core/credit/plan/payment-plan.ts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Caption, Card, Figure, ListCard, Section, Text } from '../../ui/index.ts';
+import { Button, Caption, Card, Figure, ListCard, Section, Text } from '../../ui/index.ts';
 import { AffordabilityCard } from './parts/affordability-card.tsx';
 import { FactorRow } from './parts/factor-row.tsx';
 import { PlanFrame } from './parts/plan-frame.tsx';
@@ -30,16 +29,15 @@ export function AssessmentScreen(): ReactNode {
   const { t } = useTranslation('plan', { keyPrefix: 'assessment' });
   return (
     <PlanFrame title={t('title')}>
-      {({ assessment, steps, lenders }) => (
+      {({ assessment, lenders }) => (
         <>
-          {listDebts(steps).some(({ isArrears }) => isArrears) && <Banner tone="warning" message={t('affordability.arrears')} />}
-          <AffordabilityCard affordability={assessment.affordability} />
-          {assessment.uncontestedAffordability && (
-            <Section title={t('affordability.uncontestedTitle')} description={t('affordability.uncontestedMessage')}>
-              <AffordabilityCard affordability={assessment.uncontestedAffordability} />
-            </Section>
-          )}
-          <Section title={t('factorsTitle')}>
+                    <AffordabilityCard affordability={assessment.affordability} />
+{assessment.uncontestedAffordability && (
+<Section title={t('affordability.uncontestedTitle')} description={t('affordability.uncontestedMessage')}>
+<AffordabilityCard affordability={assessment.uncontestedAffordability} />
+</Section>
+)}
+<Section title={t('factorsTitle')}>
             <ListCard>
               {assessment.factors.map((factor) => <FactorRow key={factor.name} factor={factor} />)}
             </ListCard>

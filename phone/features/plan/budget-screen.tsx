@@ -19,11 +19,18 @@ function BudgetPlanner({ plan: { steps, today } }: { plan: PlanDetails }): React
   const getProblemText = useProblemText();
   const showError = useErrorToast();
   const reportQuery = useReportQuery();
-  const [budgetText, saveBudgetText] = useStoredValue('monthlyBudget', budgetTextSchema, '');
+  const [savedText, saveBudgetText] = useStoredValue('monthlyBudget', budgetTextSchema, '');
+  // Saving is asynchronous, and a text input needs its new value at once.
+  const [budgetText, setBudgetText] = useState(savedText);
   const [isTouched, setIsTouched] = useState(budgetText !== '');
   const { data: monthlyBudget, error } = monthlyBudgetField.safeParse(budgetText);
   const problem = isTouched ? error?.issues[0]?.message : undefined;
   const totalDebt = sumDebts(listDebts(steps));
+
+  function changeBudget(text: string): void {
+    setBudgetText(text);
+    saveBudgetText(text).catch(showError);
+  }
 
   if (totalDebt === 0) {
     return <EmptyState icon={CircleCheck} tone="good" title={t('empty.title')} message={t('empty.message')} />;
@@ -36,7 +43,7 @@ function BudgetPlanner({ plan: { steps, today } }: { plan: PlanDetails }): React
           label={t('field')}
           value={budgetText}
           error={problem && getProblemText(problem)}
-          onChange={(text) => void saveBudgetText(text).catch(showError)}
+          onChange={changeBudget}
           onBlur={() => setIsTouched(true)}
         />
         <Caption>{t('hint')}</Caption>

@@ -6,7 +6,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Caption, LinkRow, ListCard } from '../../ui/index.ts';
+import { Banner, Caption, LinkRow, ListCard, Section } from '../../ui/index.ts';
 import { useReportQuery } from '../report/queries.ts';
 import { NextBandCard } from './parts/next-band-card.tsx';
 import { PlanFrame } from './parts/plan-frame.tsx';
@@ -25,7 +25,7 @@ function PlanContent({ plan }: { plan: PlanDetails }): ReactNode {
       )}
       <NextBandCard lenders={plan.lenders} />
       <StepList steps={steps} />
-      <ListCard>
+      <Section title={t('toolsTitle')}><ListCard>
         {listDebts(steps).length > 0 && (
           <LinkRow href="/plan/budget" icon={CalendarDays} title={t('budget.title')} subtitle={t('budget.link')} />
         )}
@@ -33,7 +33,7 @@ function PlanContent({ plan }: { plan: PlanDetails }): ReactNode {
         {hasScore && (
           <LinkRow href="/simulator" icon={SlidersHorizontal} title={t('simulator:title')} subtitle={t('simulator:link')} />
         )}
-      </ListCard>
+      </ListCard></Section>
       {hasScore && <Caption>{t('disclaimer')}</Caption>}
     </>
   );

@@ -9,7 +9,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Caption, EmptyState, QueryScreen, Text } from '../../ui/index.ts';
 import { useReportQuery } from '../report/queries.ts';
-import { NoReportState } from './parts/no-report-state.tsx';
+import { CheckScorePrompt } from '../report/parts/check-score-prompt.tsx';
 import { ScenarioControls } from './parts/scenario-controls.tsx';
 import { ScenarioResult } from './parts/scenario-result.tsx';
 
@@ -63,7 +63,7 @@ export function SimulatorScreen(): ReactNode {
   }
   return (
     <QueryScreen title={t('title')} query={query}>
-      {() => (snapshot ? <NoScoreState /> : <NoReportState />)}
+      {() => (snapshot ? <NoScoreState /> : <CheckScorePrompt />)}
     </QueryScreen>
   );
 }

@@ -13,7 +13,7 @@ export function AffordabilityCard({ affordability }: { affordability: Affordabil
     <Card>
       <Stack gap="none">
         <Figure variant="figure" term="emi" label={t('emi')} value={formatRupees(affordableEmi)} />
-        <Text>{affordableLoan > 0 ? t(loanTextKey, { amount: affordableLoan, ...REFERENCE_TERMS }) : t('noLoan')}</Text>
+        <Text>{affordableLoan > 0 ? t(loanTextKey, { amount: affordableLoan, ...REFERENCE_TERMS }) : t(affordability.isInArrears ? 'arrears' : 'noLoan')}</Text>
       </Stack>
       <Divider />
       <ValueRow label={t('income')} value={formatRupees(affordability.monthlyIncome)} />
@@ -21,7 +21,7 @@ export function AffordabilityCard({ affordability }: { affordability: Affordabil
       {emiPercent !== null && (
         <>
           <ValueRow label={t('share')} value={formatPercent(emiPercent)} />
-          <ProgressBar label={t('share')} fraction={emiPercent / 100} tone={affordableEmi > 0 ? 'good' : 'bad'} />
+          <ProgressBar label={t('share')} fraction={emiPercent / 100} tone={emiPercent <= SAFE_EMI_PERCENT ? 'good' : 'bad'} />
         </>
       )}
       <Caption>{t('rule', { percent: SAFE_EMI_PERCENT })}</Caption>

@@ -2,7 +2,7 @@ import type { PlanDetails } from '@app/core/api/plan.ts';
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../../../ui/index.ts';
 import { usePlanQuery } from '../queries.ts';
-import { NoReportState } from './no-report-state.tsx';
+import { CheckScorePrompt } from '../../report/parts/check-score-prompt.tsx';
 
 interface PlanFrameProps {
   title: string;
@@ -13,7 +13,7 @@ interface PlanFrameProps {
 export function PlanFrame({ title, children }: PlanFrameProps): ReactNode {
   return (
     <QueryScreen title={title} query={usePlanQuery()}>
-      {({ plan }) => (plan ? children(plan) : <NoReportState />)}
+      {({ plan }) => (plan ? children(plan) : <CheckScorePrompt />)}
     </QueryScreen>
   );
 }

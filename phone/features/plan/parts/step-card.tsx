@@ -49,7 +49,7 @@ export function StepCard({ step, isDisabled, onChangeStatus }: StepCardProps): R
   const isTodo = status === 'todo';
   const link = getStepLink(step);
   return (
-    <Card style={!isDone && styles.cardWithButtons}>
+    <Card style={!isDone && { paddingBottom: SPACING.xs }}>
       <Row align="flex-start">
         <Touchable
           role="checkbox"
@@ -70,7 +70,7 @@ export function StepCard({ step, isDisabled, onChangeStatus }: StepCardProps): R
           {verification && <Badge tone={VERIFICATION_TONES[verification]} label={t(`step.verifications.${verification}`)} />}
           {verification === 'not-shown-yet' && <Caption>{t('step.notShownHint')}</Caption>}
           {!isDone && (
-            <Row gap="none" canWrap style={styles.buttons}>
+            <Row justify="space-between" canWrap>
               {isTodo && link && (
                 <StepButton title={title} label={t(`step.actions.${link.action}`)} onPress={() => router.navigate(link.href)} />
               )}
@@ -89,8 +89,6 @@ export function StepCard({ step, isDisabled, onChangeStatus }: StepCardProps): R
 }
 
 const styles = StyleSheet.create({
-  cardWithButtons: { paddingBottom: SPACING.xs },
   // The negative margin keeps the full target while the icon aligns with the card's padding.
   checkbox: { width: MIN_TARGET_SIZE, margin: -SPACING.md, alignItems: 'center', justifyContent: 'center' },
-  buttons: { columnGap: SPACING.xl },
 });
