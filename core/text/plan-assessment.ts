@@ -5,11 +5,13 @@ export const planAssessmentText = defineText({
     title: 'Your assessment',
     link: 'What helps, what hurts and what you can afford',
     factorsTitle: 'What shapes your score',
-    method: 'We use only your report and income, never your name, age, gender or address. A loan you stood guarantor for counts in payment history. An add-on card does not count.',
+    method:
+      'We use only your report and income, never your name, age, gender or address. A loan you stood guarantor for counts in payment history. An add-on card does not count.',
     affordability: {
       emi: 'New EMI you can afford',
       loan: 'That repays a loan of about {{amount, rupees}} over {{tenureMonths}} months at {{ratePa, percent}} a year.',
-      largestLoan: 'That covers the largest loan here, {{amount, rupees}}, over {{tenureMonths}} months at {{ratePa, percent}} a year.',
+      largestLoan:
+        'That covers the largest loan here, {{amount, rupees}}, over {{tenureMonths}} months at {{ratePa, percent}} a year.',
       noLoan: 'There is no safe room for a new loan right now.',
       arrears: 'Clear what is overdue before you take on a new EMI.',
       income: 'Monthly income',
@@ -32,22 +34,29 @@ export const planAssessmentText = defineText({
     grades: { good: 'Good', fair: 'Fair', poor: 'Needs work', unrated: 'Not rated' },
     findings: {
       'no-payments': 'No payments have been reported yet.',
-      'always-on-time': 'No late payment in the last 3 years. Payments reported: {{reportedCount}}.',
+      'always-on-time':
+        'No late payment in the last 3 years. Payments reported: {{reportedCount}}.',
       'overdue-now': 'A payment is overdue now.',
-      'late-payments': 'You were late with {{lateCount}} of {{reportedCount}} payments in the last 3 years. The worst was a {{worstDpd}}-day delay.',
+      'late-payments':
+        'You were late with {{lateCount}} of {{reportedCount}} payments in the last 3 years. The worst was a {{worstDpd}}-day delay.',
       'no-cards': 'You have no open card of your own. You do not need one for a good score.',
       'no-limits': 'No limit is reported for your cards, so we cannot tell how much you use.',
-      'one-card-use': 'You owe {{balance, rupees}} of a {{limit, rupees}} limit, which is {{usePercent}}%.',
-      'overall-card-use': 'You owe {{balance, rupees}} of {{limit, rupees}} in limits, which is {{usePercent}}%. Your fullest card is at {{highestPercent}}%.',
+      'one-card-use':
+        'You owe {{balance, rupees}} of a {{limit, rupees}} limit, which is {{usePercent}}%.',
+      'overall-card-use':
+        'You owe {{balance, rupees}} of {{limit, rupees}} in limits, which is {{usePercent}}%. Your fullest card is at {{highestPercent}}%.',
       'no-card-payments': 'Your lender does not report how much of each bill you pay.',
       'unused-cards': 'Your cards have hardly been used, so there are no bills to judge.',
       'no-card-debt': 'You owe nothing on your cards.',
       'card-payments': 'You last paid {{paid, rupees}} and now owe {{balance, rupees}}.',
       'no-defaults': 'Nothing is written off, settled or restructured.',
-      defaults: 'Written off: {{writtenOffCount}} · Settled: {{settledCount}} · Restructured: {{restructuredCount}} · Court case or wilful default: {{suitCount}}',
+      defaults:
+        'Written off: {{writtenOffCount}} · Settled: {{settledCount}} · Restructured: {{restructuredCount}} · Court case or wilful default: {{suitCount}}',
       'no-accounts': 'You have no loan or card of your own yet.',
-      'history-in-months_one': 'Your first account opened {{count}} month ago. This improves by itself.',
-      'history-in-months_other': 'Your first account opened {{count}} months ago. This improves by itself.',
+      'history-in-months_one':
+        'Your first account opened {{count}} month ago. This improves by itself.',
+      'history-in-months_other':
+        'Your first account opened {{count}} months ago. This improves by itself.',
       'history-in-years': 'Your first account opened {{years}} years ago.',
       'no-open-accounts': 'You have no open loan or card.',
       mix: 'Cards: {{cardCount}} · Loans with no security: {{unsecuredCount}} · Other loans: {{otherCount}}',
@@ -60,11 +69,13 @@ export const planAssessmentText = defineText({
     title: 'आपका आकलन',
     link: 'क्या अच्छा है, क्या नहीं, और कितनी किस्त संभलेगी',
     factorsTitle: 'आपका स्कोर किन बातों से बनता है',
-    method: 'हम सिर्फ़ आपकी रिपोर्ट और आमदनी देखते हैं; नाम, उम्र, लिंग या पता कभी नहीं। जिस लोन में आप गारंटर हैं, वह भुगतान के रिकॉर्ड में गिना जाता है। ऐड-ऑन कार्ड नहीं गिना जाता।',
+    method:
+      'हम सिर्फ़ आपकी रिपोर्ट और आमदनी देखते हैं; नाम, उम्र, लिंग या पता कभी नहीं। जिस लोन में आप गारंटर हैं, वह भुगतान के रिकॉर्ड में गिना जाता है। ऐड-ऑन कार्ड नहीं गिना जाता।',
     affordability: {
       emi: 'आप इतनी नई किस्त संभाल सकते हैं',
       loan: 'इससे {{ratePa, percent}} सालाना पर {{tenureMonths}} महीनों में करीब {{amount, rupees}} का लोन चुकता है।',
-      largestLoan: 'इससे यहाँ का सबसे बड़ा लोन, {{amount, rupees}}, {{ratePa, percent}} सालाना पर {{tenureMonths}} महीनों में चुक सकता है।',
+      largestLoan:
+        'इससे यहाँ का सबसे बड़ा लोन, {{amount, rupees}}, {{ratePa, percent}} सालाना पर {{tenureMonths}} महीनों में चुक सकता है।',
       noLoan: 'अभी नए लोन की सुरक्षित गुंजाइश नहीं है।',
       arrears: 'नई किस्त जोड़ने से पहले पिछला बकाया चुकाएँ।',
       income: 'महीने की आमदनी',
@@ -89,17 +100,21 @@ export const planAssessmentText = defineText({
       'no-payments': 'अभी कोई भुगतान रिपोर्ट नहीं हुआ है।',
       'always-on-time': 'पिछले 3 साल के {{reportedCount}} मासिक रिकॉर्ड में कोई देरी नहीं।',
       'overdue-now': 'अभी एक भुगतान रुका हुआ है।',
-      'late-payments': 'पिछले 3 साल के {{reportedCount}} मासिक रिकॉर्ड में से {{lateCount}} में देरी। सबसे लंबी देरी: {{worstDpd}} दिन।',
+      'late-payments':
+        'पिछले 3 साल के {{reportedCount}} मासिक रिकॉर्ड में से {{lateCount}} में देरी। सबसे लंबी देरी: {{worstDpd}} दिन।',
       'no-cards': 'आपका अपना कोई चालू कार्ड नहीं है। अच्छे स्कोर के लिए यह ज़रूरी भी नहीं।',
       'no-limits': 'आपके कार्ड की लिमिट रिपोर्ट में नहीं है, इसलिए इस्तेमाल का पता नहीं चलता।',
-      'one-card-use': '{{limit, rupees}} की लिमिट में से {{balance, rupees}} बकाया हैं, यानी {{usePercent}}%।',
-      'overall-card-use': 'कुल {{limit, rupees}} की लिमिट में से {{balance, rupees}} बकाया हैं, यानी {{usePercent}}%। सबसे भरा कार्ड {{highestPercent}}% पर है।',
+      'one-card-use':
+        '{{limit, rupees}} की लिमिट में से {{balance, rupees}} बकाया हैं, यानी {{usePercent}}%।',
+      'overall-card-use':
+        'कुल {{limit, rupees}} की लिमिट में से {{balance, rupees}} बकाया हैं, यानी {{usePercent}}%। सबसे भरा कार्ड {{highestPercent}}% पर है।',
       'no-card-payments': 'आपका लेंडर यह नहीं बताता कि आप बिल का कितना हिस्सा चुकाते हैं।',
       'unused-cards': 'आपके कार्ड लगभग इस्तेमाल नहीं हुए, इसलिए परखने के लिए बिल नहीं हैं।',
       'no-card-debt': 'आपके कार्ड पर कुछ बकाया नहीं है।',
       'card-payments': 'पिछली बार आपने {{paid, rupees}} चुकाए और अब {{balance, rupees}} बाकी हैं।',
       'no-defaults': 'कोई खाता राइट-ऑफ़, सेटल या रीस्ट्रक्चर नहीं हुआ।',
-      defaults: 'राइट-ऑफ़: {{writtenOffCount}} · सेटल: {{settledCount}} · रीस्ट्रक्चर: {{restructuredCount}} · मुकदमा या जानबूझकर चूक: {{suitCount}}',
+      defaults:
+        'राइट-ऑफ़: {{writtenOffCount}} · सेटल: {{settledCount}} · रीस्ट्रक्चर: {{restructuredCount}} · मुकदमा या जानबूझकर चूक: {{suitCount}}',
       'no-accounts': 'अभी आपका अपना कोई लोन या कार्ड नहीं है।',
       'history-in-months_one': 'आपका पहला खाता {{count}} महीने पहले खुला। यह समय के साथ खुद सुधरता है।',
       'history-in-months_other': 'आपका पहला खाता {{count}} महीने पहले खुला। यह समय के साथ खुद सुधरता है।',

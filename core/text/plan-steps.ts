@@ -4,7 +4,8 @@ export const planStepsText = defineText({
   en: {
     'clear-overdue': {
       title: 'Pay the {{amount, rupees}} overdue on your {{account}}',
-      reason: 'Each month it stays unpaid adds charges and another late mark. If you cannot pay it all, ask the lender for a repayment plan.',
+      reason:
+        'Each month it stays unpaid adds charges and another late mark. If you cannot pay it all, ask the lender for a repayment plan.',
     },
     'ask-overdue-amount': {
       title: 'Ask what is overdue on your {{account}}',
@@ -12,39 +13,48 @@ export const planStepsText = defineText({
     },
     'check-account': {
       title: 'Check that the {{account}} is yours',
-      reason: 'It is new on your report. If it is yours, say so in Alerts and keep paying it. If it is not, pay nothing and choose “Not me”.',
+      reason:
+        'It is new on your report. If it is yours, say so in Alerts and keep paying it. If it is not, pay nothing and choose “Not me”.',
     },
     'dispute-closure': {
       title: 'Get the {{account}} shown as closed',
-      reason: 'You told us you closed it, but your report does not say so yet. Raise a dispute, with the lender’s closure letter if you have it.',
+      reason:
+        'You told us you closed it, but your report does not say so yet. Raise a dispute, with the lender’s closure letter if you have it.',
     },
     'dispute-duplicate': {
       title: 'Dispute the {{account}} that is listed twice',
-      reason: 'Lenders count its {{balance, rupees}} twice. If you really have both accounts, mark it as yours instead.',
+      reason:
+        'Lenders count its {{balance, rupees}} twice. If you really have both accounts, mark it as yours instead.',
     },
     'dispute-dates': {
       title: 'Dispute the dates on the {{account}}',
-      reason: 'It shows a late payment from before the day it was opened, which cannot be right. Keep paying any EMI you really owe.',
+      reason:
+        'It shows a late payment from before the day it was opened, which cannot be right. Keep paying any EMI you really owe.',
     },
     'dispute-balance': {
       title: 'Dispute the balance on the closed {{account}}',
-      reason: 'It is closed but still shows {{balance, rupees}} owed. If you paid it in full, ask for that to be corrected.',
+      reason:
+        'It is closed but still shows {{balance, rupees}} owed. If you paid it in full, ask for that to be corrected.',
     },
     'follow-dispute': {
       title: 'Follow up your dispute about the {{account}}',
       reason: 'CIBIL has 30 days to answer. Meanwhile, keep up any payments you really owe.',
-reason_raised: 'It has not been filed with CIBIL yet. Open it to see how. Meanwhile, keep up any payments you really owe.',
-reason_resolved: 'It was resolved, but your report does not show the correction yet.',
-reason_rejected: 'It was rejected. If you did close this account, open the dispute to see how to take it further.',
+      reason_raised:
+        'It has not been filed with CIBIL yet. Open it to see how. Meanwhile, keep up any payments you really owe.',
+      reason_resolved: 'It was resolved, but your report does not show the correction yet.',
+      reason_rejected:
+        'It was rejected. If you did close this account, open the dispute to see how to take it further.',
     },
     'review-alerts': {
       title_one: 'Check {{count}} new entry on your report',
       title_other: 'Check {{count}} new entries on your report',
-      reason: 'An enquiry, address or phone number that you do not know can mean someone is applying in your name.',
+      reason:
+        'An enquiry, address or phone number that you do not know can mean someone is applying in your name.',
     },
     'check-identity': {
       title: 'Check your name and date of birth on your report',
-      reason: 'One of them differs from your profile. Compare it with your PAN card, and dispute it only if the report is wrong.',
+      reason:
+        'One of them differs from your profile. Compare it with your PAN card, and dispute it only if the report is wrong.',
     },
     'follow-other-disputes': {
       title_one: 'Follow up your dispute about an enquiry or personal detail',
@@ -57,55 +67,69 @@ reason_rejected: 'It was rejected. If you did close this account, open the dispu
     },
     'repay-written-off': {
       title: 'Repay the {{amount, rupees}} written off on your {{account}}',
-      reason: 'It is still owed, and most lenders refuse a loan until it is paid. Get the exact amount in writing first. Ask to pay in full, in parts if needed, because a settlement leaves its own mark.',
+      reason:
+        'It is still owed, and most lenders refuse a loan until it is paid. Get the exact amount in writing first. Ask to pay in full, in parts if needed, because a settlement leaves its own mark.',
     },
     'pay-down-card': {
       title: 'Pay {{amount, rupees}} off your {{account}}',
-      reason: 'You use {{usePercent}}% of its {{limit, rupees}} limit. This takes it to {{targetPercent}}%.',
-      reason_overdue: 'You use {{usePercent}}% of its {{limit, rupees}} limit. On top of the overdue amount, this takes it to {{targetPercent}}%.',
+      reason:
+        'You use {{usePercent}}% of its {{limit, rupees}} limit. This takes it to {{targetPercent}}%.',
+      reason_overdue:
+        'You use {{usePercent}}% of its {{limit, rupees}} limit. On top of the overdue amount, this takes it to {{targetPercent}}%.',
     },
     'pay-off-card': {
       title: 'Pay {{amount, rupees}} off your {{account}}',
-      reason: 'A card balance that is carried over costs far more interest than a loan. This card reports no limit, so we cannot tell how full it is.',
+      reason:
+        'A card balance that is carried over costs far more interest than a loan. This card reports no limit, so we cannot tell how full it is.',
     },
     'close-settled': {
       title: 'Ask what it takes to close the settled {{account}}',
-      reason: '“Settled” tells lenders that you paid less than you owed. Once you can afford the rest, the lender can report it as closed. Get that in writing before you pay.',
+      reason:
+        '“Settled” tells lenders that you paid less than you owed. Once you can afford the rest, the lender can report it as closed. Get that in writing before you pay.',
     },
     'pay-on-time': {
       title: 'Pay every EMI and bill on time for 6 months',
-      reason_one: 'Your report shows {{count}} late month in the last 2 years. It counts for less with every month you pay on time.',
-      reason_other: 'Your report shows {{count}} late months in the last 2 years. They count for less with every month you pay on time.',
+      reason_one:
+        'Your report shows {{count}} late month in the last 2 years. It counts for less with every month you pay on time.',
+      reason_other:
+        'Your report shows {{count}} late months in the last 2 years. They count for less with every month you pay on time.',
     },
     'pay-full-bills': {
       title: 'Work towards paying each card bill in full',
-      reason: 'You last paid {{paid, rupees}} and owe {{balance, rupees}}. Any part of a bill left unpaid often costs over 3% a month.',
+      reason:
+        'You last paid {{paid, rupees}} and owe {{balance, rupees}}. Any part of a bill left unpaid often costs over 3% a month.',
     },
     'avoid-new-emis': {
       title: 'Take on no new EMI for now',
-      reason: 'EMIs and card minimums take {{monthlyEmis, rupees}} of your {{monthlyIncome, rupees}} a month. Past {{safePercent}}%, one bad month can mean a missed payment.',
+      reason:
+        'EMIs and card minimums take {{monthlyEmis, rupees}} of your {{monthlyIncome, rupees}} a month. Past {{safePercent}}%, one bad month can mean a missed payment.',
     },
     'pause-applications': {
       title: 'Avoid new applications until {{untilMonth, month}}',
-      reason: 'Lenders made {{enquiryCount}} enquiries in the last 6 months. Comparing offers here adds none.',
+      reason:
+        'Lenders made {{enquiryCount}} enquiries in the last 6 months. Comparing offers here adds none.',
     },
     'start-history': {
       title: 'If a card would be useful, start with one against a fixed deposit',
-      reason: 'Banks give these without a score. Use it for things you already buy and pay each bill in full, so it costs no interest. Never take a loan just to get a score.',
+      reason:
+        'Banks give these without a score. Use it for things you already buy and pay each bill in full, so it costs no interest. Never take a loan just to get a score.',
     },
     'build-history': {
       title: 'Keep paying your {{account}} on time',
-      reason: 'CIBIL needs about 6 months of payments to give a score. You do not need another loan or card for that.',
+      reason:
+        'CIBIL needs about 6 months of payments to give a score. You do not need another loan or card for that.',
     },
     'apply-sparingly': {
       title: 'When you need credit, apply to one lender at a time',
-      reason: 'Each application adds an enquiry, and several together worry lenders. Comparing offers here adds none.',
+      reason:
+        'Each application adds an enquiry, and several together worry lenders. Comparing offers here adds none.',
     },
   },
   hi: {
     'clear-overdue': {
       title: '{{account}} पर {{amount, rupees}} का पिछला बकाया चुकाएँ',
-      reason: 'हर महीने की देरी से शुल्क बढ़ता है और रिपोर्ट में एक और देरी दर्ज होती है। पूरा न चुका सकें, तो लेंडर से किस्तों में चुकाने की बात करें।',
+      reason:
+        'हर महीने की देरी से शुल्क बढ़ता है और रिपोर्ट में एक और देरी दर्ज होती है। पूरा न चुका सकें, तो लेंडर से किस्तों में चुकाने की बात करें।',
     },
     'ask-overdue-amount': {
       title: 'पूछें कि {{account}} पर पिछला बकाया कितना है',
@@ -113,30 +137,37 @@ reason_rejected: 'It was rejected. If you did close this account, open the dispu
     },
     'check-account': {
       title: '{{account}} को देखें: क्या यह आपका है?',
-      reason: 'यह आपकी रिपोर्ट में नया है। आपका है, तो अलर्ट में बता दें और भुगतान करते रहें। नहीं है, तो कुछ न चुकाएँ और अलर्ट में बताएँ कि यह आपका नहीं है।',
+      reason:
+        'यह आपकी रिपोर्ट में नया है। आपका है, तो अलर्ट में बता दें और भुगतान करते रहें। नहीं है, तो कुछ न चुकाएँ और अलर्ट में बताएँ कि यह आपका नहीं है।',
     },
     'dispute-closure': {
       title: '{{account}} को रिपोर्ट में बंद दर्ज करवाएँ',
-      reason: 'आपने बताया कि यह बंद हो चुका है, पर रिपोर्ट में अभी ऐसा नहीं दिखता। विवाद दर्ज करें, और लेंडर का एनओसी हो तो साथ लगाएँ।',
+      reason:
+        'आपने बताया कि यह बंद हो चुका है, पर रिपोर्ट में अभी ऐसा नहीं दिखता। विवाद दर्ज करें, और लेंडर का एनओसी हो तो साथ लगाएँ।',
     },
     'dispute-duplicate': {
       title: 'दो बार दर्ज {{account}} पर विवाद दर्ज करें',
-      reason: 'लेंडर इसके {{balance, rupees}} दो बार गिनते हैं। अगर सच में दोनों खाते आपके हैं, तो इसे अपना बता दें।',
+      reason:
+        'लेंडर इसके {{balance, rupees}} दो बार गिनते हैं। अगर सच में दोनों खाते आपके हैं, तो इसे अपना बता दें।',
     },
     'dispute-dates': {
       title: '{{account}} की तारीखों पर विवाद दर्ज करें',
-      reason: 'इसमें खाता खुलने से पहले की देरी दिख रही है, जो सही नहीं हो सकती। जो किस्त सच में बनती है, वह भरते रहें।',
+      reason:
+        'इसमें खाता खुलने से पहले की देरी दिख रही है, जो सही नहीं हो सकती। जो किस्त सच में बनती है, वह भरते रहें।',
     },
     'dispute-balance': {
       title: 'बंद हो चुके {{account}} के बकाया पर विवाद दर्ज करें',
-      reason: 'यह बंद है, फिर भी {{balance, rupees}} बकाया दिख रहा है। आपने पूरा चुका दिया था, तो इसे ठीक करवाएँ।',
+      reason:
+        'यह बंद है, फिर भी {{balance, rupees}} बकाया दिख रहा है। आपने पूरा चुका दिया था, तो इसे ठीक करवाएँ।',
     },
     'follow-dispute': {
       title: '{{account}} के विवाद पर नज़र रखें',
       reason: 'CIBIL के पास जवाब के लिए 30 दिन होते हैं। तब तक जो भुगतान सच में बनता है, वह करते रहें।',
-reason_raised: 'यह अभी CIBIL के पास दर्ज नहीं हुआ है। तरीका देखने के लिए इसे खोलें। तब तक जो भुगतान सच में बनता है, वह करते रहें।',
-reason_resolved: 'यह सुलझ गया है, पर रिपोर्ट में सुधार अभी नहीं दिखा।',
-reason_rejected: 'यह खारिज हो गया। अगर आपने सच में यह खाता बंद किया था, तो आगे का रास्ता देखने के लिए विवाद खोलें।',
+      reason_raised:
+        'यह अभी CIBIL के पास दर्ज नहीं हुआ है। तरीका देखने के लिए इसे खोलें। तब तक जो भुगतान सच में बनता है, वह करते रहें।',
+      reason_resolved: 'यह सुलझ गया है, पर रिपोर्ट में सुधार अभी नहीं दिखा।',
+      reason_rejected:
+        'यह खारिज हो गया। अगर आपने सच में यह खाता बंद किया था, तो आगे का रास्ता देखने के लिए विवाद खोलें।',
     },
     'review-alerts': {
       title_one: 'रिपोर्ट की {{count}} नई एंट्री जाँचें',
@@ -158,49 +189,62 @@ reason_rejected: 'यह खारिज हो गया। अगर आपन
     },
     'repay-written-off': {
       title: '{{account}} के राइट-ऑफ़ हुए {{amount, rupees}} चुकाएँ',
-      reason: 'यह कर्ज़ अब भी बाकी है, और इसके रहते ज़्यादातर लेंडर लोन नहीं देते। पहले सही रकम लिखित में लें। ज़रूरत हो तो किस्तों में, पर पूरा चुकाएँ, क्योंकि सेटलमेंट भी रिपोर्ट में दर्ज होता है।',
+      reason:
+        'यह कर्ज़ अब भी बाकी है, और इसके रहते ज़्यादातर लेंडर लोन नहीं देते। पहले सही रकम लिखित में लें। ज़रूरत हो तो किस्तों में, पर पूरा चुकाएँ, क्योंकि सेटलमेंट भी रिपोर्ट में दर्ज होता है।',
     },
     'pay-down-card': {
       title: '{{account}} के {{amount, rupees}} चुकाएँ',
-      reason: 'इसकी {{limit, rupees}} की लिमिट का {{usePercent}}% इस्तेमाल हो रहा है। इससे यह {{targetPercent}}% रह जाएगा।',
-      reason_overdue: 'इसकी {{limit, rupees}} की लिमिट का {{usePercent}}% इस्तेमाल हो रहा है। पिछले बकाया के साथ यह भी चुकाने पर {{targetPercent}}% रह जाएगा।',
+      reason:
+        'इसकी {{limit, rupees}} की लिमिट का {{usePercent}}% इस्तेमाल हो रहा है। इससे यह {{targetPercent}}% रह जाएगा।',
+      reason_overdue:
+        'इसकी {{limit, rupees}} की लिमिट का {{usePercent}}% इस्तेमाल हो रहा है। पिछले बकाया के साथ यह भी चुकाने पर {{targetPercent}}% रह जाएगा।',
     },
     'pay-off-card': {
       title: '{{account}} के {{amount, rupees}} चुकाएँ',
-      reason: 'कार्ड का बकाया आगे खिसकाने पर लोन से कहीं ज़्यादा ब्याज लगता है। इस कार्ड की लिमिट रिपोर्ट में नहीं है, इसलिए हम नहीं बता सकते कि यह कितना भरा है।',
+      reason:
+        'कार्ड का बकाया आगे खिसकाने पर लोन से कहीं ज़्यादा ब्याज लगता है। इस कार्ड की लिमिट रिपोर्ट में नहीं है, इसलिए हम नहीं बता सकते कि यह कितना भरा है।',
     },
     'close-settled': {
       title: 'पूछें कि सेटल हुए {{account}} को बंद करने में कितना लगेगा',
-      reason: '“सेटल” से लेंडर समझते हैं कि आपने बकाया से कम चुकाया। जब आप बाकी रकम दे सकें, तो लेंडर इसे बंद दिखा सकता है। पैसा देने से पहले यह लिखित में लें।',
+      reason:
+        '“सेटल” से लेंडर समझते हैं कि आपने बकाया से कम चुकाया। जब आप बाकी रकम दे सकें, तो लेंडर इसे बंद दिखा सकता है। पैसा देने से पहले यह लिखित में लें।',
     },
     'pay-on-time': {
       title: '6 महीने तक हर किस्त और बिल समय पर भरें',
-      reason_one: 'पिछले 2 साल में {{count}} महीने की देरी दर्ज है। समय पर किए हर भुगतान से इसका असर घटता है।',
-      reason_other: 'पिछले 2 साल में {{count}} महीनों की देरी दर्ज है। समय पर किए हर भुगतान से इनका असर घटता है।',
+      reason_one:
+        'पिछले 2 साल में {{count}} महीने की देरी दर्ज है। समय पर किए हर भुगतान से इसका असर घटता है।',
+      reason_other:
+        'पिछले 2 साल में {{count}} महीनों की देरी दर्ज है। समय पर किए हर भुगतान से इनका असर घटता है।',
     },
     'pay-full-bills': {
       title: 'कार्ड का हर बिल पूरा चुकाने की ओर बढ़ें',
-      reason: 'पिछली बार आपने {{paid, rupees}} चुकाए और {{balance, rupees}} बाकी हैं। बिल के बचे हिस्से पर अक्सर हर महीने 3% से ज़्यादा ब्याज लगता है।',
+      reason:
+        'पिछली बार आपने {{paid, rupees}} चुकाए और {{balance, rupees}} बाकी हैं। बिल के बचे हिस्से पर अक्सर हर महीने 3% से ज़्यादा ब्याज लगता है।',
     },
     'avoid-new-emis': {
       title: 'अभी कोई नई किस्त न जोड़ें',
-      reason: 'महीने की {{monthlyIncome, rupees}} आमदनी में से {{monthlyEmis, rupees}} किस्तों और कार्ड के न्यूनतम भुगतान में जाते हैं। {{safePercent}}% से ऊपर, एक खराब महीने में ही किस्त छूट सकती है।',
+      reason:
+        'महीने की {{monthlyIncome, rupees}} आमदनी में से {{monthlyEmis, rupees}} किस्तों और कार्ड के न्यूनतम भुगतान में जाते हैं। {{safePercent}}% से ऊपर, एक खराब महीने में ही किस्त छूट सकती है।',
     },
     'pause-applications': {
       title: '{{untilMonth, month}} तक नए आवेदन से बचें',
-      reason: 'पिछले 6 महीनों में लेंडरों ने {{enquiryCount}} बार पूछताछ की। यहाँ ऑफ़र की तुलना करने से पूछताछ नहीं जुड़ती।',
+      reason:
+        'पिछले 6 महीनों में लेंडरों ने {{enquiryCount}} बार पूछताछ की। यहाँ ऑफ़र की तुलना करने से पूछताछ नहीं जुड़ती।',
     },
     'start-history': {
       title: 'कार्ड काम का लगे, तो एफ़डी पर मिलने वाले कार्ड से शुरू करें',
-      reason: 'बैंक यह बिना स्कोर के देते हैं। इससे वही खरीदें जो वैसे भी खरीदते हैं और हर बिल पूरा चुकाएँ, ताकि ब्याज न लगे। सिर्फ़ स्कोर के लिए कभी लोन न लें।',
+      reason:
+        'बैंक यह बिना स्कोर के देते हैं। इससे वही खरीदें जो वैसे भी खरीदते हैं और हर बिल पूरा चुकाएँ, ताकि ब्याज न लगे। सिर्फ़ स्कोर के लिए कभी लोन न लें।',
     },
     'build-history': {
       title: '{{account}} का भुगतान समय पर करते रहें',
-      reason: 'स्कोर देने के लिए CIBIL को करीब 6 महीने के भुगतान चाहिए। इसके लिए दूसरा लोन या कार्ड लेने की ज़रूरत नहीं है।',
+      reason:
+        'स्कोर देने के लिए CIBIL को करीब 6 महीने के भुगतान चाहिए। इसके लिए दूसरा लोन या कार्ड लेने की ज़रूरत नहीं है।',
     },
     'apply-sparingly': {
       title: 'कर्ज़ की ज़रूरत हो, तो एक बार में एक ही लेंडर को आवेदन करें',
-      reason: 'हर आवेदन से एक पूछताछ जुड़ती है, और एक साथ कई होने पर लेंडर हिचकते हैं। यहाँ ऑफ़र की तुलना करने से पूछताछ नहीं जुड़ती।',
+      reason:
+        'हर आवेदन से एक पूछताछ जुड़ती है, और एक साथ कई होने पर लेंडर हिचकते हैं। यहाँ ऑफ़र की तुलना करने से पूछताछ नहीं जुड़ती।',
     },
   },
 });

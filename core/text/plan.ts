@@ -5,8 +5,33 @@ import { planStepsText } from './plan-steps.ts';
 export const planText = defineText({
   en: {
     title: 'Improvement plan',
- toolsTitle: 'Look closer',
-    disclaimer: 'CIBIL keeps its formula secret, so points are our estimate and not a promise. The gains of several steps may not add up.',
+    toolsTitle: 'Look closer',
+    disclaimer:
+      'CIBIL keeps its formula secret, so points are our estimate and not a promise. The gains of several steps may not add up.',
+    accounts: {
+      card: 'card ending {{last4}}',
+      loan: 'loan ending {{last4}}',
+      unnumbered: { card: '{{lender}} card', loan: '{{lender}} loan' },
+    },
+    outlooks: {
+      'no-score': {
+        title: 'Everyone starts without a score',
+        message: 'That is not a bad score. It takes about 6 months of payments to get one.',
+      },
+      'little-to-do': {
+        title: 'There is little to do',
+        message:
+          'Your score is excellent. Keep paying on time, and we will check your report every month.',
+      },
+      'needs-time': {
+        title: 'Nothing needs fixing',
+        message: 'Keep paying on time. Your score should grow as your history gets longer.',
+      },
+      'can-improve': {
+        title: 'You have been through every step',
+        message: 'We will check your next report and update your plan.',
+      },
+    },
     history: {
       title: 'Score history',
       chartLabel: 'Score history: {{entries}}',
@@ -22,7 +47,8 @@ export const planText = defineText({
       loan: '{{amount, rupees}} over {{tenureMonths}} months, at today’s rates',
       matched: 'Partner lenders you match',
       matchedCount: '{{matchedCount}} of {{lenderCount}}',
-      ineligible: 'Your profile does not meet the basic rules for a loan here yet. Offers shows why.',
+      ineligible:
+        'Your profile does not meet the basic rules for a loan here yet. Offers shows why.',
       seeOffers: 'See offers',
     },
     step: {
@@ -37,9 +63,19 @@ export const planText = defineText({
       points: 'about {{min}} to {{max}} points',
       pointsUpTo: 'up to {{max}} points',
       showsIn: 'Should show in {{min}} to {{max}} months',
-      verifications: { 'awaiting-report': 'We will check your next report', 'not-shown-yet': 'Your report does not show this yet', confirmed: 'Confirmed by your report' },
+      verifications: {
+        'awaiting-report': 'We will check your next report',
+        'not-shown-yet': 'Your report does not show this yet',
+        confirmed: 'Confirmed by your report',
+      },
       notShownHint: 'Lenders can take a month or two. If it is still missing then, ask the lender.',
-      actions: { raiseDispute: 'Raise dispute', openDispute: 'Open dispute', openDisputes: 'Open disputes', openAlerts: 'Open alerts', openAccount: 'See account' },
+      actions: {
+        raiseDispute: 'Raise dispute',
+        openDispute: 'Open dispute',
+        openDisputes: 'Open disputes',
+        openAlerts: 'Open alerts',
+        openAccount: 'See account',
+      },
       sections: { todo: 'Your steps, in order', done: 'Done', dismissed: 'Set aside' },
       saved: { todo: 'Step put back', done: 'Marked as done', dismissed: 'Step set aside' },
     },
@@ -55,20 +91,49 @@ export const planText = defineText({
       months_other: '{{count}} months',
       remaining: 'Still to pay after {{count}} months',
       gain: 'These payments could add {{points}}.',
-      slowArrears: 'Some of what is overdue will still be unpaid after the first month. Call the lender now and agree on a repayment plan.',
+      slowArrears:
+        'Some of what is overdue will still be unpaid after the first month. Call the lender now and agree on a repayment plan.',
       arrears: 'Overdue on {{account}}',
       balance: 'Balance of {{account}}',
       completesStep: 'Completes this step',
-      assumptions: 'This leaves out new spending, interest and late charges, so check each amount with your lender.',
-      empty: { title: 'No payments to plan', message: 'Your plan has no overdue amount or high card balance left to pay.' },
+      assumptions:
+        'This leaves out new spending, interest and late charges, so check each amount with your lender.',
+      empty: {
+        title: 'No payments to plan',
+        message: 'Your plan has no overdue amount or high card balance left to pay.',
+      },
     },
     assessment: planAssessmentText.en,
     problems: { 'budget-too-small': 'Enter at least ₹100.' },
   },
   hi: {
     title: 'स्कोर सुधार योजना',
- toolsTitle: 'और समझें',
-    disclaimer: 'CIBIL अपना फ़ॉर्मूला नहीं बताता, इसलिए अंक हमारा अनुमान हैं, वादा नहीं। ज़रूरी नहीं कि कई कदमों के अंक सीधे जुड़ें।',
+    toolsTitle: 'और समझें',
+    disclaimer:
+      'CIBIL अपना फ़ॉर्मूला नहीं बताता, इसलिए अंक हमारा अनुमान हैं, वादा नहीं। ज़रूरी नहीं कि कई कदमों के अंक सीधे जुड़ें।',
+    accounts: {
+      card: '{{last4}} वाले कार्ड',
+      loan: '{{last4}} वाले लोन',
+      unnumbered: { card: '{{lender}} के कार्ड', loan: '{{lender}} के लोन' },
+    },
+    outlooks: {
+      'no-score': {
+        title: 'शुरुआत में किसी का स्कोर नहीं होता',
+        message: 'इसका मतलब खराब स्कोर नहीं है। स्कोर बनने में करीब 6 महीने के भुगतान लगते हैं।',
+      },
+      'little-to-do': {
+        title: 'आपको ज़्यादा कुछ नहीं करना है',
+        message: 'आपका स्कोर बहुत अच्छा है। समय पर भुगतान करते रहें, हम हर महीने आपकी रिपोर्ट जाँचेंगे।',
+      },
+      'needs-time': {
+        title: 'कुछ ठीक करने की ज़रूरत नहीं',
+        message: 'समय पर भुगतान करते रहें। रिकॉर्ड पुराना होने के साथ स्कोर बढ़ना चाहिए।',
+      },
+      'can-improve': {
+        title: 'आप सारे कदम देख चुके हैं',
+        message: 'हम अगली रिपोर्ट जाँचकर आपकी योजना अपडेट करेंगे।',
+      },
+    },
     history: {
       title: 'अब तक के स्कोर',
       chartLabel: 'अब तक के स्कोर: {{entries}}',
@@ -99,9 +164,19 @@ export const planText = defineText({
       points: 'करीब {{min}} से {{max}} अंक',
       pointsUpTo: '{{max}} अंक तक',
       showsIn: '{{min}} से {{max}} महीनों में दिखना चाहिए',
-      verifications: { 'awaiting-report': 'हम अगली रिपोर्ट में जाँचेंगे', 'not-shown-yet': 'रिपोर्ट में यह अभी नहीं दिखा', confirmed: 'रिपोर्ट से पुष्टि हो गई' },
+      verifications: {
+        'awaiting-report': 'हम अगली रिपोर्ट में जाँचेंगे',
+        'not-shown-yet': 'रिपोर्ट में यह अभी नहीं दिखा',
+        confirmed: 'रिपोर्ट से पुष्टि हो गई',
+      },
       notShownHint: 'लेंडर को एक-दो महीने लग सकते हैं। तब भी न दिखे, तो लेंडर से पूछें।',
-      actions: { raiseDispute: 'विवाद दर्ज करें', openDispute: 'विवाद खोलें', openDisputes: 'विवाद देखें', openAlerts: 'अलर्ट देखें', openAccount: 'खाता देखें' },
+      actions: {
+        raiseDispute: 'विवाद दर्ज करें',
+        openDispute: 'विवाद खोलें',
+        openDisputes: 'विवाद देखें',
+        openAlerts: 'अलर्ट देखें',
+        openAccount: 'खाता देखें',
+      },
       sections: { todo: 'आपके कदम, क्रम से', done: 'हो गए', dismissed: 'छोड़े गए' },
       saved: { todo: 'कदम वापस आ गया', done: 'कदम पूरा हुआ', dismissed: 'कदम छोड़ दिया' },
     },
@@ -117,12 +192,16 @@ export const planText = defineText({
       months_other: '{{count}} महीने',
       remaining: '{{count}} महीनों के बाद भी बाकी',
       gain: 'इन भुगतानों से {{points}} बढ़ सकते हैं।',
-      slowArrears: 'पहले महीने के बाद भी कुछ पिछला बकाया रह जाएगा। अभी लेंडर को फ़ोन करके चुकाने की योजना तय करें।',
+      slowArrears:
+        'पहले महीने के बाद भी कुछ पिछला बकाया रह जाएगा। अभी लेंडर को फ़ोन करके चुकाने की योजना तय करें।',
       arrears: '{{account}} का पिछला बकाया',
       balance: '{{account}} का बैलेंस',
       completesStep: 'इससे यह कदम पूरा होगा',
       assumptions: 'इसमें नया खर्च, ब्याज और देरी का शुल्क नहीं जुड़ा है, इसलिए हर रकम लेंडर से मिला लें।',
-      empty: { title: 'कोई भुगतान बाकी नहीं', message: 'आपकी योजना में चुकाने के लिए कोई पिछला बकाया या कार्ड का बड़ा बैलेंस नहीं बचा है।' },
+      empty: {
+        title: 'कोई भुगतान बाकी नहीं',
+        message: 'आपकी योजना में चुकाने के लिए कोई पिछला बकाया या कार्ड का बड़ा बैलेंस नहीं बचा है।',
+      },
     },
     assessment: planAssessmentText.hi,
     problems: { 'budget-too-small': 'कम से कम ₹100 लिखें।' },

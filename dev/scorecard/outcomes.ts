@@ -15,7 +15,10 @@ const DPD_COLUMNS = ['dpd_1', 'dpd_2', 'dpd_3', 'dpd_4', 'dpd_5', 'dpd_6'] as co
 /** Three decimal places are refused, because 1.234 could be a grouped thousand. */
 const numberCell = z
   .string()
-  .regex(/^[+-]?\d+(?!\.\d{3}$)(\.\d+)?(e[+-]?\d{1,2})?$/i, 'expected a number with no grouping or unit, such as 1234.5')
+  .regex(
+    /^[+-]?\d+(?!\.\d{3}$)(\.\d+)?(e[+-]?\d{1,2})?$/i,
+    'expected a number with no grouping or unit, such as 1234.5',
+  )
   .transform(Number);
 const dpdCell = numberCell.pipe(z.number().min(0, 'expected 0 or more days'));
 

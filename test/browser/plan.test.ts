@@ -11,12 +11,18 @@ const environment = setUpBrowser();
 beforeEach(() => environment.resetRateLimits());
 
 async function openAsPersona(name: PersonaName, path: string, reportCount?: number) {
-  return environment.openApp({ borrower: await registerPersona(environment, name, reportCount), path });
+  return environment.openApp({
+    borrower: await registerPersona(environment, name, reportCount),
+    path,
+  });
 }
 
 describe('the plan', () => {
   test('asks for a score check when there is no report', async () => {
-    const page = await environment.openApp({ borrower: await registerBorrower(environment), path: '/plan' });
+    const page = await environment.openApp({
+      borrower: await registerBorrower(environment),
+      path: '/plan',
+    });
     await page.getByRole('button', { name: 'Check score' }).waitFor();
   });
 
@@ -60,8 +66,12 @@ describe('the plan', () => {
 describe('the score history', () => {
   test('is drawn with each month and score', async () => {
     const page = await openAsPersona('stretched', '/plan', 3);
-    const chart = page.getByRole('img', { name: 'Score history: Nov 2026 701, Dec 2026 706, Jan 2027 718' });
-    await expect.poll(() => chart.locator('svg text').allTextContents()).toEqual(['Nov', 'Dec', 'Jan', '701', '706', '718']);
+    const chart = page.getByRole('img', {
+      name: 'Score history: Nov 2026 701, Dec 2026 706, Jan 2027 718',
+    });
+    await expect
+      .poll(() => chart.locator('svg text').allTextContents())
+      .toEqual(['Nov', 'Dec', 'Jan', '701', '706', '718']);
   });
 
   test('opens as a list', async () => {

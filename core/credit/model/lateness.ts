@@ -19,7 +19,11 @@ export interface ReportedMonth {
 }
 
 /** Omits add-on cards, and unreported months, which are neither late nor on time. */
-export function listReportedMonths(accounts: ReportAccount[], today: Day, minDpd = 0): ReportedMonth[] {
+export function listReportedMonths(
+  accounts: ReportAccount[],
+  today: Day,
+  minDpd = 0,
+): ReportedMonth[] {
   const months: ReportedMonth[] = [];
   for (const account of accounts.filter(isLiableFor)) {
     for (const paymentMonth of listPaymentMonths(account, today)) {

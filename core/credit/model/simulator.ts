@@ -75,7 +75,12 @@ export function computeScenarioRisk(record: CreditRecord, scenario: Scenario, to
 }
 
 /** Estimates how far the scenario would move `score`, the bureau's score for `record`. */
-export function simulateScenario(record: CreditRecord, score: number, scenario: Scenario, today: Day): PointRange {
+export function simulateScenario(
+  record: CreditRecord,
+  score: number,
+  scenario: Scenario,
+  today: Day,
+): PointRange {
   const riskReduction = computeRisk(record, today) - computeScenarioRisk(record, scenario, today);
   return estimateScoreChange(score, riskReduction);
 }

@@ -87,10 +87,16 @@ export function buildPlan({ report, pulledOn, monthlyIncome, monitoring }: PlanI
   const uncontestedAccounts = accounts.filter(({ id }) => !concerns.has(id));
   const reported = assessAffordability(accounts, monthlyIncome);
   const affordability = assessAffordability(uncontestedAccounts, monthlyIncome);
-  const isAffordabilityContested = affordability.monthlyEmis !== reported.monthlyEmis || affordability.isInArrears !== reported.isInArrears;
+  const isAffordabilityContested =
+    affordability.monthlyEmis !== reported.monthlyEmis ||
+    affordability.isInArrears !== reported.isInArrears;
 
   const facts = { report, pulledOn, monitoring, concerns, uncontestedAccounts, affordability };
-  const drafts = [...draftDisputeSteps(facts), ...draftPaymentSteps(facts), ...draftHabitSteps(facts)];
+  const drafts = [
+    ...draftDisputeSteps(facts),
+    ...draftPaymentSteps(facts),
+    ...draftHabitSteps(facts),
+  ];
   const steps = STEP_KINDS.flatMap((kind) =>
     drafts.filter((draft) => draft.kind === kind).slice(0, MAX_STEPS_PER_KIND),
   ).map((draft) => toStep(draft, estimateGain(draft, score, risk)));

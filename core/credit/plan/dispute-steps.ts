@@ -46,15 +46,15 @@ function draftCountedStep(kind: StepKind, count: number): StepDraft[] {
 }
 
 function countOpenAlerts({ monitoring }: PlanFacts, causes: AlertCause[]): number {
-  return monitoring.alerts.filter(({ cause, status }) => status === 'open' && causes.includes(cause))
-    .length;
+  return monitoring.alerts.filter(
+    ({ cause, status }) => status === 'open' && causes.includes(cause),
+  ).length;
 }
 
 /** Counts the disputes about enquiries and personal details. */
 function countOtherDisputes({ report, concerns }: PlanFacts): number {
   const accountIds = new Set(report.accounts.map(({ id }) => id));
-  return [...concerns].filter(([itemId, { dispute }]) => dispute && !accountIds.has(itemId))
-    .length;
+  return [...concerns].filter(([itemId, { dispute }]) => dispute && !accountIds.has(itemId)).length;
 }
 
 export function draftDisputeSteps(facts: PlanFacts): StepDraft[] {

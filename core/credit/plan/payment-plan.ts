@@ -12,7 +12,10 @@ import type { PlanStep } from './step.ts';
 export const PAYMENT_PLAN_MONTHS = 12;
 const MIN_MONTHLY_BUDGET = 100;
 
-export const monthlyBudgetField = rupeesField.refine((budget) => budget >= MIN_MONTHLY_BUDGET, 'budget-too-small');
+export const monthlyBudgetField = rupeesField.refine(
+  (budget) => budget >= MIN_MONTHLY_BUDGET,
+  'budget-too-small',
+);
 
 /** A debt, or a payment toward one. */
 export interface Debt {
@@ -138,7 +141,10 @@ export function buildPaymentPlan(input: PaymentPlanInput): PaymentPlan {
   const payments = schedule.flat();
   const sumArrears = (items: Debt[]): number => sumDebts(items.filter((item) => item.isArrears));
   return {
-    months: schedule.map((payments, index) => ({ month: toMonth(addMonths(today, index)), payments })),
+    months: schedule.map((payments, index) => ({
+      month: toMonth(addMonths(today, index)),
+      payments,
+    })),
     remainingDebt: sumDebts(debts) - sumDebts(payments),
     hasArrearsAfterFirstMonth: sumArrears(debts) > sumArrears(schedule[0] ?? []),
     points: report.score === null ? null : estimateScoreChange(report.score, computeGain(payments)),

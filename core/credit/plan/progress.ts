@@ -54,7 +54,11 @@ export function setStepStatus(step: PlanStep, status: StepStatus): PlanStep {
  * Checks the previous plan's steps against a new report. It confirms a step whether or not the
  * borrower marked it, and drops those that the report before it confirmed.
  */
-export function verifySteps(steps: PlanStep[], { accounts }: CreditReport, pulledOn: Day): PlanStep[] {
+export function verifySteps(
+  steps: PlanStep[],
+  { accounts }: CreditReport,
+  pulledOn: Day,
+): PlanStep[] {
   const accountsById = new Map(accounts.map((account) => [account.id, account]));
   const errors = findAccountErrors(accounts, pulledOn);
   const erroneousAccountIds = new Set(errors.map(({ item }) => item.id));
@@ -81,7 +85,9 @@ export function carryOverProgress(steps: PlanStep[], previousSteps: PlanStep[]):
       if (!previous || previous.verification === 'confirmed') return step;
       return { ...step, status: previous.status, verification: previous.verification };
     }),
-    ...previousSteps.filter(({ id, verification }) => verification === 'confirmed' && !stepIds.has(id)),
+    ...previousSteps.filter(
+      ({ id, verification }) => verification === 'confirmed' && !stepIds.has(id),
+    ),
   ];
 }
 

@@ -20,7 +20,11 @@ function LenderMatchCard({ lenders }: Pick<PlanDetails, 'lenders'>): ReactNode {
       ) : (
         <Text>{t('lenders.ineligible')}</Text>
       )}
-      <Button variant="secondary" label={t('lenders.seeOffers')} onPress={() => router.push('/offers')} />
+      <Button
+        variant="secondary"
+        label={t('lenders.seeOffers')}
+        onPress={() => router.push('/offers')}
+      />
     </Card>
   );
 }
@@ -31,15 +35,20 @@ export function AssessmentScreen(): ReactNode {
     <PlanFrame title={t('title')}>
       {({ assessment, lenders }) => (
         <>
-                    <AffordabilityCard affordability={assessment.affordability} />
-{assessment.uncontestedAffordability && (
-<Section title={t('affordability.uncontestedTitle')} description={t('affordability.uncontestedMessage')}>
-<AffordabilityCard affordability={assessment.uncontestedAffordability} />
-</Section>
-)}
-<Section title={t('factorsTitle')}>
+          <AffordabilityCard affordability={assessment.affordability} />
+          {assessment.uncontestedAffordability && (
+            <Section
+              title={t('affordability.uncontestedTitle')}
+              description={t('affordability.uncontestedMessage')}
+            >
+              <AffordabilityCard affordability={assessment.uncontestedAffordability} />
+            </Section>
+          )}
+          <Section title={t('factorsTitle')}>
             <ListCard>
-              {assessment.factors.map((factor) => <FactorRow key={factor.name} factor={factor} />)}
+              {assessment.factors.map((factor) => (
+                <FactorRow key={factor.name} factor={factor} />
+              ))}
             </ListCard>
             <Caption>{t('method')}</Caption>
           </Section>

@@ -1,5 +1,10 @@
 import type { PlanDetails } from '@app/core/api/plan.ts';
-import { buildPaymentPlan, listDebts, monthlyBudgetField, sumDebts } from '@app/core/credit/plan/payment-plan.ts';
+import {
+  buildPaymentPlan,
+  listDebts,
+  monthlyBudgetField,
+  sumDebts,
+} from '@app/core/credit/plan/payment-plan.ts';
 import { formatRupees } from '@app/core/money.ts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
@@ -7,7 +12,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useProblemText } from '../../api/use-error-text.ts';
 import { useStoredValue } from '../../api/use-stored-value.ts';
-import { Caption, Card, EmptyState, QueryContent, RupeeField, useErrorToast, ValueRow } from '../../ui/index.ts';
+import {
+  Caption,
+  Card,
+  EmptyState,
+  QueryContent,
+  RupeeField,
+  useErrorToast,
+  ValueRow,
+} from '../../ui/index.ts';
 import { useReportQuery } from '../report/queries.ts';
 import { PaymentSchedule } from './parts/payment-schedule.tsx';
 import { PlanFrame } from './parts/plan-frame.tsx';
@@ -33,7 +46,14 @@ function BudgetPlanner({ plan: { steps, today } }: { plan: PlanDetails }): React
   }
 
   if (totalDebt === 0) {
-    return <EmptyState icon={CircleCheck} tone="good" title={t('empty.title')} message={t('empty.message')} />;
+    return (
+      <EmptyState
+        icon={CircleCheck}
+        tone="good"
+        title={t('empty.title')}
+        message={t('empty.message')}
+      />
+    );
   }
   return (
     <>
@@ -51,7 +71,11 @@ function BudgetPlanner({ plan: { steps, today } }: { plan: PlanDetails }): React
       {monthlyBudget !== undefined && (
         <QueryContent query={reportQuery}>
           {({ snapshot }) =>
-            snapshot && <PaymentSchedule paymentPlan={buildPaymentPlan({ ...snapshot, steps, monthlyBudget, today })} />
+            snapshot && (
+              <PaymentSchedule
+                paymentPlan={buildPaymentPlan({ ...snapshot, steps, monthlyBudget, today })}
+              />
+            )
           }
         </QueryContent>
       )}

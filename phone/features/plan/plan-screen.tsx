@@ -21,19 +21,40 @@ function PlanContent({ plan }: { plan: PlanDetails }): ReactNode {
     <>
       <ScoreHistoryCard history={plan.scoreHistory} />
       {(outlook !== 'can-improve' || findNextStep(steps) === null) && (
-        <Banner tone={hasScore ? 'good' : 'action'} title={t(`outlooks.${outlook}.title`)} message={t(`outlooks.${outlook}.message`)} />
+        <Banner
+          tone={hasScore ? 'good' : 'action'}
+          title={t(`outlooks.${outlook}.title`)}
+          message={t(`outlooks.${outlook}.message`)}
+        />
       )}
       <NextBandCard lenders={plan.lenders} />
       <StepList steps={steps} />
-      <Section title={t('toolsTitle')}><ListCard>
-        {listDebts(steps).length > 0 && (
-          <LinkRow href="/plan/budget" icon={CalendarDays} title={t('budget.title')} subtitle={t('budget.link')} />
-        )}
-        <LinkRow href="/plan/assessment" icon={ClipboardCheck} title={t('assessment.title')} subtitle={t('assessment.link')} />
-        {hasScore && (
-          <LinkRow href="/simulator" icon={SlidersHorizontal} title={t('simulator:title')} subtitle={t('simulator:link')} />
-        )}
-      </ListCard></Section>
+      <Section title={t('toolsTitle')}>
+        <ListCard>
+          {listDebts(steps).length > 0 && (
+            <LinkRow
+              href="/plan/budget"
+              icon={CalendarDays}
+              title={t('budget.title')}
+              subtitle={t('budget.link')}
+            />
+          )}
+          <LinkRow
+            href="/plan/assessment"
+            icon={ClipboardCheck}
+            title={t('assessment.title')}
+            subtitle={t('assessment.link')}
+          />
+          {hasScore && (
+            <LinkRow
+              href="/simulator"
+              icon={SlidersHorizontal}
+              title={t('simulator:title')}
+              subtitle={t('simulator:link')}
+            />
+          )}
+        </ListCard>
+      </Section>
       {hasScore && <Caption>{t('disclaimer')}</Caption>}
     </>
   );

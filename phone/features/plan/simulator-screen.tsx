@@ -1,13 +1,16 @@
 import type { ReportSnapshot } from '@app/core/api/report.ts';
-import { createEmptyInput, createScenarioSchema, listScenarioOptions } from '@app/core/credit/model/scenario-form.ts';
+import {
+  createEmptyInput,
+  createScenarioSchema,
+  listScenarioOptions,
+} from '@app/core/credit/model/scenario-form.ts';
 import { simulateScenario } from '@app/core/credit/model/simulator.ts';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useMemo, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Caption, EmptyState, QueryScreen, Text } from '../../ui/index.ts';
+import { useLiveForm, useParsedValues } from '../calculator/parts/use-live-form.ts';
 import { useReportQuery } from '../report/queries.ts';
 import { CheckScorePrompt } from '../report/parts/check-score-prompt.tsx';
 import { ScenarioControls } from './parts/scenario-controls.tsx';
@@ -23,20 +26,22 @@ function Simulator({ query, snapshot: { report, pulledOn }, score }: SimulatorPr
   const { t } = useTranslation(['simulator', 'plan']);
   const options = useMemo(() => listScenarioOptions(report.accounts), [report]);
   const schema = useMemo(() => createScenarioSchema(options), [options]);
-  const { control, reset } = useForm({ resolver: zodResolver(schema), defaultValues: createEmptyInput(options), mode: 'onChange' });
-  const scenario = schema.safeParse(useWatch({ control })).data;
+  const form = useLiveForm({ schema, defaultValues: createEmptyInput(options) });
+  const scenario = useParsedValues(form);
   const points = scenario && simulateScenario(report, score, scenario, pulledOn);
   return (
     <QueryScreen
       title={t('title')}
       query={query}
-      headerAction={<Button variant="link" label={t('result.reset')} onPress={() => reset()} />}
+      headerAction={
+        <Button variant="link" label={t('result.reset')} onPress={() => form.reset()} />
+      }
       renderFooter={() => <ScenarioResult score={score} points={points} />}
     >
       {() => (
         <>
           <Text color="muted">{t('intro')}</Text>
-          <ScenarioControls control={control} options={options} />
+          <ScenarioControls control={form.control} options={options} />
           <Caption>{t('plan:disclaimer')}</Caption>
         </>
       )}
@@ -59,7 +64,14 @@ export function SimulatorScreen(): ReactNode {
   const snapshot = query.data?.snapshot;
   if (snapshot && snapshot.report.score !== null) {
     // The key resets the form when a new report brings other accounts.
-    return <Simulator key={snapshot.id} query={query} snapshot={snapshot} score={snapshot.report.score} />;
+    return (
+      <Simulator
+        key={snapshot.id}
+        query={query}
+        snapshot={snapshot}
+        score={snapshot.report.score}
+      />
+    );
   }
   return (
     <QueryScreen title={t('title')} query={query}>

@@ -20,7 +20,10 @@ export function selectCurrentPlan(
 }
 
 /** An SQL expression for Home. It is null before the first report. */
-export function selectPlanSummary(context: Context, userId: string): RawBuilder<PlanSummary | null> {
+export function selectPlanSummary(
+  context: Context,
+  userId: string,
+): RawBuilder<PlanSummary | null> {
   return jsonObjectFrom(selectCurrentPlan(context, userId).select(['outlook', 'nextStep']));
 }
 

@@ -72,7 +72,11 @@ function toStepColumns(steps: PlanStep[]): { steps: string; nextStep: string } {
   return { steps: JSON.stringify(steps), nextStep: JSON.stringify(findNextStep(steps)) };
 }
 
-async function savePlanForSnapshot(context: Context, userId: string, snapshot: Snapshot): Promise<void> {
+async function savePlanForSnapshot(
+  context: Context,
+  userId: string,
+  snapshot: Snapshot,
+): Promise<void> {
   const { storedPlan, ...sources } = await readPlanSources(context, userId);
   const plan = buildPlan({ ...sources, report: snapshot.report, pulledOn: snapshot.pulledOn });
   const steps = carryOverProgress(plan.steps, listPreviousSteps(storedPlan, snapshot));
@@ -100,7 +104,11 @@ export async function deletePlan({ db }: Context, userId: string): Promise<void>
  * alerts, disputes or claims. A caller that passes `latestSnapshot` must hold the borrower's lock,
  * and then pays for one read and at most one write.
  */
-export function rebuildPlan(context: Context, userId: string, latestSnapshot?: Snapshot): Promise<void> {
+export function rebuildPlan(
+  context: Context,
+  userId: string,
+  latestSnapshot?: Snapshot,
+): Promise<void> {
   if (latestSnapshot) return savePlanForSnapshot(context, userId, latestSnapshot);
   return runInTransaction(context, async (context) => {
     await lockBorrower(context, userId);
@@ -120,7 +128,9 @@ export function updateStepStatus(
     await lockBorrower(context, userId);
     const plan = await selectCurrentPlan(context, userId).select('steps').executeTakeFirst();
     if (!plan?.steps.some(({ id }) => id === stepId)) throw new ApiError('not-found');
-    const steps = plan.steps.map((step) => (step.id === stepId ? setStepStatus(step, status) : step));
+    const steps = plan.steps.map((step) =>
+      step.id === stepId ? setStepStatus(step, status) : step,
+    );
     await context.db
       .updateTable('plans')
       .set(toStepColumns(steps))

@@ -12,7 +12,11 @@ describe('sumMonthlyObligations', () => {
     ['a closed loan as 0', createLoan({ ...loan, status: 'closed' }), 0],
     ['a repaid loan that is still active as 0', createLoan({ ...loan, balance: 0 }), 0],
     ['an up-to-date guaranteed loan as 0', createLoan({ ...loan, ownership: 'guarantor' }), 0],
-    ['an overdue guaranteed loan in full', createLoan({ ...loan, ...OVERDUE, ownership: 'guarantor' }), 4000],
+    [
+      'an overdue guaranteed loan in full',
+      createLoan({ ...loan, ...OVERDUE, ownership: 'guarantor' }),
+      4000,
+    ],
     ['a card as 5% of its balance', createCard({ balance: 36_000 }), 1800],
     ['an overpaid card as 0', createCard({ balance: -500 }), 0],
     ['an overdue add-on card as 0', createCard({ ...OVERDUE, ownership: 'authorised-user' }), 0],

@@ -23,18 +23,28 @@ function runEvaluation(csvText: string) {
 describe('scorecard:evaluate', () => {
   test.each([
     ['a plain file', CSV_TEXT],
-    ['a spreadsheet export', `\ufeff${CSV_TEXT.toUpperCase().replaceAll(',', ';').replaceAll('\n', '\r\n')}\r\n`],
+    [
+      'a spreadsheet export',
+      `\ufeff${CSV_TEXT.toUpperCase().replaceAll(',', ';').replaceAll('\n', '\r\n')}\r\n`,
+    ],
   ])('prints the AUC of %s on its last line', (_, csvText) => {
     expect(runEvaluation(csvText).stdout.trim().split('\n').at(-1)).toBe('{"auc": 0.75}');
   });
 
   test('names the line, column and value of a bad cell', () => {
-    expect(runEvaluation(CSV_TEXT.replace('900', 'n/a'))).toMatchObject({ status: 1, stderr: expect.stringContaining('Line 3: balance="n/a"') });
+    expect(runEvaluation(CSV_TEXT.replace('900', 'n/a'))).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('Line 3: balance="n/a"'),
+    });
   });
 });
 
 test('computeAuc counts a tie as half', () => {
-  const predictions = [{ risk: 1, hasDefaulted: false }, { risk: 2, hasDefaulted: false }, { risk: 2, hasDefaulted: true }];
+  const predictions = [
+    { risk: 1, hasDefaulted: false },
+    { risk: 2, hasDefaulted: false },
+    { risk: 2, hasDefaulted: true },
+  ];
   expect(computeAuc(predictions)).toBe(0.75);
 });
 

@@ -24,7 +24,11 @@ beforeEach(async () => {
 });
 
 function pullCardReport(borrower: Borrower, balance: number) {
-  environment.bureau.setReport(borrower.profile.pan, { score: 718, accounts: [buildCard(TODAY, { balance })], enquiries: [] });
+  environment.bureau.setReport(borrower.profile.pan, {
+    score: 718,
+    accounts: [buildCard(TODAY, { balance })],
+    enquiries: [],
+  });
   return checkScore(environment, borrower);
 }
 
@@ -34,7 +38,8 @@ async function registerCardHolder() {
   const { report } = await pullCardReport(borrower, 36_000);
   const accountId = report.accounts[0]?.id ?? '';
   const params = { stepId: `pay-down-card_${accountId}` };
-  const markStep = (status: StepStatus, caller = borrower) => caller.call(planApi.updateStep, { params, body: { status } });
+  const markStep = (status: StepStatus, caller = borrower) =>
+    caller.call(planApi.updateStep, { params, body: { status } });
   return { borrower, accountId, markStep };
 }
 
@@ -54,18 +59,23 @@ describe('a marked step', () => {
     ['done', 14_000, 'confirmed'],
     ['done', 36_000, 'not-shown-yet'],
     ['dismissed', 36_000, null],
-  ] as const)('stays %s after a report with a balance of %i, as %s', async (status, balance, verification) => {
-    const { borrower, markStep } = await registerCardHolder();
-    await markStep(status);
-    environment.clock.advanceMonths(1);
-    await pullCardReport(borrower, balance);
-    expect((await getPlan(borrower)).steps).toMatchObject([{ status, verification }]);
-  });
+  ] as const)(
+    'stays %s after a report with a balance of %i, as %s',
+    async (status, balance, verification) => {
+      const { borrower, markStep } = await registerCardHolder();
+      await markStep(status);
+      environment.clock.advanceMonths(1);
+      await pullCardReport(borrower, balance);
+      expect((await getPlan(borrower)).steps).toMatchObject([{ status, verification }]);
+    },
+  );
 
   test('still awaits a report after a profile change', async () => {
     const { borrower, markStep } = await registerCardHolder();
     await markStep('done');
-    await borrower.call(profileApi.saveProfile, { body: { ...borrower.profile, monthlyIncome: 50_000 } });
+    await borrower.call(profileApi.saveProfile, {
+      body: { ...borrower.profile, monthlyIncome: 50_000 },
+    });
     expect((await getPlan(borrower)).steps).toMatchObject([{ verification: 'awaiting-report' }]);
   });
 
@@ -86,20 +96,33 @@ describe('a marked step', () => {
 describe('the plan is rebuilt', () => {
   test('when the income changes', async () => {
     const { borrower } = await registerCardHolder();
-    await borrower.call(profileApi.saveProfile, { body: { ...borrower.profile, monthlyIncome: 20_000 } });
-    expect((await getPlan(borrower)).assessment.affordability).toMatchObject({ emiPercent: 9, affordableEmi: 6200 });
+    await borrower.call(profileApi.saveProfile, {
+      body: { ...borrower.profile, monthlyIncome: 20_000 },
+    });
+    expect((await getPlan(borrower)).assessment.affordability).toMatchObject({
+      emiPercent: 9,
+      affordableEmi: 6200,
+    });
   });
 
   test('when the account is disputed', async () => {
     const { borrower, accountId } = await registerCardHolder();
-    const dispute = await borrower.call(disputesApi.raiseDispute, { body: { item: { kind: 'account', id: accountId }, reason: 'not-mine' } });
-    expect((await getPlan(borrower)).steps).toMatchObject([{ kind: 'follow-dispute', disputeId: dispute.id, amount: null }]);
+    const dispute = await borrower.call(disputesApi.raiseDispute, {
+      body: { item: { kind: 'account', id: accountId }, reason: 'not-mine' },
+    });
+    expect((await getPlan(borrower)).steps).toMatchObject([
+      { kind: 'follow-dispute', disputeId: dispute.id, amount: null },
+    ]);
   });
 
   test('when the account is claimed closed', async () => {
     const { borrower, accountId } = await registerCardHolder();
-    await borrower.call(closedLoansApi.addClaim, { body: { source: 'report', accountId, closedOn: '2026-10-01' } });
-    expect((await getPlan(borrower)).steps).toMatchObject([{ kind: 'dispute-closure', amount: null }]);
+    await borrower.call(closedLoansApi.addClaim, {
+      body: { source: 'report', accountId, closedOn: '2026-10-01' },
+    });
+    expect((await getPlan(borrower)).steps).toMatchObject([
+      { kind: 'dispute-closure', amount: null },
+    ]);
   });
 
   test('when a new account is marked as the borrower’s own', async () => {
@@ -131,7 +154,10 @@ describe('lender matching', () => {
   test('promises the saving that a borrower in the next band is offered', async () => {
     const current = await searchWithScore(718);
     const improved = await searchWithScore(750);
-    expect(current.lenders?.nextBand).toMatchObject({ score: 750, saving: current.lowestCost - improved.lowestCost });
+    expect(current.lenders?.nextBand).toMatchObject({
+      score: 750,
+      saving: current.lowestCost - improved.lowestCost,
+    });
   });
 
   test('follows a catalogue edit at once', async () => {
@@ -141,7 +167,11 @@ describe('lender matching', () => {
     };
     onTestFinished(() => setLendersActive(true));
     await setLendersActive(false);
-    expect((await getPlan(borrower)).lenders).toMatchObject({ lenderCount: 0, matchedCount: 0, nextBand: null });
+    expect((await getPlan(borrower)).lenders).toMatchObject({
+      lenderCount: 0,
+      matchedCount: 0,
+      nextBand: null,
+    });
   });
 
   test('is left out for an ineligible borrower', async () => {

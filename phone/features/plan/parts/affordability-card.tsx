@@ -1,9 +1,22 @@
-import { REFERENCE_TERMS, SAFE_EMI_PERCENT, type Affordability } from '@app/core/credit/model/affordability.ts';
+import {
+  REFERENCE_TERMS,
+  SAFE_EMI_PERCENT,
+  type Affordability,
+} from '@app/core/credit/model/affordability.ts';
 import { LOAN_LIMITS } from '@app/core/loan/limits.ts';
 import { formatPercent, formatRupees } from '@app/core/money.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Card, Divider, Figure, ProgressBar, Stack, Text, ValueRow } from '../../../ui/index.ts';
+import {
+  Caption,
+  Card,
+  Divider,
+  Figure,
+  ProgressBar,
+  Stack,
+  Text,
+  ValueRow,
+} from '../../../ui/index.ts';
 
 export function AffordabilityCard({ affordability }: { affordability: Affordability }): ReactNode {
   const { t } = useTranslation('plan', { keyPrefix: 'assessment.affordability' });
@@ -13,7 +26,11 @@ export function AffordabilityCard({ affordability }: { affordability: Affordabil
     <Card>
       <Stack gap="none">
         <Figure variant="figure" term="emi" label={t('emi')} value={formatRupees(affordableEmi)} />
-        <Text>{affordableLoan > 0 ? t(loanTextKey, { amount: affordableLoan, ...REFERENCE_TERMS }) : t(affordability.isInArrears ? 'arrears' : 'noLoan')}</Text>
+        <Text>
+          {affordableLoan > 0
+            ? t(loanTextKey, { amount: affordableLoan, ...REFERENCE_TERMS })
+            : t(affordability.isInArrears ? 'arrears' : 'noLoan')}
+        </Text>
       </Stack>
       <Divider />
       <ValueRow label={t('income')} value={formatRupees(affordability.monthlyIncome)} />
@@ -21,7 +38,11 @@ export function AffordabilityCard({ affordability }: { affordability: Affordabil
       {emiPercent !== null && (
         <>
           <ValueRow label={t('share')} value={formatPercent(emiPercent)} />
-          <ProgressBar label={t('share')} fraction={emiPercent / 100} tone={emiPercent <= SAFE_EMI_PERCENT ? 'good' : 'bad'} />
+          <ProgressBar
+            label={t('share')}
+            fraction={emiPercent / 100}
+            tone={emiPercent <= SAFE_EMI_PERCENT ? 'good' : 'bad'}
+          />
         </>
       )}
       <Caption>{t('rule', { percent: SAFE_EMI_PERCENT })}</Caption>

@@ -1,10 +1,24 @@
 import type { Factor } from '@app/core/credit/model/assessment.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Caption, Row, SPACING, Stack, TermLabel, type TermName, type Tone } from '../../../ui/index.ts';
+import {
+  Badge,
+  Caption,
+  Row,
+  SPACING,
+  Stack,
+  TermLabel,
+  type TermName,
+  type Tone,
+} from '../../../ui/index.ts';
 import { usePlanText } from './use-plan-text.ts';
 
-const GRADE_TONES: Record<Factor['grade'], Tone> = { good: 'good', fair: 'warning', poor: 'bad', unrated: 'neutral' };
+const GRADE_TONES: Record<Factor['grade'], Tone> = {
+  good: 'good',
+  fair: 'warning',
+  poor: 'bad',
+  unrated: 'neutral',
+};
 
 const FACTOR_TERMS: Partial<Record<Factor['name'], TermName>> = {
   'payment-history': 'dpd',

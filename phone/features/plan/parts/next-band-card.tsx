@@ -11,7 +11,9 @@ export function NextBandCard({ lenders }: { lenders: LenderOutlook | null }): Re
     <Card tone="good" gap="none">
       <Caption>{t('lenders.ifScore', { score })}</Caption>
       <Text variant="heading">
-        {saving === null ? t('lenders.unlocked', { count: matchedCount }) : t('lenders.saving', { saving })}
+        {saving === null
+          ? t('lenders.unlocked', { count: matchedCount })
+          : t('lenders.saving', { saving })}
       </Text>
       <Caption>{t('lenders.loan', lenders.loan)}</Caption>
     </Card>

@@ -6,7 +6,19 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../api/use-language.ts';
-import { Banner, Caption, Card, Figure, Heading, ListCard, Note, SPACING, Stack, Text, ValueRow } from '../../../ui/index.ts';
+import {
+  Banner,
+  Caption,
+  Card,
+  Figure,
+  Heading,
+  ListCard,
+  Note,
+  SPACING,
+  Stack,
+  Text,
+  ValueRow,
+} from '../../../ui/index.ts';
 import { usePlanText } from './use-plan-text.ts';
 
 function PaymentRow({ payment }: { payment: Payment }): ReactNode {
@@ -14,8 +26,13 @@ function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   const account = describeAccount(payment.account, usePlanText().translate);
   return (
     <Stack gap="none">
-      <ValueRow label={t(payment.isArrears ? 'arrears' : 'balance', { account })} value={formatRupees(payment.amount)} />
-      {payment.completesStep && <Note icon={CircleCheck} tone="good" message={t('completesStep')} />}
+      <ValueRow
+        label={t(payment.isArrears ? 'arrears' : 'balance', { account })}
+        value={formatRupees(payment.amount)}
+      />
+      {payment.completesStep && (
+        <Note icon={CircleCheck} tone="good" message={t('completesStep')} />
+      )}
     </Stack>
   );
 }
@@ -30,7 +47,11 @@ export function PaymentSchedule({ paymentPlan }: { paymentPlan: PaymentPlan }): 
     <>
       <Card gap="none" tone={remainingDebt > 0 ? 'neutral' : 'good'}>
         {remainingDebt > 0 ? (
-          <Figure variant="figure" label={t('remaining', { count })} value={formatRupees(remainingDebt)} />
+          <Figure
+            variant="figure"
+            label={t('remaining', { count })}
+            value={formatRupees(remainingDebt)}
+          />
         ) : (
           <Figure variant="figure" label={t('duration')} value={t('months', { count })} />
         )}
@@ -41,7 +62,9 @@ export function PaymentSchedule({ paymentPlan }: { paymentPlan: PaymentPlan }): 
         {months.map(({ month, payments }) => (
           <Stack key={month} gap="xs" style={{ paddingVertical: SPACING.md }}>
             <Heading>{formatMonth(month, language)}</Heading>
-            {payments.map((payment) => <PaymentRow key={payment.stepId} payment={payment} />)}
+            {payments.map((payment) => (
+              <PaymentRow key={payment.stepId} payment={payment} />
+            ))}
           </Stack>
         ))}
       </ListCard>

@@ -1,5 +1,10 @@
 import { getArrears } from '@app/core/credit/model/account-changes.ts';
-import { getMaxCardPayment, MAX_WAIT_MONTHS, type ScenarioInput, type ScenarioOptions } from '@app/core/credit/model/scenario-form.ts';
+import {
+  getMaxCardPayment,
+  MAX_WAIT_MONTHS,
+  type ScenarioInput,
+  type ScenarioOptions,
+} from '@app/core/credit/model/scenario-form.ts';
 import type { Scenario } from '@app/core/credit/model/simulator.ts';
 import type { ReportAccount } from '@app/core/credit/report.ts';
 import { LOAN_LIMITS } from '@app/core/loan/limits.ts';
@@ -8,7 +13,14 @@ import { readMonthCount, readRupees } from '@app/core/typed-input.ts';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Collapsible, FormCheckbox, FormSliderField, Heading, ListCard } from '../../../ui/index.ts';
+import {
+  Card,
+  Collapsible,
+  FormCheckbox,
+  FormSliderField,
+  Heading,
+  ListCard,
+} from '../../../ui/index.ts';
 import { useAccountName } from '../../report/parts/use-account-name.ts';
 
 const RUPEE_SLIDER_PROPS = { prefix: '₹', min: 0, readValue: readRupees, formatValue: groupDigits };
@@ -30,12 +42,21 @@ function AccountCheckboxes({ control, name, accounts }: AccountCheckboxesProps):
     const { id, lender } = account;
     const amount = getArrears(account);
     return (
-      <FormCheckbox key={id} control={control} name={`${name}.${id}`} label={getAccountName(account)} hint={amount > 0 ? t('clear.hint', { lender, amount }) : lender} />
+      <FormCheckbox
+        key={id}
+        control={control}
+        name={`${name}.${id}`}
+        label={getAccountName(account)}
+        hint={amount > 0 ? t('clear.hint', { lender, amount }) : lender}
+      />
     );
   });
 }
 
-export function ScenarioControls({ control, options }: ControlProps & { options: ScenarioOptions }): ReactNode {
+export function ScenarioControls({
+  control,
+  options,
+}: ControlProps & { options: ScenarioOptions }): ReactNode {
   const { t } = useTranslation('simulator');
   const getAccountName = useAccountName();
   const { clearableAccounts, payableCards, missableAccounts, closableCards } = options;
@@ -44,7 +65,11 @@ export function ScenarioControls({ control, options }: ControlProps & { options:
       {clearableAccounts.length > 0 && (
         <Card gap="none">
           <Heading>{t('clear.title')}</Heading>
-          <AccountCheckboxes control={control} name="clearedAccountIds" accounts={clearableAccounts} />
+          <AccountCheckboxes
+            control={control}
+            name="clearedAccountIds"
+            accounts={clearableAccounts}
+          />
         </Card>
       )}
       {payableCards.length > 0 && (
@@ -67,22 +92,47 @@ export function ScenarioControls({ control, options }: ControlProps & { options:
       {missableAccounts.length > 0 && (
         <ListCard>
           <Collapsible title={t('miss.title')} subtitle={t('miss.hint')}>
-            <AccountCheckboxes control={control} name="missedAccountIds" accounts={missableAccounts} />
+            <AccountCheckboxes
+              control={control}
+              name="missedAccountIds"
+              accounts={missableAccounts}
+            />
           </Collapsible>
           {closableCards.length > 0 && (
             <Collapsible title={t('close.title')} subtitle={t('close.hint')}>
-              <AccountCheckboxes control={control} name="closedAccountIds" accounts={closableCards} />
+              <AccountCheckboxes
+                control={control}
+                name="closedAccountIds"
+                accounts={closableCards}
+              />
             </Collapsible>
           )}
         </ListCard>
       )}
       <Card>
         <Heading>{t('loan.title')}</Heading>
-        <FormSliderField control={control} name="newLoanAmount" label={t('loan.field')} hint={t('loan.hint')} max={LOAN_LIMITS.amount.max} step={LOAN_LIMITS.amount.min} {...RUPEE_SLIDER_PROPS} />
+        <FormSliderField
+          control={control}
+          name="newLoanAmount"
+          label={t('loan.field')}
+          hint={t('loan.hint')}
+          max={LOAN_LIMITS.amount.max}
+          step={LOAN_LIMITS.amount.min}
+          {...RUPEE_SLIDER_PROPS}
+        />
       </Card>
       <Card>
         <Heading>{t('wait.title')}</Heading>
-        <FormSliderField control={control} name="waitMonths" label={t('wait.field')} hint={clearableAccounts.length > 0 ? t('wait.arrearsHint') : undefined} min={0} max={MAX_WAIT_MONTHS} step={1} readValue={readMonthCount} />
+        <FormSliderField
+          control={control}
+          name="waitMonths"
+          label={t('wait.field')}
+          hint={clearableAccounts.length > 0 ? t('wait.arrearsHint') : undefined}
+          min={0}
+          max={MAX_WAIT_MONTHS}
+          step={1}
+          readValue={readMonthCount}
+        />
       </Card>
     </>
   );

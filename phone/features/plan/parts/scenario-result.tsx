@@ -9,7 +9,13 @@ function ChangeBadge({ points: { min, max } }: { points: PointRange }): ReactNod
   const { t } = useTranslation('simulator', { keyPrefix: 'result' });
   if (max > 0) return <Badge tone="good" icon={TrendingUp} label={t('up', { min, max })} />;
   if (min === 0) return <Badge label={t('unchanged')} />;
-  return <Badge tone="bad" icon={TrendingDown} label={t('down', { min: Math.abs(max), max: Math.abs(min) })} />;
+  return (
+    <Badge
+      tone="bad"
+      icon={TrendingDown}
+      label={t('down', { min: Math.abs(max), max: Math.abs(min) })}
+    />
+  );
 }
 
 interface ScenarioResultProps {
@@ -26,7 +32,9 @@ export function ScenarioResult({ score, points }: ScenarioResultProps): ReactNod
     <Stack accessible role="status" aria-live="polite" gap="none">
       <Caption>{isChanged ? t('estimate', { score }) : t('now')}</Caption>
       <Row gap="sm" canWrap style={{ rowGap: 0 }}>
-        <Text variant="title">{isChanged ? t('range', { min: score + points.min, max: score + points.max }) : score}</Text>
+        <Text variant="title">
+          {isChanged ? t('range', { min: score + points.min, max: score + points.max }) : score}
+        </Text>
         <ChangeBadge points={points} />
       </Row>
     </Stack>

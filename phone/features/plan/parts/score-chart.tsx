@@ -16,7 +16,11 @@ const CHART_HEIGHT = 140;
 /** Pads the vertical axis, so that a move of a few points is not exaggerated. */
 const AXIS_PADDING_POINTS = 10;
 
-function buildChartOption(entries: ScoreHistoryEntry[], { colors, fills }: Theme, language: Language): EChartsCoreOption {
+function buildChartOption(
+  entries: ScoreHistoryEntry[],
+  { colors, fills }: Theme,
+  language: Language,
+): EChartsCoreOption {
   const { fontFamily, fontSize } = TYPE_SCALE.caption;
   const scores = entries.flatMap(({ score }) => score ?? []);
   return {
@@ -68,7 +72,13 @@ export function ScoreChart({ entries, label }: ScoreChartProps): ReactNode {
   }, [SVGRenderer, entries, language, theme, width]);
 
   return (
-    <View accessible role="img" aria-label={label} style={{ height: CHART_HEIGHT }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ height: CHART_HEIGHT }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <SvgChart ref={chartRef} handleGesture={false} />
     </View>
   );

@@ -20,7 +20,11 @@ export function ScoreHistoryCard({ history }: { history: ScoreHistoryEntry[] }):
   if (history.length === 1) {
     return (
       <Card gap="none">
-        <Figure variant="figure" label={t('history.latest', { day: latest.pulledOn })} value={String(latest.score)} />
+        <Figure
+          variant="figure"
+          label={t('history.latest', { day: latest.pulledOn })}
+          value={String(latest.score)}
+        />
         <Caption>{t('history.firstMonth')}</Caption>
       </Card>
     );
@@ -33,9 +37,14 @@ export function ScoreHistoryCard({ history }: { history: ScoreHistoryEntry[] }):
   const entries = rows.slice(-CHART_MONTH_COUNT).map(({ label, value }) => `${label} ${value}`);
   return (
     <Card gap="none" style={{ paddingBottom: SPACING.xs }}>
-      <ScoreChart entries={chartEntries} label={t('history.chartLabel', { entries: entries.join(', ') })} />
+      <ScoreChart
+        entries={chartEntries}
+        label={t('history.chartLabel', { entries: entries.join(', ') })}
+      />
       <Collapsible title={t('history.title')}>
-        {[...rows].reverse().map((row) => <ValueRow key={row.label} {...row} />)}
+        {[...rows].reverse().map((row) => (
+          <ValueRow key={row.label} {...row} />
+        ))}
       </Collapsible>
     </Card>
   );

@@ -6,11 +6,28 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, Caption, Card, Icon, MIN_TARGET_SIZE, Row, SPACING, Stack, Text, Touchable, type ButtonProps } from '../../../ui/index.ts';
+import {
+  Badge,
+  Button,
+  Caption,
+  Card,
+  Icon,
+  MIN_TARGET_SIZE,
+  Row,
+  SPACING,
+  Stack,
+  Text,
+  Touchable,
+  type ButtonProps,
+} from '../../../ui/index.ts';
 import { getStepLink } from './step-link.ts';
 import { usePlanText } from './use-plan-text.ts';
 
-const VERIFICATION_TONES = { 'awaiting-report': 'neutral', 'not-shown-yet': 'warning', confirmed: 'good' } as const;
+const VERIFICATION_TONES = {
+  'awaiting-report': 'neutral',
+  'not-shown-yet': 'warning',
+  confirmed: 'good',
+} as const;
 
 interface StepCardProps {
   step: PlanStep;
@@ -59,20 +76,35 @@ export function StepCard({ step, isDisabled, onChangeStatus }: StepCardProps): R
           onPress={() => onChangeStatus(isDone ? 'todo' : 'done')}
           style={styles.checkbox}
         >
-          <Icon icon={isDone ? CircleCheck : Circle} color={isDone ? 'good' : 'outline'} size={28} />
+          <Icon
+            icon={isDone ? CircleCheck : Circle}
+            color={isDone ? 'good' : 'outline'}
+            size={28}
+          />
         </Touchable>
         <Stack gap="xs" flex={1}>
           <Stack gap="none">
-            <Text isBold color={isTodo ? 'text' : 'muted'}>{title}</Text>
+            <Text isBold color={isTodo ? 'text' : 'muted'}>
+              {title}
+            </Text>
             {step.account && <Caption>{step.account.lender}</Caption>}
           </Stack>
           {isTodo && <StepDetails step={step} reason={reason} />}
-          {verification && <Badge tone={VERIFICATION_TONES[verification]} label={t(`step.verifications.${verification}`)} />}
+          {verification && (
+            <Badge
+              tone={VERIFICATION_TONES[verification]}
+              label={t(`step.verifications.${verification}`)}
+            />
+          )}
           {verification === 'not-shown-yet' && <Caption>{t('step.notShownHint')}</Caption>}
           {!isDone && (
             <Row justify="space-between" canWrap>
               {isTodo && link && (
-                <StepButton title={title} label={t(`step.actions.${link.action}`)} onPress={() => router.navigate(link.href)} />
+                <StepButton
+                  title={title}
+                  label={t(`step.actions.${link.action}`)}
+                  onPress={() => router.navigate(link.href)}
+                />
               )}
               <StepButton
                 title={title}
@@ -90,5 +122,10 @@ export function StepCard({ step, isDisabled, onChangeStatus }: StepCardProps): R
 
 const styles = StyleSheet.create({
   // The negative margin keeps the full target while the icon aligns with the card's padding.
-  checkbox: { width: MIN_TARGET_SIZE, margin: -SPACING.md, alignItems: 'center', justifyContent: 'center' },
+  checkbox: {
+    width: MIN_TARGET_SIZE,
+    margin: -SPACING.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

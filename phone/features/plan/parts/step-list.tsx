@@ -18,7 +18,10 @@ export function StepList({ steps }: { steps: PlanStep[] }): ReactNode {
       label: t('common:undo'),
       onPress: () => mutate({ params, body: { status: step.status } }, { onError }),
     };
-    mutate({ params, body: { status } }, { onError, onSuccess: () => showToast(t(`step.saved.${status}`), undoAction) });
+    mutate(
+      { params, body: { status } },
+      { onError, onSuccess: () => showToast(t(`step.saved.${status}`), undoAction) },
+    );
   }
 
   return stepStatusSchema.options.map((status) => {
@@ -27,7 +30,12 @@ export function StepList({ steps }: { steps: PlanStep[] }): ReactNode {
     return (
       <Section key={status} title={t(`step.sections.${status}`)}>
         {sectionSteps.map((step) => (
-          <StepCard key={step.id} step={step} isDisabled={isPending || !isOnline} onChangeStatus={(newStatus) => changeStatus(step, newStatus)} />
+          <StepCard
+            key={step.id}
+            step={step}
+            isDisabled={isPending || !isOnline}
+            onChangeStatus={(newStatus) => changeStatus(step, newStatus)}
+          />
         ))}
       </Section>
     );

@@ -25,8 +25,18 @@ export function createEnquiry(monthsAgo: number, purposeCode = '05'): ReportEnqu
   return { ...buildEnquiry(getDayMonthsAgo(monthsAgo), { purposeCode }), id: randomUUID() };
 }
 
-export function createReport(accounts: ReportAccount[], overrides: Partial<CreditReport> = {}): CreditReport {
-  return { score: 718, noScoreReason: null, controlNumber: null, accounts, enquiries: [], ...overrides };
+export function createReport(
+  accounts: ReportAccount[],
+  overrides: Partial<CreditReport> = {},
+): CreditReport {
+  return {
+    score: 718,
+    noScoreReason: null,
+    controlNumber: null,
+    accounts,
+    enquiries: [],
+    ...overrides,
+  };
 }
 
 const amountArbitrary = fc.option(fc.integer({ min: 0, max: 200_000 }));
@@ -36,8 +46,24 @@ const dpdArbitrary = fc.constantFrom(0, 0, 0, 0, 0, 5, 30, 60, 90, 400);
 const accountArbitrary = fc
   .record({
     typeCode: fc.constantFrom('10', '10', '10', '05', '02', null),
-    ownership: fc.constantFrom('individual', 'individual', 'joint', 'guarantor', 'authorised-user', null),
-    status: fc.constantFrom('active', 'active', 'active', 'active', 'closed', 'written-off', 'settled', 'restructured'),
+    ownership: fc.constantFrom(
+      'individual',
+      'individual',
+      'joint',
+      'guarantor',
+      'authorised-user',
+      null,
+    ),
+    status: fc.constantFrom(
+      'active',
+      'active',
+      'active',
+      'active',
+      'closed',
+      'written-off',
+      'settled',
+      'restructured',
+    ),
     balance: fc.option(fc.integer({ min: -5000, max: 200_000 })),
     creditLimit: amountArbitrary,
     highCredit: amountArbitrary,
@@ -48,7 +74,9 @@ const accountArbitrary = fc
     openedOn: dayArbitrary,
     history: fc
       .array(fc.oneof(dpdArbitrary, fc.constantFrom('STD', 'XXX', 'XXX', 'SUB')), { maxLength: 8 })
-      .map((statuses) => statuses.map((status, index) => ({ month: toMonth(getDayMonthsAgo(index)), status }))),
+      .map((statuses) =>
+        statuses.map((status, index) => ({ month: toMonth(getDayMonthsAgo(index)), status })),
+      ),
   })
   .map(createCard);
 
@@ -56,6 +84,9 @@ export const reportArbitrary = fc
   .record({
     score: fc.integer({ min: 300, max: 900 }),
     accounts: fc.array(accountArbitrary, { minLength: 1, maxLength: 5 }),
-    enquiries: fc.array(fc.nat(14).map((monthsAgo) => createEnquiry(monthsAgo)), { maxLength: 5 }),
+    enquiries: fc.array(
+      fc.nat(14).map((monthsAgo) => createEnquiry(monthsAgo)),
+      { maxLength: 5 },
+    ),
   })
   .map((fields) => ({ ...createReport([]), ...fields }));

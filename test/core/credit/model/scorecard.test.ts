@@ -5,9 +5,19 @@ import { computeScenarioRisk, type Scenario } from '@app/core/credit/model/simul
 import type { CreditReport, ReportAccount } from '@app/core/credit/report.ts';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { createCard, createEnquiry, createLoan, createReport, OVERDUE, PROPERTY_OPTIONS, reportArbitrary, TODAY } from './records.ts';
+import {
+  createCard,
+  createEnquiry,
+  createLoan,
+  createReport,
+  OVERDUE,
+  PROPERTY_OPTIONS,
+  reportArbitrary,
+  TODAY,
+} from './records.ts';
 
-const computeAccountsRisk = (...accounts: ReportAccount[]) => computeRisk(createReport(accounts), TODAY);
+const computeAccountsRisk = (...accounts: ReportAccount[]) =>
+  computeRisk(createReport(accounts), TODAY);
 
 function computeGain(report: CreditReport, scenario: Scenario) {
   return toPoints(computeRisk(report, TODAY) - computeScenarioRisk(report, scenario, TODAY));
@@ -15,9 +25,14 @@ function computeGain(report: CreditReport, scenario: Scenario) {
 
 type ScenarioFactory = (accountId: string, amount: number) => Scenario;
 
-function assertForAnyAccount(createScenario: ScenarioFactory, isExpectedGain: (gain: number) => boolean) {
+function assertForAnyAccount(
+  createScenario: ScenarioFactory,
+  isExpectedGain: (gain: number) => boolean,
+) {
   const property = fc.property(reportArbitrary, fc.nat(250_000), (report, amount) =>
-    report.accounts.every(({ id }) => isExpectedGain(computeGain(report, createScenario(id, amount)))),
+    report.accounts.every(({ id }) =>
+      isExpectedGain(computeGain(report, createScenario(id, amount))),
+    ),
   );
   return fc.assert(property, PROPERTY_OPTIONS);
 }
@@ -41,7 +56,10 @@ describe('monotonicity', () => {
   test('one more on-time month never lowers the estimate', async () => {
     const property = fc.property(reportArbitrary, fc.nat(40), (report, waitMonths) => {
       const upToDate = { ...report, accounts: report.accounts.map(clearArrears) };
-      return computeGain(upToDate, { waitMonths: waitMonths + 1 }) >= computeGain(upToDate, { waitMonths });
+      return (
+        computeGain(upToDate, { waitMonths: waitMonths + 1 }) >=
+        computeGain(upToDate, { waitMonths })
+      );
     });
     await fc.assert(property, PROPERTY_OPTIONS);
   });
@@ -55,19 +73,25 @@ describe('monotonicity', () => {
   });
 
   test('an empty scenario changes nothing', async () => {
-    await assertForAnyAccount(() => ({}), (gain) => gain === 0);
+    await assertForAnyAccount(
+      () => ({}),
+      (gain) => gain === 0,
+    );
   });
 });
 
 describe('risk', () => {
-  const computeLatenessRisk = (statusByMonth: Record<string, number>) => computeAccountsRisk(createLoan({ statusByMonth }));
+  const computeLatenessRisk = (statusByMonth: Record<string, number>) =>
+    computeAccountsRisk(createLoan({ statusByMonth }));
 
   test.each([
     ['longer', { '2026-03': 90 }],
     ['more frequent', { '2026-03': 30, '2026-01': 30 }],
     ['more recent', { '2026-10': 30 }],
   ])('is higher when lateness is %s', (_, statusByMonth) => {
-    expect(computeLatenessRisk(statusByMonth)).toBeGreaterThan(computeLatenessRisk({ '2026-03': 30 }));
+    expect(computeLatenessRisk(statusByMonth)).toBeGreaterThan(
+      computeLatenessRisk({ '2026-03': 30 }),
+    );
   });
 
   test('ignores an add-on card', () => {
@@ -75,11 +99,14 @@ describe('risk', () => {
     expect(computeAccountsRisk(createLoan(), addOnCard)).toBe(computeAccountsRisk(createLoan()));
   });
 
-  test.each(['joint', 'guarantor'] as const)('counts lateness in full with ownership %s', (ownership) => {
-    expect(computeAccountsRisk(createCard(), createLoan({ ...OVERDUE, ownership }))).toBe(
-      computeAccountsRisk(createCard(), createLoan(OVERDUE)),
-    );
-  });
+  test.each(['joint', 'guarantor'] as const)(
+    'counts lateness in full with ownership %s',
+    (ownership) => {
+      expect(computeAccountsRisk(createCard(), createLoan({ ...OVERDUE, ownership }))).toBe(
+        computeAccountsRisk(createCard(), createLoan(OVERDUE)),
+      );
+    },
+  );
 
   test('does not take the peak balance of a card as its limit', () => {
     const card = createCard({ creditLimit: null, highCredit: 40_000, balance: 40_000 });
@@ -95,10 +122,14 @@ describe('risk', () => {
 describe('estimateScoreChange', () => {
   test('gives an ordered range that keeps the score within 300 to 900', async () => {
     const riskArbitrary = fc.double({ min: -12, max: 12, noNaN: true });
-    const property = fc.property(fc.integer({ min: 300, max: 900 }), riskArbitrary, (score, riskReduction) => {
-      const { min, max } = estimateScoreChange(score, riskReduction);
-      return min <= max && score + min >= 300 && score + max <= 900;
-    });
+    const property = fc.property(
+      fc.integer({ min: 300, max: 900 }),
+      riskArbitrary,
+      (score, riskReduction) => {
+        const { min, max } = estimateScoreChange(score, riskReduction);
+        return min <= max && score + min >= 300 && score + max <= 900;
+      },
+    );
     await fc.assert(property, PROPERTY_OPTIONS);
   });
 

@@ -8,7 +8,12 @@ import { getTranslator } from '@app/server/translator.ts';
 import { TODAY } from '../model/records.ts';
 
 export function createPlan(report: CreditReport, monitoring: Partial<MonitoringState> = {}) {
-  return buildPlan({ report, pulledOn: TODAY, monthlyIncome: 60_000, monitoring: { alerts: [], disputes: [], claimedAccountIds: [], ...monitoring } });
+  return buildPlan({
+    report,
+    pulledOn: TODAY,
+    monthlyIncome: 60_000,
+    monitoring: { alerts: [], disputes: [], claimedAccountIds: [], ...monitoring },
+  });
 }
 
 export function translateStep(step: PlanStep, language: Language) {

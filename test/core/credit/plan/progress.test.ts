@@ -33,7 +33,9 @@ test('a confirmed step leaves the plan with the following report', () => {
 
 test('a confirmed step is to do again when the balance returns', () => {
   const confirmedSteps = applyNextReport(createMarkedSteps('done'), { balance: 0 });
-  expect(applyNextReport(confirmedSteps, {})).toMatchObject([{ status: 'todo', verification: null }]);
+  expect(applyNextReport(confirmedSteps, {})).toMatchObject([
+    { status: 'todo', verification: null },
+  ]);
 });
 
 test('a settlement does not confirm a payment step', () => {
