@@ -45,6 +45,11 @@ export function describeForeclosure({ contingentCharges }: OfferTerms, t: Transl
   return foreclosurePct > 0 ? t('foreclosureValue', { foreclosurePct }) : t('none');
 }
 
+/** RBI asks for the effect of a 25 basis point change in the benchmark. */
+function computeEmiChange(terms: OfferTerms): number {
+  return computeExactEmi({ ...terms, ratePa: terms.ratePa + 0.25 }) - computeExactEmi(terms);
+}
+
 function listLoanFacts({ terms, price, t }: KfsSource): Fact[] {
   const { floatingRate, ratePa } = terms;
   return [
@@ -72,11 +77,6 @@ function listLoanFacts({ terms, price, t }: KfsSource): Fact[] {
         : t('notApplicable'),
     },
   ];
-}
-
-/** RBI asks for the effect of a 25 basis point change in the benchmark. */
-function computeEmiChange(terms: OfferTerms): number {
-  return computeExactEmi({ ...terms, ratePa: terms.ratePa + 0.25 }) - computeExactEmi(terms);
 }
 
 function listChargeFacts({ terms, t, language }: KfsSource): Fact[] {

@@ -34,6 +34,7 @@ export function parseCatalogue(text: string): CatalogueReading {
   try {
     catalogue = JSON.parse(text);
   } catch (error) {
+    // Only the position is taken, because the parser's message can quote the file.
     const position = /\(line \d+ column \d+\)/.exec(String(error))?.[0] ?? '';
     return { ok: false, problems: [`not valid JSON ${position}`.trim()] };
   }

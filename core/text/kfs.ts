@@ -76,7 +76,7 @@ export const kfsText = defineText({
     totalRepayment: 'Total you repay',
     allInApr: 'APR with every charge',
     computationNote:
-      'The APR is 12 times the monthly rate at which your EMIs, on a reducing balance, repay exactly the net amount you receive (the internal rate of return).',
+      'The APR is 12 times the monthly rate at which your EMIs, on a reducing balance, repay exactly the net amount you receive (the internal rate of return). Totals use the EMI before it is rounded, as RBI’s own example does.',
 
     schedule: 'Repayment schedule',
     number: 'No.',
@@ -160,7 +160,7 @@ export const kfsText = defineText({
     totalRepayment: 'कुल भुगतान',
     allInApr: 'सभी शुल्कों के साथ एपीआर',
     computationNote:
-      'एपीआर उस मासिक दर का 12 गुना है जिस पर आपकी किस्तें, घटते बकाये के हिसाब से, ठीक उतनी राशि चुकाती हैं जितनी आपको मिली (आंतरिक प्रतिफल दर)।',
+      'एपीआर उस मासिक दर का 12 गुना है जिस पर आपकी किस्तें, घटते बकाये के हिसाब से, ठीक उतनी राशि चुकाती हैं जितनी आपको मिली (आंतरिक प्रतिफल दर)। RBI के उदाहरण की तरह, कुल रकम में किस्त के पैसे भी गिने गए हैं।',
 
     schedule: 'किस्तों की सूची',
     number: 'क्रम',

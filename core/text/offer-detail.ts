@@ -24,7 +24,9 @@ export const offerDetailText = defineText({
     },
     emiShare: {
       title: 'All your EMIs would take {{sharePct, percent}} of your income',
-      body: '{{totalEmis, rupees}} of {{monthlyIncome, rupees}} a month, counting {{existingEmis, rupees}} of dues on your credit report.',
+      body: '{{totalEmis, rupees}} of {{monthlyIncome, rupees}} a month.',
+      existing: 'That counts {{existingEmis, rupees}} of EMIs and card dues on your credit report.',
+      withFirstOffer: 'With the top offer, EMIs take {{sharePct, percent}} of your income',
       warning: 'That is more than half. A smaller loan would be safer.',
     },
     counterOffer: {
@@ -67,7 +69,9 @@ export const offerDetailText = defineText({
     },
     emiShare: {
       title: 'आपकी सारी किस्तें आय का {{sharePct, percent}} हो जाएँगी',
-      body: 'महीने के {{monthlyIncome, rupees}} में से {{totalEmis, rupees}}। इसमें आपकी क्रेडिट रिपोर्ट की {{existingEmis, rupees}} की देनदारी शामिल है।',
+      body: 'महीने के {{monthlyIncome, rupees}} में से {{totalEmis, rupees}}।',
+      existing: 'इसमें आपकी क्रेडिट रिपोर्ट की {{existingEmis, rupees}} की किस्तें और कार्ड बिल शामिल हैं।',
+      withFirstOffer: 'पहले ऑफ़र के साथ सारी किस्तें आय का {{sharePct, percent}} होंगी',
       warning: 'यह आधे से ज़्यादा है। छोटा लोन ज़्यादा सुरक्षित रहेगा।',
     },
     counterOffer: {

@@ -28,7 +28,7 @@ export const offersText = defineText({
       },
       eligibility: {
         title: 'Offers are not open to you now',
-        body: 'Every lender needs the condition below. If your profile has a mistake, correct it.',
+        body: 'The reason is below. If your profile has a mistake, correct it.',
         action: 'Check your profile',
       },
       documents: {
@@ -62,8 +62,8 @@ export const offersText = defineText({
       payout: 'You receive {{netDisbursed, rupees}}, usually {{period}} after approval',
       latePayment: 'Late payment {{charge}}',
       validUntil: 'valid until {{validUntil, shortday}}',
-      quotedApr: 'The lender quotes {{quotedApr, percent}} APR. Ours counts every charge.',
-      dearer: 'Lower rate, but its charges make it {{extraCost, rupees}} dearer',
+      quotedApr: 'lender quotes {{quotedApr, percent}} APR',
+      dearer: 'Lower rate, but fees make it {{extraCost, rupees}} dearer',
       aboveHalf: 'All your EMIs would take {{sharePct, percent}} of your income, more than half',
       open: 'Key facts and apply',
       view: 'Key facts',
@@ -139,7 +139,7 @@ export const offersText = defineText({
       },
       eligibility: {
         title: 'अभी आपके लिए ऑफ़र उपलब्ध नहीं हैं',
-        body: 'नीचे की शर्त हर लेंडर के लिए ज़रूरी है। प्रोफ़ाइल में गलती हो, तो उसे सुधारें।',
+        body: 'वजह नीचे दी गई है। प्रोफ़ाइल में गलती हो, तो उसे सुधारें।',
         action: 'अपनी प्रोफ़ाइल जाँचें',
       },
       documents: {
@@ -173,7 +173,7 @@ export const offersText = defineText({
       payout: 'आपको {{netDisbursed, rupees}} मिलेंगे, आम तौर पर मंज़ूरी के {{period}} बाद',
       latePayment: 'देर से भुगतान पर {{charge}}',
       validUntil: '{{validUntil, shortday}} तक मान्य',
-      quotedApr: 'लेंडर {{quotedApr, percent}} एपीआर बताता है। हमारे आँकड़े में हर शुल्क शामिल है।',
+      quotedApr: 'लेंडर का बताया एपीआर {{quotedApr, percent}}',
       dearer: 'दर कम है, पर शुल्कों की वजह से यह {{extraCost, rupees}} महँगा है',
       aboveHalf: 'आपकी सारी किस्तें आय का {{sharePct, percent}} हो जाएँगी, आधे से ज़्यादा',
       open: 'मुख्य तथ्य और आवेदन',

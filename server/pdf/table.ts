@@ -1,4 +1,4 @@
-// pdfkit's own table neither repeats a header on a new page nor lets a long cell continue there.
+// pdfkit's own table has no option to repeat a header on each page.
 import { applyStyle, LINE_COLOR, TEXT_STYLES, type TextStyle } from './style.ts';
 
 const ROW_PADDING = 2.5;
@@ -10,6 +10,13 @@ export interface Table {
   /** One for each column. The columns are equally wide. */
   columnStyles: TextStyle[];
   align: 'left' | 'right';
+}
+
+interface MeasuredCell {
+  text: string;
+  style: TextStyle;
+  x: number;
+  height: number;
 }
 
 function getContentWidth({ page }: PDFKit.PDFDocument): number {
@@ -28,10 +35,7 @@ export function writeTable(pdf: PDFKit.PDFDocument, table: Table): void {
   const headerStyles = columnStyles.map(() => TEXT_STYLES.strong);
 
   /** Returns the cells shortest first: only the last one written can continue on the next page. */
-  function measureCells(
-    row: string[],
-    styles: TextStyle[],
-  ): { text: string; style: TextStyle; x: number; height: number }[] {
+  function measureCells(row: string[], styles: TextStyle[]): MeasuredCell[] {
     return styles
       .map((style, index) => {
         const text = row[index] ?? '';
@@ -41,7 +45,7 @@ export function writeTable(pdf: PDFKit.PDFDocument, table: Table): void {
       .sort((first, second) => first.height - second.height);
   }
 
-  function writeCells(cells: ReturnType<typeof measureCells>): void {
+  function writeCells(cells: MeasuredCell[]): void {
     const top = pdf.y + ROW_PADDING;
     for (const { text, style, x } of cells) applyStyle(pdf, style).text(text, x, top, cellOptions);
     pdf.x = left;

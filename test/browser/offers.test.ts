@@ -73,8 +73,8 @@ test('a card shows the true cost, and says when a lower rate is dearer', async (
     'You receive ₹1,91,740, usually 4 hours after approval',
     'Late payment ₹350 + 2% a month',
     'valid until 19 Jan',
-    'The lender quotes 15.5% APR',
-    'Lower rate, but its charges make it ₹4,128 dearer',
+    'lender quotes 15.5% APR',
+    'Lower rate, but fees make it ₹4,128 dearer',
   ];
   expect(expectedTexts.filter((text) => !cardText.includes(text))).toEqual([]);
 });

@@ -13,6 +13,8 @@ import {
 } from '../../../ui/index.ts';
 import { ScrollingTable } from '../../calculator/parts/scrolling-table.tsx';
 
+const LETTER_TO_DIGIT_WIDTH = 0.8;
+
 interface TableRowProps {
   cells: string[];
   columnWeights: number[];
@@ -40,7 +42,7 @@ function TableRow({ cells, columnWeights, isHeader = false }: TableRowProps): Re
 function Table({ header, rows }: { header: string[]; rows: string[][] }): ReactNode {
   // A column is as wide as its longest text needs.
   const columnWeights = header.map((title, index) =>
-    Math.max(title.length, ...rows.map((row) => row[index]?.length ?? 0)),
+    Math.max(title.length * LETTER_TO_DIGIT_WIDTH, ...rows.map((row) => row[index]?.length ?? 0)),
   );
   return (
     <Card>

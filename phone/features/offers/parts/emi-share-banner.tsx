@@ -9,14 +9,17 @@ export function EmiShareBanner({ emi }: { emi: number }): ReactNode {
   const { t } = useTranslation('offers');
   const search = useOffersQuery().data?.search;
   if (!search) return null;
-  const budget = { monthlyIncome: search.monthlyIncome, existingEmis: search.existingEmis };
-  const { totalEmis, sharePct, isAboveHalf } = assessEmiShare(budget, emi);
+  const { monthlyIncome, existingEmis } = search;
+  const { totalEmis, sharePct, isAboveHalf } = assessEmiShare(search, emi);
   return (
     <Banner
       tone={isAboveHalf ? 'warning' : 'neutral'}
       title={t('emiShare.title', { sharePct })}
-      message={t('emiShare.body', { ...budget, totalEmis })}
+      message={t('emiShare.body', { monthlyIncome, totalEmis })}
     >
+      {existingEmis > 0 && (
+        <Caption color="text">{t('emiShare.existing', { existingEmis })}</Caption>
+      )}
       {isAboveHalf && (
         <Caption color="text" isBold>
           {t('emiShare.warning')}

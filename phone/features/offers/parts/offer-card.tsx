@@ -28,63 +28,70 @@ interface OfferCardProps {
   lowerRateExtraCost: number | null;
 }
 
-function TermsSummary({ offer: { lender, terms, price }, emiShare }: OfferCardProps): ReactNode {
+function OfferHeader({ offer: { lender, terms, status } }: { offer: Offer }): ReactNode {
+  const { t } = useTranslation(['offers', 'lenders']);
+  const { amount, tenureMonths, validUntil } = terms;
+  const summaryParts = [
+    t('request.summary', { amount, tenureMonths }),
+    t('card.validUntil', { validUntil }),
+  ];
+  return (
+    <>
+      <Stack gap="none">
+        <Row justify="space-between" align="flex-start">
+          <Heading level={3} style={{ flex: 1 }}>
+            {lender.name}
+          </Heading>
+          {lender.type === 'nbfc' ? (
+            <Term name="nbfc" variant="caption" />
+          ) : (
+            <Badge label={t('lenders:type.bank')} />
+          )}
+        </Row>
+        <Caption>{summaryParts.join(' · ')}</Caption>
+      </Stack>
+      {status !== 'open' && (
+        <Badge label={t(`status.${status}`)} tone={status === 'applied' ? 'good' : 'bad'} />
+      )}
+    </>
+  );
+}
+
+function TermsSummary({ offer: { lender, terms, price } }: { offer: Offer }): ReactNode {
   const { t } = useTranslation('offers');
   const { t: translateKfs } = useTranslation('kfs');
   const period = usePayoutPeriod(lender);
   const { lowerQuotedApr } = selectDisplayedAprs(price);
-  const { amount, tenureMonths, ratePa, validUntil } = terms;
   const charges = [
     price.processingFee > 0 && t('card.fee', price),
     price.otherCharges > 0 && t('card.otherCharges', price),
     price.gst > 0 && t('detail.gst'),
-  ];
+  ].filter(Boolean);
   const priceParts = [
-    t('request.summary', { amount, tenureMonths }),
-    t(terms.floatingRate ? 'card.floatingRate' : 'card.fixedRate', { ratePa }),
-    charges.filter(Boolean).join(' + ') || t('card.noFee'),
-  ];
-  const conditionParts = [
-    t('card.latePayment', { charge: describeLatePayment(terms, translateKfs) }),
-    t('card.validUntil', { validUntil }),
-  ];
+    t(terms.floatingRate ? 'card.floatingRate' : 'card.fixedRate', { ratePa: terms.ratePa }),
+    charges.join(' + ') || t('card.noFee'),
+    lowerQuotedApr !== null && t('card.quotedApr', { quotedApr: lowerQuotedApr }),
+  ].filter(Boolean);
   return (
-    <Stack gap="none">
-      <Caption color="text">
+    <Stack gap="xs">
+      <Caption color="text" isBold>
         {t('card.payout', { netDisbursed: price.netDisbursed, period })}
       </Caption>
       <Caption>{priceParts.join(' · ')}</Caption>
-      <Caption>{conditionParts.join(' · ')}</Caption>
-      {lowerQuotedApr !== null && (
-        <Caption>{t('card.quotedApr', { quotedApr: lowerQuotedApr })}</Caption>
-      )}
-      {!emiShare.isAboveHalf && (
-        <Caption>{t('emiShare.title', { sharePct: emiShare.sharePct })}</Caption>
-      )}
+      <Caption>
+        {t('card.latePayment', { charge: describeLatePayment(terms, translateKfs) })}
+      </Caption>
     </Stack>
   );
 }
 
-export function OfferCard(props: OfferCardProps): ReactNode {
-  const { t } = useTranslation(['offers', 'lenders']);
-  const { offer, emiShare, lowerRateExtraCost } = props;
+export function OfferCard({ offer, emiShare, lowerRateExtraCost }: OfferCardProps): ReactNode {
+  const { t } = useTranslation('offers');
   const { lender, price, status } = offer;
   const actionLabel = t(status === 'open' ? 'card.open' : 'card.view');
   return (
     <Card testID="offer" style={{ paddingBottom: SPACING.xs }}>
-      <Row justify="space-between" align="flex-start">
-        <Heading level={3} style={{ flex: 1 }}>
-          {lender.name}
-        </Heading>
-        {lender.type === 'nbfc' ? (
-          <Term name="nbfc" variant="caption" />
-        ) : (
-          <Badge label={t('lenders:type.bank')} />
-        )}
-      </Row>
-      {status !== 'open' && (
-        <Badge label={t(`status.${status}`)} tone={status === 'applied' ? 'good' : 'bad'} />
-      )}
+      <OfferHeader offer={offer} />
       <Row justify="space-between" canWrap gap="sm">
         <Figure label={t('sort.emi')} value={formatRupees(price.emi)} />
         <Figure
@@ -98,7 +105,7 @@ export function OfferCard(props: OfferCardProps): ReactNode {
           value={formatRupees(price.totalCost)}
         />
       </Row>
-      <TermsSummary {...props} />
+      <TermsSummary offer={offer} />
       {lowerRateExtraCost !== null && (
         <Banner tone="warning" message={t('card.dearer', { extraCost: lowerRateExtraCost })} />
       )}

@@ -6,23 +6,29 @@ import {
   rankOffers,
   type OfferSortKey,
 } from '@app/core/offers/ranking.ts';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '../../../ui/index.ts';
+import { Note, SegmentedControl } from '../../../ui/index.ts';
 import { OfferCard } from './offer-card.tsx';
 
 export function OfferList({ search }: { search: OfferSearch }): ReactNode {
   const { t } = useTranslation('offers');
   const [sortKey, setSortKey] = useState<OfferSortKey>('allInApr');
+  const rankedOffers = rankOffers(search.offers, sortKey);
+  const [firstOffer] = rankedOffers;
+  if (!firstOffer) return null;
+  const { sharePct } = assessEmiShare(search, firstOffer.price.emi);
   return (
     <>
+      <Note icon={Wallet} message={t('emiShare.withFirstOffer', { sharePct })} />
       <SegmentedControl
         label={t('sort.label')}
         options={OFFER_SORT_KEYS.map((value) => ({ value, label: t(`sort.${value}`) }))}
         value={sortKey}
         onChange={setSortKey}
       />
-      {rankOffers(search.offers, sortKey).map((offer) => (
+      {rankedOffers.map((offer) => (
         <OfferCard
           key={offer.id}
           offer={offer}

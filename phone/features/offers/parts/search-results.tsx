@@ -58,7 +58,7 @@ export function SearchResults({ search }: { search: OfferSearch }): ReactNode {
           )}
         </Card>
       )}
-      {search.offers.length > 0 && <OfferList search={search} />}
+      <OfferList search={search} />
       {search.isProfileCurrent &&
         search.alternatives.map((alternative) => (
           <AlternativeCard key={alternative.tenureMonths} alternative={alternative} />
