@@ -46,7 +46,7 @@ test('acceptance check 1: a first sign-in lands on Profile setup, with no score 
   await getButton(page, 'Save and continue').click();
   await getButton(page, 'Check score').waitFor();
   await getButton(page, 'Offers').click();
-  await waitForText(page, /upload/i);
+  await waitForText(page, 'Upload your documents to see offers');
   expect(await environment.context.db.selectFrom('offers').select('id').execute()).toEqual([]);
 });
 

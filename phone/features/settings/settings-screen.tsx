@@ -13,6 +13,8 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../api/use-session.ts';
 import { usePorts } from '../../ports.ts';
 import { Caption, LinkRow, ListCard, Screen, Section } from '../../ui/index.ts';
+import { AppLockRow } from '../device/parts/app-lock-row.tsx';
+import { PhoneNotificationsRow } from '../device/parts/phone-notifications-row.tsx';
 import { formatMobile } from '../sign-in/parts/format-mobile.ts';
 import { SignOutButton } from '../sign-in/parts/sign-out-button.tsx';
 import { EmailToggleRow } from './parts/email-toggle-row.tsx';
@@ -43,6 +45,10 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <Section title={t('sections.app')}>
         <LanguageSelector />
+        <ListCard>
+          <AppLockRow />
+          <PhoneNotificationsRow />
+        </ListCard>
       </Section>
       <Section title={t('sections.contact')}>
         <ListCard>
