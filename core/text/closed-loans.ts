@@ -34,7 +34,7 @@ export const closedLoansText = defineText({
       message: 'Its alert goes too. A dispute that you raised stays.',
     },
     form: {
-      source: 'How do you want to name it?',
+      source: 'Find the account',
       sources: { report: 'From my report', typed: 'Type it in' },
       account: 'Which account did you close?',
       lender: 'Lender',
@@ -88,7 +88,7 @@ export const closedLoansText = defineText({
       message: 'इसका अलर्ट भी हट जाएगा। आपका दर्ज किया विवाद बना रहेगा।',
     },
     form: {
-      source: 'खाता कैसे बताना चाहेंगे?',
+      source: 'खाता ढूँढें',
       sources: { report: 'रिपोर्ट से चुनें', typed: 'खुद लिखें' },
       account: 'आपने कौन-सा खाता बंद किया?',
       lender: 'लेंडर',

@@ -19,13 +19,18 @@ function listLateRuns({ history }: ReportAccount): Month[][] {
 }
 
 /** A payment that stays unpaid is one finding, however many months report it. */
-function findNewLateMonths(account: ReportAccount, knownMonths: Month[]): Finding[] {
-  const lateMonths = listLateRuns(account)
-    .filter((run) => !run.some((month) => knownMonths.includes(month)))
-    .flat();
-  if (lateMonths.length === 0) return [];
-  const item = toAccountItem(account, { lateMonths });
-  return [{ cause: 'newly-late', item, occurrence: lateMonths.at(-1) }];
+export function findNewLatePayments(accounts: ReportAccount[], knownItems: KnownItems): Finding[] {
+  const lateMonthsById = new Map(knownItems.accounts);
+  return accounts.flatMap((account): Finding[] => {
+    const knownMonths = lateMonthsById.get(account.id);
+    if (!knownMonths) return [];
+    const lateMonths = listLateRuns(account)
+      .filter((run) => !run.some((month) => knownMonths.includes(month)))
+      .flat();
+    if (lateMonths.length === 0) return [];
+    const item = toAccountItem(account, { lateMonths });
+    return [{ cause: 'newly-late', item, occurrence: lateMonths.at(-1) }];
+  });
 }
 
 /** A reissued card keeps the lender and the opening date of the closed card that it replaces. */
@@ -33,20 +38,19 @@ function getCardKey(account: ReportAccount): string | null {
   return isCard(account) && account.openedOn ? `${account.lender}|${account.openedOn}` : null;
 }
 
-export function findAccountChanges(accounts: ReportAccount[], knownItems: KnownItems): Finding[] {
-  const lateMonthsById = new Map(knownItems.accounts);
+export function findNewAccounts(accounts: ReportAccount[], knownItems: KnownItems): Finding[] {
+  const knownIds = new Set(knownItems.accounts.map(([id]) => id));
+  const knownCardKeys = new Set(accounts.filter(({ id }) => knownIds.has(id)).map(getCardKey));
   const closedCardKeys = new Set(
-    accounts
-      .filter(({ id, status }) => lateMonthsById.has(id) && status === 'closed')
-      .map(getCardKey),
+    accounts.filter(({ status }) => status === 'closed').map(getCardKey),
   );
-  closedCardKeys.delete(null);
-  return accounts.flatMap((account): Finding[] => {
-    const knownMonths = lateMonthsById.get(account.id);
-    if (knownMonths) return findNewLateMonths(account, knownMonths);
-    if (closedCardKeys.has(getCardKey(account))) return [];
-    return [{ cause: 'new-account', item: toAccountItem(account) }];
-  });
+  const isReissuedCard = (account: ReportAccount): boolean => {
+    const key = getCardKey(account);
+    return key !== null && knownCardKeys.has(key) && closedCardKeys.has(key);
+  };
+  return accounts
+    .filter((account) => !knownIds.has(account.id) && !isReissuedCard(account))
+    .map((account) => ({ cause: 'new-account', item: toAccountItem(account) }));
 }
 
 /** A review is routine only when it comes from a lender that has an account on the report. */

@@ -1,13 +1,12 @@
 import type { ReportAccount, ReportIdentity } from '../report.ts';
 import { isSameAddress, isSamePhone } from './contacts.ts';
-import type { DisputeReason } from './dispute-reasons.ts';
+import type { DisputedItem, DisputeReason } from './dispute-reasons.ts';
 import {
   listLateMonths,
   type AccountItem,
   type BorrowerIdentity,
   type IdentityItem,
   type MonitoredSnapshot,
-  type ReportItem,
 } from './items.ts';
 import { isSameName } from './names.ts';
 
@@ -43,9 +42,9 @@ function checkAccount(
         !listLateMonths(account).some((month) => item.lateMonths.includes(month)),
       );
     case 'duplicate':
-      return toCorrection(
-        item.duplicateIds.length > 0 && !accounts.some(({ id }) => item.duplicateIds.includes(id)),
-      );
+      // The bureau may remove either entry, and only a detected duplicate names the other.
+      if (item.duplicateIds.length === 0) return 'unclear';
+      return toCorrection(!accounts.some(({ id }) => item.duplicateIds.includes(id)));
     case 'wrong-balance': {
       const wasClosedWithBalance = item.status === 'closed' && (item.balance ?? 0) > 0;
       if (wasClosedWithBalance) return toCorrection((account.balance ?? 0) <= 0);
@@ -77,7 +76,7 @@ function isIdentityCorrected(
 
 /** Judges whether a later `snapshot` still shows what was wrong with `item`. */
 export function checkCorrection(
-  { reason, item }: { reason: DisputeReason; item: ReportItem },
+  { reason, item }: DisputedItem,
   { report, identity }: MonitoredSnapshot,
   borrower: BorrowerIdentity,
 ): Correction {

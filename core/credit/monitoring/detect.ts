@@ -1,9 +1,14 @@
 import type { ReportAccount, ReportEnquiry } from '../report.ts';
-import { findAccountChanges, findNewContacts, findNewEnquiries } from './changes.ts';
+import {
+  findNewAccounts,
+  findNewContacts,
+  findNewEnquiries,
+  findNewLatePayments,
+} from './changes.ts';
 import type { Finding } from './findings.ts';
 import type { BorrowerIdentity, MonitoredSnapshot } from './items.ts';
 import type { KnownItems } from './known-items.ts';
-import { findAccountErrors, findIdentityErrors } from './report-errors.ts';
+import { findAccountErrors, findIdentityErrors, type AccountError } from './report-errors.ts';
 
 export interface DetectionInput {
   snapshot: MonitoredSnapshot;
@@ -30,14 +35,20 @@ export function detectFindings(input: DetectionInput): Finding[] {
   const errors = [...accountErrors, ...findIdentityErrors(snapshot.identity, borrower)];
   if (input.isBaseline) return errors;
 
-  const duplicateIds = new Set(
-    accountErrors.filter(({ cause }) => cause === 'duplicate-account').map(({ item }) => item.id),
-  );
+  // A duplicate is not another account, and a late payment before opening is already an error.
+  const getErrorIds = (cause: AccountError['cause']): Set<string> =>
+    new Set(accountErrors.filter((error) => error.cause === cause).map(({ item }) => item.id));
+  const duplicateIds = getErrorIds('duplicate-account');
+  const misdatedIds = getErrorIds('late-before-opening');
   const originalAccounts = accounts.filter(({ id }) => !duplicateIds.has(id));
   return [
-    ...findAccountChanges(originalAccounts, knownItems),
+    ...findNewAccounts(originalAccounts, knownItems),
     ...findNewEnquiries(input.newEnquiries, accounts),
     ...findNewContacts(snapshot.identity, borrower.mobile, knownItems),
+    ...findNewLatePayments(
+      originalAccounts.filter(({ id }) => !misdatedIds.has(id)),
+      knownItems,
+    ),
     ...errors,
   ];
 }

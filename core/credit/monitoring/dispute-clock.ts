@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween, type Day } from '../../calendar.ts';
+import { OMBUDSMAN_WINDOW_DAYS } from '../../complaints.ts';
 import type { Correction } from './correction.ts';
 
 export const DISPUTE_STATUSES = ['raised', 'with-bureau', 'resolved', 'rejected'] as const;
@@ -10,7 +11,6 @@ export function isDisputeOpen({ status }: { status: DisputeStatus }): boolean {
 
 export const RESOLUTION_DAYS = 30;
 export const COMPENSATION_PER_DAY = 100;
-export const OMBUDSMAN_WINDOW_DAYS = 90;
 
 export interface DisputeClock {
   /** The last day on which the bureau can answer without owing compensation. */

@@ -12,6 +12,11 @@ export const DISPUTE_REASONS = [
 ] as const;
 export type DisputeReason = (typeof DISPUTE_REASONS)[number];
 
+export interface DisputedItem {
+  reason: DisputeReason;
+  item: ReportItem;
+}
+
 /** Leaves out a reason that the report already agrees with. */
 export function listDisputeReasons(item: ReportItem): DisputeReason[] {
   switch (item.kind) {

@@ -1,6 +1,6 @@
 import type { Day } from '../../calendar.ts';
-import type { DisputeReason } from './dispute-reasons.ts';
-import type { ReportItem } from './items.ts';
+import type { DisputedItem, DisputeReason } from './dispute-reasons.ts';
+import { getLateMonths, type ReportItem } from './items.ts';
 
 export const ALERT_KINDS = [
   'new-enquiry',
@@ -48,12 +48,6 @@ export const OWNERSHIP_CAUSES = ALERT_CAUSES.filter(
   (cause) => CAUSE_RULES[cause].disputeReason === 'not-mine',
 );
 
-/** The causes that a dispute answers. An item that is not the borrower's is wrong in every way. */
-export function listCoveredCauses(reason: DisputeReason): AlertCause[] {
-  if (reason === 'not-mine') return ALERT_CAUSES;
-  return ALERT_CAUSES.filter((cause) => CAUSE_RULES[cause].disputeReason === reason);
-}
-
 /** Something in a report that deserves one alert. */
 export interface Finding {
   cause: AlertCause;
@@ -66,4 +60,12 @@ export interface Finding {
 export function getOccurrenceDay({ cause, item }: Finding): Day | null {
   if (item.kind === 'enquiry') return item.date;
   return item.kind === 'account' && cause === 'new-account' ? item.openedOn : null;
+}
+
+/** Whether a dispute of the finding's item answers it. Denying the item answers every finding. */
+export function isCoveredByDispute({ cause, item }: Finding, dispute: DisputedItem): boolean {
+  if (dispute.reason === 'not-mine') return true;
+  if (dispute.reason !== CAUSE_RULES[cause].disputeReason) return false;
+  if (cause !== 'newly-late') return true;
+  return getLateMonths(item).some((month) => getLateMonths(dispute.item).includes(month));
 }

@@ -77,3 +77,7 @@ export function toAccountItem(
 export function toEnquiryItem(enquiry: ReportEnquiry): EnquiryItem {
   return enquiryItemSchema.parse({ ...enquiry, kind: 'enquiry' });
 }
+
+export function getLateMonths(item: ReportItem): Month[] {
+  return item.kind === 'account' ? item.lateMonths : [];
+}

@@ -8,8 +8,7 @@ const TITLES = new Set([
 const MOHAMMED_SPELLING = /^(MD|MOHD|M[OU]HAMM?[AE]D)$/;
 /** "Son of", "daughter of", "wife of" or "care of", and the relative's name after it. */
 const RELATIVE_SUFFIX = /\s[SDWC]\s?\/\s?O\b.*$/i;
-/** Initials written together: two letters (AK), or more without a vowel (VVS). */
-const JOINED_INITIALS = /^([A-Z]{2}|[^AEIOU]{3,4})$/;
+const MAX_JOINED_INITIAL_COUNT = 4;
 
 function splitName(name: string): string[] {
   const words = splitWords(name.replace(RELATIVE_SUFFIX, ''))
@@ -30,28 +29,32 @@ function joinCompoundWords(words: string[], otherWords: string[]): string[] {
   return joinedWords;
 }
 
-function listUnsharedWords(words: string[], otherWords: string[]): string[] {
-  return words
-    .filter((word) => !otherWords.includes(word))
-    .flatMap((word) => (JOINED_INITIALS.test(word) ? word.split('') : word));
+/** One letter, consonants alone (RK), or the first letters of `otherWords` (APJ). */
+function isInitials(word: string, otherWords: string[]): boolean {
+  if (word.length > MAX_JOINED_INITIAL_COUNT) return false;
+  const abbreviatesOtherWords = word
+    .split('')
+    .every((letter) => otherWords.some((other) => other.startsWith(letter)));
+  return word.length === 1 || !/[AEIOU]/.test(word) || abbreviatesOtherWords;
 }
 
-function isEachAbbreviated(words: string[], otherWords: string[]): boolean {
-  return words.every((word) => otherWords.some((other) => word === other[0] || other === word[0]));
+function hasUnsharedWord(words: string[], otherWords: string[]): boolean {
+  const otherInitials = otherWords.filter((word) => isInitials(word, words)).join('');
+  return words.some(
+    (word) =>
+      !otherWords.includes(word) &&
+      !isInitials(word, otherWords) &&
+      !otherInitials.includes(word.charAt(0)),
+  );
 }
 
 /**
- * Order, initials, titles and a word that only one name has are not differences. Names in
- * different scripts cannot be compared, so they do not differ either.
+ * Two names differ only when each has a word that the other neither has nor abbreviates. A name
+ * in another script has no Latin word to compare, so it does not differ.
  */
 export function isSameName(firstName: string, secondName: string): boolean {
   const firstWords = joinCompoundWords(splitName(firstName), splitName(secondName));
   const secondWords = joinCompoundWords(splitName(secondName), firstWords);
   if (firstWords.join('') === secondWords.join('')) return true;
-  const firstRemainder = listUnsharedWords(firstWords, secondWords);
-  const secondRemainder = listUnsharedWords(secondWords, firstWords);
-  return (
-    isEachAbbreviated(firstRemainder, secondRemainder) ||
-    isEachAbbreviated(secondRemainder, firstRemainder)
-  );
+  return !hasUnsharedWord(firstWords, secondWords) || !hasUnsharedWord(secondWords, firstWords);
 }

@@ -1,4 +1,5 @@
 import { countDaysBetween, type Day } from '../../calendar.ts';
+import { isCard } from '../codes.ts';
 import { getOccurrenceDay, type Finding } from './findings.ts';
 import { isSameLender } from './lender-names.ts';
 
@@ -19,6 +20,8 @@ function canFollow(finding: Finding, application: OwnApplication): boolean {
   const day = getOccurrenceDay(finding);
   if (day === null || !('lender' in item)) return false;
   if (item.kind === 'account' && !application.isApproved) return false;
+  if (isCard({ typeCode: item.kind === 'account' ? item.typeCode : item.purposeCode }))
+    return false;
   const dayCount = countDaysBetween(application.appliedOn, day);
   return (
     dayCount >= 0 &&

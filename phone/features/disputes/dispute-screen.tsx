@@ -34,7 +34,7 @@ function DisputeContent({ dispute, today }: { dispute: Dispute; today: Day }): R
         <Button
           variant="secondary"
           label={t('disputeAgain')}
-          onPress={() => openNewDispute(dispute.item)}
+          onPress={() => openNewDispute(dispute.item, dispute.reason)}
         />
       )}
       <OmbudsmanCard dispute={dispute} />

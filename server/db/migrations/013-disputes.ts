@@ -17,12 +17,14 @@ export const disputesMigration = `
     correction text check (correction in ('corrected', 'not-corrected', 'unclear')),
     "correctionCheckedOn" date check (("correctionCheckedOn" is null) = (correction is null)),
     "isOverdueNotified" boolean not null default false,
+    "isReportDeleted" boolean not null default false,
     version integer not null default 1
   );
   create index on disputes ("userId", "raisedAt");
   create unique index on disputes ("userId", "itemId") where "closedOn" is null;
   create index on disputes (status, "raisedAt", id) where "closedOn" is null;
   create index on disputes ("receivedOn") where "closedOn" is null and not "isOverdueNotified";
+  create index on disputes ("closedOn") where "isReportDeleted";
 
   create table dispute_proofs (
     "fileId" uuid primary key references files,

@@ -30,6 +30,8 @@ export interface DisputesTables {
     /** The pull that first gave the present `correction`. */
     correctionCheckedOn: Day | null;
     isOverdueNotified: Generated<boolean>;
+    /** The dispute outlived the reports in which `itemId` has a meaning. */
+    isReportDeleted: Generated<boolean>;
     version: Generated<number>;
   };
   dispute_proofs: { fileId: string; disputeId: string; uploadedAt: Timestamp };

@@ -6,29 +6,24 @@ import { ApiError } from '@app/core/api/errors.ts';
 import { isDisputeOpen } from '@app/core/credit/monitoring/dispute-clock.ts';
 import {
   CAUSE_RULES,
-  listCoveredCauses,
+  isCoveredByDispute,
   OWNERSHIP_CAUSES,
   type AlertStatus,
 } from '@app/core/credit/monitoring/findings.ts';
+import { getLateMonths } from '@app/core/credit/monitoring/items.ts';
 import type { Context } from '../../context.ts';
-import {
-  cancelDispute,
-  getItemId,
-  listOpenDisputes,
-  raiseDispute,
-  type OpenDispute,
-} from '../disputes/service.ts';
+import { cancelDispute, getItemId, listOpenDisputes, raiseDispute } from '../disputes/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { findLatestSnapshot } from '../report/service.ts';
-import { getAlert } from './queries.ts';
+import { decryptItem, getAlert, ITEM_BASE64 } from './queries.ts';
 
-async function findOpenDispute(
-  context: Context,
-  userId: string,
-  itemId: string,
-): Promise<OpenDispute | undefined> {
-  const openDisputes = await listOpenDisputes(context, userId);
-  return openDisputes.find((dispute) => dispute.itemId === itemId);
+async function saveAnswer(
+  { db }: Context,
+  alertId: string,
+  status: AlertStatus,
+  disputeId: string | null,
+): Promise<void> {
+  await db.updateTable('alerts').set({ status, disputeId }).where('id', '=', alertId).execute();
 }
 
 async function saveMark(
@@ -44,8 +39,10 @@ async function saveMark(
       .execute();
     return;
   }
-  const openDispute = await findOpenDispute(context, userId, itemId);
-  if (openDispute?.reason === 'not-mine') throw new ApiError('item-disputed-as-not-mine');
+  const openDisputes = await listOpenDisputes(context, userId);
+  if (openDisputes.some((dispute) => dispute.itemId === itemId && dispute.reason === 'not-mine')) {
+    throw new ApiError('item-disputed-as-not-mine');
+  }
   await context.db
     .insertInto('own_report_items')
     .values({ userId, itemId })
@@ -81,17 +78,19 @@ export async function disputeItem(
   input: DisputeInput,
 ): Promise<string> {
   await lockBorrower(context, userId);
-  const { id, itemId, reason } = await raiseDispute(context, userId, input);
-  if (reason === 'not-mine') await saveMark(context, userId, itemId, false);
-  await context.db
-    .updateTable('alerts')
-    .set({ status: 'disputed', disputeId: id })
-    .where((eb) => eb.and({ userId, itemId, isCleared: false }))
-    .where((eb) => eb('cause', '=', eb.fn.any(eb.val(listCoveredCauses(reason)))))
-    // An earlier run of late payments that the borrower confirmed stays confirmed.
-    .where((eb) => eb('occurrence', '=', '').or('status', '=', 'open'))
+  const dispute = await raiseDispute(context, userId, input);
+  if (dispute.reason === 'not-mine') await saveMark(context, userId, dispute.itemId, false);
+  const itemAlerts = await context.db
+    .selectFrom('alerts')
+    .select(['id', 'cause', ITEM_BASE64])
+    .where((eb) => eb.and({ userId, itemId: dispute.itemId, isCleared: false }))
     .execute();
-  return id;
+  for (const alert of itemAlerts) {
+    if (isCoveredByDispute({ cause: alert.cause, item: decryptItem(context, alert) }, dispute)) {
+      await saveAnswer(context, alert.id, 'disputed', dispute.id);
+    }
+  }
+  return dispute.id;
 }
 
 /** Cancels an unfiled dispute and reopens the alerts that it answered. */
@@ -109,11 +108,6 @@ export async function cancelItemDispute(
   await cancelDispute(context, userId, disputeId);
 }
 
-function toDisputeInput({ cause, item }: Alert): DisputeInput {
-  const lateMonths = item.kind === 'account' ? item.lateMonths : undefined;
-  return { item, reason: CAUSE_RULES[cause].disputeReason, lateMonths };
-}
-
 export async function answerAlert(
   context: Context,
   userId: string,
@@ -124,18 +118,13 @@ export async function answerAlert(
   const alert = await getAlert(context, userId, alertId);
   if (alert.status === status) return alert;
 
-  if (alert.dispute && isDisputeOpen(alert.dispute)) {
-    await cancelItemDispute(context, userId, alert.dispute.id);
+  const { cause, item, dispute } = alert;
+  if (dispute && isDisputeOpen(dispute)) await cancelItemDispute(context, userId, dispute.id);
+  if (OWNERSHIP_CAUSES.includes(cause)) {
+    await saveMark(context, userId, getItemId(context, item), status === 'confirmed');
   }
-  if (OWNERSHIP_CAUSES.includes(alert.cause)) {
-    await saveMark(context, userId, getItemId(context, alert.item), status === 'confirmed');
-  }
-  const disputeId =
-    status === 'disputed' ? await disputeItem(context, userId, toDisputeInput(alert)) : null;
-  await context.db
-    .updateTable('alerts')
-    .set({ status, disputeId })
-    .where('id', '=', alertId)
-    .execute();
+  const input = { item, reason: CAUSE_RULES[cause].disputeReason, lateMonths: getLateMonths(item) };
+  const disputeId = status === 'disputed' ? await disputeItem(context, userId, input) : null;
+  await saveAnswer(context, alertId, status, disputeId);
   return getAlert(context, userId, alertId);
 }

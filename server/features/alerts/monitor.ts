@@ -3,28 +3,24 @@ import { findClosureMismatches } from '@app/core/credit/monitoring/claims.ts';
 import { checkCorrection } from '@app/core/credit/monitoring/correction.ts';
 import { detectFindings } from '@app/core/credit/monitoring/detect.ts';
 import { CAUSE_RULES, type Finding } from '@app/core/credit/monitoring/findings.ts';
-import {
-  extendKnownItems,
-  NO_KNOWN_ITEMS,
-  type KnownItems,
-} from '@app/core/credit/monitoring/known-items.ts';
+import { extendKnownItems, NO_KNOWN_ITEMS } from '@app/core/credit/monitoring/known-items.ts';
 import { runInTransaction, type Context } from '../../context.ts';
 import { deleteMatchedClaims, recheckClaims } from '../closed-loans/service.ts';
-import { checkDisputedItems, deleteDisputes, getItemId } from '../disputes/service.ts';
+import { checkDisputedItems, deleteClosedDisputes, getItemId } from '../disputes/service.ts';
 import { sendNotification } from '../notifications/service.ts';
 import type { SnapshotEvent } from '../report/service.ts';
 import { decryptItem } from './queries.ts';
 import { insertAlerts, notifyOfAlerts } from './raise.ts';
 import { loadMonitoringState, saveKnownItems, type StoredAlert } from './state.ts';
 
-/** Deletes what monitoring derived from the borrower's reports, proof files included. */
+/** Deletes what monitoring derived from the borrower's reports, except their open disputes. */
 export function deleteMonitoringData(context: Context, userId: string): Promise<void> {
   return runInTransaction(context, async (context) => {
     for (const table of ['alerts', 'own_report_items', 'known_report_items'] as const) {
       await context.db.deleteFrom(table).where('userId', '=', userId).execute();
     }
     await deleteMatchedClaims(context, userId);
-    await deleteDisputes(context, userId);
+    await deleteClosedDisputes(context, userId);
   });
 }
 
@@ -98,10 +94,12 @@ export async function monitorSnapshot(context: Context, event: SnapshotEvent): P
     await deleteMonitoringData(context, userId);
     state = await loadMonitoringState(context, userId);
   }
-  const knownItems: KnownItems = state.knownItems ?? NO_KNOWN_ITEMS;
+  const claims = state.hasClaims ? await recheckClaims(context, userId, snapshot) : [];
+  // The empty report of "no record found" is not evidence that anything was corrected.
+  if (!snapshot.hasBureauRecord) return;
 
   if (state.hasDisputes) await checkDisputedItems(context, event);
-  const claims = state.hasClaims ? await recheckClaims(context, userId, snapshot) : [];
+  const knownItems = state.knownItems ?? NO_KNOWN_ITEMS;
   const findings = [
     ...detectFindings({
       snapshot,

@@ -4,7 +4,7 @@ import { toDay } from '@app/core/calendar.ts';
 import { findClosureMismatches } from '@app/core/credit/monitoring/claims.ts';
 import {
   getOccurrenceDay,
-  listCoveredCauses,
+  isCoveredByDispute,
   type Finding,
 } from '@app/core/credit/monitoring/findings.ts';
 import {
@@ -50,7 +50,7 @@ export async function insertAlerts(
     const id = randomUUID();
     const itemId = getItemId(context, item);
     const dispute = openDisputes.find(
-      (dispute) => dispute.itemId === itemId && listCoveredCauses(dispute.reason).includes(cause),
+      (dispute) => dispute.itemId === itemId && isCoveredByDispute(finding, dispute),
     );
     return {
       id,

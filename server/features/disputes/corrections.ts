@@ -18,6 +18,7 @@ export async function checkDisputedItems(
     .distinctOn(['itemId', 'reason'])
     .select(['id', 'reason', 'status', 'closedOn', 'correction', 'detailsEncrypted'])
     .where('userId', '=', userId)
+    .where('isReportDeleted', 'is', false)
     .orderBy('itemId')
     .orderBy('reason')
     .orderBy('closedOn', (order) => order.desc().nullsFirst())

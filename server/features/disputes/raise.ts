@@ -3,18 +3,18 @@ import type { DisputeDetails, DisputeInput } from '@app/core/api/disputes.ts';
 import { ApiError } from '@app/core/api/errors.ts';
 import {
   listDisputeReasons,
-  type DisputeReason,
+  type DisputedItem,
 } from '@app/core/credit/monitoring/dispute-reasons.ts';
 import { findReportItem, type ItemReference } from '@app/core/credit/monitoring/find-item.ts';
 import type { ReportItem } from '@app/core/credit/monitoring/items.ts';
 import { getNow, type Context } from '../../context.ts';
 import { findLatestSnapshotWithIdentity } from '../report/service.ts';
+import { decryptDetails } from './queries.ts';
 import { deleteProofs, lockOpenDispute } from './store.ts';
 
-export interface OpenDispute {
+export interface OpenDispute extends DisputedItem {
   id: string;
   itemId: string;
-  reason: DisputeReason;
 }
 
 /** An identity item has no id of its own, and its value must not be stored in the clear. */
@@ -22,13 +22,14 @@ export function getItemId({ keyring }: Context, item: ItemReference): string {
   return 'id' in item ? item.id : keyring.hash(`report-${item.kind}`, item.value);
 }
 
-export function listOpenDisputes({ db }: Context, userId: string): Promise<OpenDispute[]> {
-  return db
+export async function listOpenDisputes(context: Context, userId: string): Promise<OpenDispute[]> {
+  const rows = await context.db
     .selectFrom('disputes')
-    .select(['id', 'itemId', 'reason'])
+    .select(['id', 'itemId', 'reason', 'detailsEncrypted'])
     .where('userId', '=', userId)
     .where('closedOn', 'is', null)
     .execute();
+  return rows.map((row) => ({ ...row, item: decryptDetails(context, row).item }));
 }
 
 function narrowToDisputedMonths(
@@ -60,7 +61,7 @@ export async function raiseDispute(
     controlNumber: snapshot.report.controlNumber,
     reportPulledOn: snapshot.pulledOn,
   };
-  return context.db
+  const dispute = await context.db
     .insertInto('disputes')
     .values({
       id,
@@ -77,6 +78,7 @@ export async function raiseDispute(
     .onConflict((conflict) => conflict.doNothing())
     .returning(['id', 'itemId', 'reason'])
     .executeTakeFirstOrThrow(() => new ApiError('dispute-already-open'));
+  return { ...dispute, item };
 }
 
 /** Call it in a transaction. A dispute that never reached the bureau leaves no record. */

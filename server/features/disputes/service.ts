@@ -8,5 +8,5 @@ export {
   raiseDispute,
   type OpenDispute,
 } from './raise.ts';
+export { deleteClosedDisputes } from './retention.ts';
 export { recordStaffFiling, rejectDispute, resolveDispute } from './staff-actions.ts';
-export { deleteDisputes } from './store.ts';

@@ -21,12 +21,10 @@ export async function lockOpenDispute(
 
 export async function deleteProofs(
   context: Context,
-  filter: { disputeId: string; fileId?: string } | { userId: string },
+  filter: { disputeId: string; fileId?: string },
 ): Promise<void> {
   const proofs = await context.db
     .deleteFrom('dispute_proofs')
-    .using('disputes')
-    .whereRef('disputes.id', '=', 'disputeId')
     .where((eb) => eb.and(filter))
     .returning('fileId')
     .execute();
@@ -48,9 +46,4 @@ export async function updateDispute(
     .where('id', '=', disputeId)
     .execute();
   if (changes.closedOn) await deleteProofs(context, { disputeId });
-}
-
-export async function deleteDisputes(context: Context, userId: string): Promise<void> {
-  await deleteProofs(context, { userId });
-  await context.db.deleteFrom('disputes').where('userId', '=', userId).execute();
 }

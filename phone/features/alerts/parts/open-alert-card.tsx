@@ -57,7 +57,7 @@ export function OpenAlertCard({ alert }: { alert: Alert }): ReactNode {
       <Stack gap="xs">
         <ItemName item={item} />
         <ItemFacts item={item} fields={FIELDS_BY_CAUSE[cause] ?? []} />
-        {claimedClosedOn !== null && (
+        {cause === 'closure-mismatch' && claimedClosedOn !== null && (
           <Caption>{t('claimedClosedOn', { day: claimedClosedOn })}</Caption>
         )}
       </Stack>

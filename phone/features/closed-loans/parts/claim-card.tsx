@@ -102,7 +102,7 @@ export function ClaimCard({ claim, nextCheckOn }: ClaimCardProps): ReactNode {
       {canDispute && (
         <ActionRow
           label={t('alerts:item.dispute')}
-          onPress={() => openNewDispute({ kind: 'account', id: accountId })}
+          onPress={() => openNewDispute({ kind: 'account', id: accountId }, 'already-closed')}
         />
       )}
       {openDisputeId !== null && (

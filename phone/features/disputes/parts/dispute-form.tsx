@@ -3,7 +3,7 @@ import type { Month } from '@app/core/calendar.ts';
 import { listDisputeReasons } from '@app/core/credit/monitoring/dispute-reasons.ts';
 import type { ReportItem } from '@app/core/credit/monitoring/items.ts';
 import { formatMonth } from '@app/core/text/format.ts';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -66,10 +66,13 @@ function MonthChecklist({
 
 export function DisputeForm({ item }: { item: ReportItem }): ReactNode {
   const { t } = useTranslation('disputes');
+  const params = useLocalSearchParams<{ reason?: string }>();
+  const reasons = listDisputeReasons(item);
+  const defaultReason = reasons.find((reason) => reason === params.reason || reasons.length === 1);
   const mutation = useApiMutation(disputesApi.raiseDispute);
   const form = useSchemaForm({
     schema: disputeFormSchema,
-    defaultValues: { lateMonths: [], note: '' },
+    defaultValues: { reason: defaultReason, lateMonths: [], note: '' },
     async onSubmit(values) {
       const dispute = await mutation.mutateAsync({ body: { ...values, item } });
       router.replace(`/disputes/${dispute.id}`);
@@ -83,7 +86,7 @@ export function DisputeForm({ item }: { item: ReportItem }): ReactNode {
         control={form.control}
         name="reason"
         label={t('form.reason')}
-        options={listDisputeReasons(item).map((value) => ({ value, label: t(`reasons.${value}`) }))}
+        options={reasons.map((value) => ({ value, label: t(`reasons.${value}`) }))}
       />
       {reason === 'paid-on-time' && item.kind === 'account' && (
         <Controller

@@ -1,10 +1,12 @@
 import type { Dispute } from '@app/core/api/disputes.ts';
 import { RBI_OMBUDSMAN } from '@app/core/complaints.ts';
 import { findDefraudedLender } from '@app/core/credit/monitoring/dispute-reasons.ts';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Card, Heading, Stack } from '../../../ui/index.ts';
-import { ExternalLink } from './external-link.tsx';
+import { ExternalLinkRow } from '../../complaints/parts/external-link-row.tsx';
 import { LetterButton } from './letter-button.tsx';
 
 export function FraudCard({ dispute: { id, reason, item } }: { dispute: Dispute }): ReactNode {
@@ -15,8 +17,12 @@ export function FraudCard({ dispute: { id, reason, item } }: { dispute: Dispute 
       <Heading>{t('fraud.title')}</Heading>
       <Caption>{t('fraud.description')}</Caption>
       <Stack gap="none">
-        <ExternalLink label={t('fraud.helpline')} url="tel:1930" />
-        <ExternalLink label={t('fraud.website')} url="https://cybercrime.gov.in" />
+        <ExternalLinkRow icon={Phone} label={t('fraud.helpline')} url="tel:1930" />
+        <ExternalLinkRow
+          icon={ExternalLink}
+          label={t('fraud.website')}
+          url="https://cybercrime.gov.in"
+        />
       </Stack>
       {findDefraudedLender(reason, item) !== null && (
         <LetterButton disputeId={id} recipient="lender" label={t('fraud.letter')} />
@@ -35,8 +41,16 @@ export function OmbudsmanCard({ dispute: { ombudsman } }: { dispute: Dispute }):
       <Heading>{t('ombudsman.title')}</Heading>
       <Caption>{t('ombudsman.description', { day })}</Caption>
       <Stack gap="none">
-        <ExternalLink label={t('ombudsman.website')} url={`https://${RBI_OMBUDSMAN.host}`} />
-        <ExternalLink label={t('ombudsman.helpline')} url={`tel:${RBI_OMBUDSMAN.phone}`} />
+        <ExternalLinkRow
+          icon={ExternalLink}
+          label={t('ombudsman.website')}
+          url={`https://${RBI_OMBUDSMAN.host}`}
+        />
+        <ExternalLinkRow
+          icon={Phone}
+          label={t('ombudsman.helpline')}
+          url={`tel:${RBI_OMBUDSMAN.phone}`}
+        />
       </Stack>
     </Card>
   );

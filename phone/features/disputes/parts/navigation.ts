@@ -1,3 +1,4 @@
+import type { DisputeReason } from '@app/core/credit/monitoring/dispute-reasons.ts';
 import type { ItemReference } from '@app/core/credit/monitoring/find-item.ts';
 import { router } from 'expo-router';
 
@@ -19,8 +20,11 @@ export function openDispute(disputeId: string): void {
   router.push(`/disputes/${disputeId}`);
 }
 
-export function openNewDispute(item: ItemReference): void {
-  const params = { [PARAM_BY_KIND[item.kind]]: 'id' in item ? item.id : item.value };
+export function openNewDispute(item: ItemReference, reason?: DisputeReason): void {
+  const params = {
+    [PARAM_BY_KIND[item.kind]]: 'id' in item ? item.id : item.value,
+    ...(reason && { reason }),
+  };
   router.push({ pathname: '/disputes/new', params });
 }
 

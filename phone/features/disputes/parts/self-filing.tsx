@@ -1,5 +1,6 @@
 import { disputesApi, filingSchema, type Dispute } from '@app/core/api/disputes.ts';
 import type { Day } from '@app/core/calendar.ts';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/use-api-mutation.ts';
@@ -19,7 +20,7 @@ import {
   useOpenState,
   useSchemaForm,
 } from '../../../ui/index.ts';
-import { ExternalLink } from './external-link.tsx';
+import { ExternalLinkRow } from '../../complaints/parts/external-link-row.tsx';
 import { LetterButton } from './letter-button.tsx';
 
 interface SelfFilingProps {
@@ -101,7 +102,11 @@ export function SelfFilingCard({ dispute, today }: SelfFilingProps): ReactNode {
       <Caption>{t('selfFiling.description')}</Caption>
       <LetterButton disputeId={dispute.id} recipient="bureau" label={t('selfFiling.letter')} />
       <Stack gap="none">
-        <ExternalLink label={t('selfFiling.website')} url="https://www.cibil.com" />
+        <ExternalLinkRow
+          icon={ExternalLink}
+          label={t('selfFiling.website')}
+          url="https://www.cibil.com"
+        />
         <FilingAction dispute={dispute} today={today} />
       </Stack>
     </Card>
