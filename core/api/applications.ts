@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { APPLICATION_STATUSES } from '../applications/status.ts';
 import { lenderDetailsSchema } from '../offers/catalogue.ts';
+import { offerTermsSchema } from '../offers/terms.ts';
 import { documentKindSchema } from './documents.ts';
 import { defineEndpoint, emptyResponseSchema } from './endpoint.ts';
 import { createParagraphField, daySchema, idSchema, timestampSchema } from './fields.ts';
@@ -63,16 +64,12 @@ export type ApplicationSummary = z.infer<typeof applicationSummarySchema>;
 /** The active applications, newest first. */
 export const homeApplicationsSchema = z.array(applicationSummarySchema);
 
-export const offerFiguresSchema = z.object({
+export const offerFiguresSchema = offerTermsSchema.extend({
   id: idSchema,
-  amount: z.number(),
-  tenureMonths: z.number(),
-  ratePa: z.number(),
   emi: z.number(),
   apr: z.number(),
   totalCost: z.number(),
   netDisbursed: z.number(),
-  validUntil: daySchema,
 });
 export type OfferFigures = z.infer<typeof offerFiguresSchema>;
 

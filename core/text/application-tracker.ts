@@ -81,16 +81,19 @@ export const applicationTrackerText = defineText({
       detail:
         'Valid until {{day, day}}. You do not have to take it. Read its new Key Facts Statement first, as other terms can differ too.',
       expired: 'This offer expired on {{day, day}}.',
+      dearer: 'Its APR is higher, so each rupee you borrow costs more a year.',
       open: 'See the new offer',
     },
     figures: {
       amount: 'Loan amount',
       tenureMonths: 'Months',
-      ratePa: 'Rate a year',
+      ratePa: 'Yearly interest rate',
       emi: 'EMI',
       apr: 'APR',
       netDisbursed: 'You receive',
       totalCost: 'Total cost',
+      latePayment: 'Late payment',
+      foreclosure: 'Closing early',
     },
     disbursal: {
       paidOn: 'Paid out on {{day, day}}',
@@ -100,10 +103,10 @@ export const applicationTrackerText = defineText({
         'The lender paid this out after the application had ended. If you do not want the loan, tell the lender now.',
       amountDiffers:
         'Your Key Facts Statement says you receive {{netDisbursed, rupees}}. Ask the lender about the difference. Our staff have been told.',
-      coolingOffOpen: 'You can change your mind until {{day, day}}',
+      coolingOffOpen: 'You can change your mind until {{day, shortday}}',
       coolingOffLastDay: 'Today is the last day to change your mind',
       coolingOffSteps:
-        'Call or write to the lender with reference {{reference}} and say you are leaving in the cooling-off period. You repay {{amount, rupees}} and its cost for the days you had it, with no penalty. The lender may keep the processing fee.',
+        'Contact the lender’s grievance officer, below, with reference {{reference}} and say you are leaving in the cooling-off period. You repay {{amount, rupees}} and its cost for the days you had it, with no penalty. The lender may keep the processing fee.',
       coolingOffEnded: 'The cooling-off period ended on {{day, day}}.',
       schedule: 'Repayment schedule',
       scheduleNote:
@@ -184,7 +187,7 @@ export const applicationTrackerText = defineText({
       kyc: { title: 'अब केवाईसी पूरी करें', detail: 'लेंडर को आपकी पहचान पक्की करनी है।' },
       mandate: { title: 'अब ऑटो-पे चालू करें', detail: 'इससे लेंडर हर किस्त आपके बैंक खाते से ले सकेगा।' },
       'e-sign': {
-        title: 'अब एग्रीमेंट पर साइन करें',
+        title: 'अब समझौते पर साइन करें',
         detail: 'साइन करने से पहले इसे अपने मुख्य तथ्य विवरण से मिला लें।',
       },
       open: '{{host}} पर आगे बढ़ें',
@@ -196,16 +199,19 @@ export const applicationTrackerText = defineText({
       detail:
         '{{day, day}} तक मान्य। इसे लेना ज़रूरी नहीं है। पहले इसका नया मुख्य तथ्य विवरण पढ़ें, क्योंकि बाकी शर्तें भी अलग हो सकती हैं।',
       expired: 'यह ऑफ़र {{day, day}} को खत्म हो गया।',
+      dearer: 'इसका एपीआर ज़्यादा है, यानी उधार के हर रुपये पर साल भर का खर्च ज़्यादा होगा।',
       open: 'नया ऑफ़र देखें',
     },
     figures: {
-      amount: 'लोन की रकम',
+      amount: 'लोन की राशि',
       tenureMonths: 'महीने',
-      ratePa: 'सालाना दर',
+      ratePa: 'सालाना ब्याज दर',
       emi: 'किस्त',
       apr: 'एपीआर',
       netDisbursed: 'आपको मिलेंगे',
       totalCost: 'कुल लागत',
+      latePayment: 'देर से भुगतान',
+      foreclosure: 'समय से पहले बंद करना',
     },
     disbursal: {
       paidOn: '{{day, day}} को भेजे गए',
@@ -214,10 +220,10 @@ export const applicationTrackerText = defineText({
       afterClose: 'लेंडर ने यह रकम आवेदन बंद होने के बाद भेजी है। लोन नहीं चाहिए तो अभी लेंडर को बताएँ।',
       amountDiffers:
         'आपके मुख्य तथ्य विवरण के हिसाब से आपको {{netDisbursed, rupees}} मिलने थे। फ़र्क के बारे में लेंडर से पूछें। हमारी टीम को बता दिया गया है।',
-      coolingOffOpen: 'आप {{day, day}} तक फ़ैसला बदल सकते हैं',
+      coolingOffOpen: 'आप {{day, shortday}} तक फ़ैसला बदल सकते हैं',
       coolingOffLastDay: 'फ़ैसला बदलने का आज आखिरी दिन है',
       coolingOffSteps:
-        'संदर्भ {{reference}} के साथ लेंडर को फ़ोन करें या लिखें कि आप कूलिंग-ऑफ़ अवधि में लोन छोड़ रहे हैं। आपको {{amount, rupees}} और उतने दिनों का खर्च लौटाना होगा, कोई जुर्माना नहीं लगेगा। लेंडर प्रोसेसिंग शुल्क रख सकता है।',
+        'संदर्भ {{reference}} के साथ नीचे दिए लेंडर के शिकायत अधिकारी को बताएँ कि आप कूलिंग-ऑफ़ अवधि में लोन छोड़ रहे हैं। आपको {{amount, rupees}} और उतने दिनों का खर्च लौटाना होगा, कोई जुर्माना नहीं लगेगा। लेंडर प्रोसेसिंग शुल्क रख सकता है।',
       coolingOffEnded: 'कूलिंग-ऑफ़ अवधि {{day, day}} को खत्म हो गई।',
       schedule: 'किस्तों की सूची',
       scheduleNote:
@@ -225,7 +231,7 @@ export const applicationTrackerText = defineText({
     },
     links: {
       kfs: 'मुख्य तथ्य विवरण',
-      agreement: 'लोन एग्रीमेंट',
+      agreement: 'लोन समझौता',
       asAgreed: 'जिस पर आपने {{day, day}} को सहमति दी',
       complain: 'इस लेंडर की शिकायत करें',
     },

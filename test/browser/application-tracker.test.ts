@@ -56,7 +56,8 @@ test('a disbursal shows the amount, the cooling-off deadline and the schedule', 
   await waitForText(page, 'Paid out on 12 Jan 2027');
   await waitForText(page, 'You can change your mind until 15 Jan 2027');
   await getButton(page, 'Repayment schedule').click();
-  await waitForText(page, /Jan 2030/);
+  await waitForText(page, '36 EMIs of ₹6,667, starting 11 Feb 2027');
+  await waitForText(page, /^2030$/);
 });
 
 test('the list shows past and active applications', async () => {

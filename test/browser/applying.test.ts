@@ -47,7 +47,8 @@ test('acceptance check 10: an application under review is withdrawn, and another
 
 test('the consent lists what the lender gets and warns of the enquiry', async () => {
   const { page } = await openOfferDetail();
-  await waitForText(page, /^Name · Mobile number · Date of birth · PAN · .* · Address proof$/);
+  await waitForText(page, /^Your name, mobile number, date of birth, PAN, .*, monthly income\.$/);
+  await waitForText(page, 'Your documents: PAN card, address proof.');
   await waitForText(page, 'That adds an enquiry');
 });
 

@@ -1,10 +1,6 @@
 // The endings that are ours and not the lender's: withdrawal and expiry.
 import { ApiError } from '@app/core/api/errors.ts';
-import {
-  ACTIVE_STATUSES,
-  APPLICATION_EXPIRY_DAYS,
-  isLegalMove,
-} from '@app/core/applications/status.ts';
+import { APPLICATION_EXPIRY_DAYS, isLegalMove } from '@app/core/applications/status.ts';
 import { DAY_MS } from '@app/core/calendar.ts';
 import { runInTransaction, type Context } from '../../context.ts';
 import { hasConsent, withdrawConsent } from '../consents/service.ts';
@@ -12,6 +8,7 @@ import { lockBorrower } from '../profile/service.ts';
 import { enqueueDelivery, setDeliveryStatus, wasApplicationAttempted } from './outbox.ts';
 import {
   getConsentScope,
+  HAS_ACTIVE_STATUS,
   lockApplication,
   moveApplication,
   notifyBorrower,
@@ -109,7 +106,7 @@ export async function expireApplications(context: Context): Promise<void> {
     keys = await context.db
       .selectFrom('applications')
       .select('id')
-      .where('status', 'in', ACTIVE_STATUSES)
+      .where(HAS_ACTIVE_STATUS)
       .where('updatedAt', '<=', cutoff)
       .limit(EXPIRY_BATCH_SIZE)
       .execute();

@@ -7,6 +7,7 @@ import type {
 } from '@app/core/api/applications.ts';
 import { DOCUMENT_KINDS } from '@app/core/api/documents.ts';
 import { ApiError } from '@app/core/api/errors.ts';
+import type { Offer } from '@app/core/api/offers.ts';
 import { describeDisbursal } from '@app/core/applications/disbursal.ts';
 import {
   ACTIVE_STATUSES,
@@ -14,8 +15,7 @@ import {
   isActiveStatus,
 } from '@app/core/applications/status.ts';
 import { addDays, toDay } from '@app/core/calendar.ts';
-import { selectDisplayedAprs, type OfferPrice } from '@app/core/offers/pricing.ts';
-import type { OfferTerms } from '@app/core/offers/terms.ts';
+import { selectDisplayedAprs } from '@app/core/offers/pricing.ts';
 import type { RawBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
@@ -23,21 +23,9 @@ import { DELIVERY_COLUMNS } from './outbox.ts';
 import type { BorrowerApplicationKey } from './store.ts';
 import { selectSummaries } from './summaries.ts';
 
-function toOfferFigures(offer: { id: string; terms: OfferTerms; price: OfferPrice }): OfferFigures {
-  const { amount, tenureMonths, ratePa, validUntil } = offer.terms;
-  const { emi, totalCost, netDisbursed } = offer.price;
-  const { apr } = selectDisplayedAprs(offer.price);
-  return {
-    id: offer.id,
-    amount,
-    tenureMonths,
-    ratePa,
-    emi,
-    apr,
-    totalCost,
-    netDisbursed,
-    validUntil,
-  };
+function toOfferFigures({ id, terms, price }: Pick<Offer, 'id' | 'terms' | 'price'>): OfferFigures {
+  const { emi, totalCost, netDisbursed } = price;
+  return { ...terms, id, emi, totalCost, netDisbursed, apr: selectDisplayedAprs(price).apr };
 }
 
 function selectDelivery(

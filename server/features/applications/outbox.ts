@@ -41,15 +41,31 @@ export function scheduleDelivery(
   );
 }
 
+async function hasItemWithStatus(
+  { db }: Context,
+  applicationId: string,
+  status: DeliveryStatus,
+): Promise<boolean> {
+  const item = await db
+    .selectFrom('lender_deliveries')
+    .select('id')
+    .where((eb) => eb.and({ applicationId, status }))
+    .limit(1)
+    .executeTakeFirst();
+  return item !== undefined;
+}
+
 export async function enqueueDelivery(
   context: Context,
   item: { applicationId: string; kind: DeliveryKind; messageId?: number },
 ): Promise<void> {
+  // A pending item already has a job, and replacing that job would cut its backoff short.
+  const hasJob = await hasItemWithStatus(context, item.applicationId, 'pending');
   await context.db
     .insertInto('lender_deliveries')
     .values({ ...item, createdAt: getNow(context) })
     .execute();
-  await scheduleDelivery(context, item.applicationId);
+  if (!hasJob) await scheduleDelivery(context, item.applicationId);
 }
 
 /** Gives `status` to the rows that match `filter` and have one of `fromStatuses`. */
@@ -72,6 +88,13 @@ export async function setDeliveryStatus(
 export async function requeueDeliveries(context: Context, filter: DeliveryFilter): Promise<void> {
   await setDeliveryStatus(context, filter, 'pending');
   await scheduleDelivery(context, filter.applicationId);
+}
+
+/** For the borrower, who can restart the attempts only once they have run out. */
+export async function requeueAfterFailure(context: Context, applicationId: string): Promise<void> {
+  if (await hasItemWithStatus(context, applicationId, 'failed')) {
+    await requeueDeliveries(context, { applicationId });
+  }
 }
 
 /** Covers an item that was cancelled while in flight, since the lender has it all the same. */

@@ -4,7 +4,7 @@ import { implementEndpoint, type Route } from '../../http/route.ts';
 import { withdrawApplication } from './closure.ts';
 import { getApplication, previewApplication } from './details.ts';
 import { getThread, markMessagesRead, sendMessage } from './messages.ts';
-import { requeueDeliveries } from './outbox.ts';
+import { requeueAfterFailure } from './outbox.ts';
 import { runOnApplication, type BorrowerApplicationKey } from './store.ts';
 import { submitApplication } from './submission.ts';
 import { listApplications } from './summaries.ts';
@@ -37,7 +37,7 @@ export const applicationsRoutes: Route[] = [
   }),
   implementEndpoint(applicationsApi.retryDeliveries, async (context, request) => {
     await runOnApplication(context, getKey(request), (context, { id }) =>
-      requeueDeliveries(context, { applicationId: id }),
+      requeueAfterFailure(context, id),
     );
     return {};
   }),

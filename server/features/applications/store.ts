@@ -1,6 +1,7 @@
 import { ApiError } from '@app/core/api/errors.ts';
 import type { Notification } from '@app/core/api/notifications.ts';
 import {
+  ACTIVE_STATUSES,
   isActiveStatus,
   isLegalMove,
   type ApplicationStatus,
@@ -9,7 +10,7 @@ import type { LenderDetails } from '@app/core/offers/catalogue.ts';
 import type { OfferPrice } from '@app/core/offers/pricing.ts';
 import type { OfferTerms } from '@app/core/offers/terms.ts';
 import type { EnglishResources } from '@app/core/text/resources.ts';
-import type { Selectable, Updateable } from 'kysely';
+import { sql, type Selectable, type Updateable } from 'kysely';
 import { getNow, runInTransaction, type Context } from '../../context.ts';
 import type { ApplicationsTables } from '../../db/tables/applications.ts';
 import type { ConsentScope } from '../consents/service.ts';
@@ -18,6 +19,9 @@ import { sendNotification } from '../notifications/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 
 type ApplicationTable = ApplicationsTables['applications'];
+
+/** Written with literals, because a generic plan cannot match parameters to a partial index. */
+export const HAS_ACTIVE_STATUS = sql<boolean>`status in (${sql.join(ACTIVE_STATUSES.map((status) => sql.lit(status)))})`;
 
 export interface LockedApplication extends Selectable<ApplicationTable> {
   lenderName: string;

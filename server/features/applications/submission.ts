@@ -1,14 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { ApiError } from '@app/core/api/errors.ts';
 import { applicantSchema, type Applicant } from '@app/core/api/lender-protocol.ts';
-import { ACTIVE_STATUSES } from '@app/core/applications/status.ts';
 import { getNow, runInTransaction, type Context } from '../../context.ts';
 import { grantConsent, requireConsent } from '../consents/service.ts';
 import { holdDocuments } from '../documents/service.ts';
 import { claimOffer } from '../offers/service.ts';
 import { lockBorrower, requireFullProfile } from '../profile/service.ts';
 import { enqueueDelivery } from './outbox.ts';
-import { getConsentScope } from './store.ts';
+import { getConsentScope, HAS_ACTIVE_STATUS } from './store.ts';
 
 /** Has no vowels, so it spells nothing, and no characters that look alike. */
 const REFERENCE_ALPHABET = '23456789BCDFGHJKMNPQRSTVWXZ';
@@ -73,7 +72,7 @@ export function submitApplication(
         updatedAt: now,
       })
       .onConflict((conflict) =>
-        conflict.columns(['userId', 'lenderId']).where('status', 'in', ACTIVE_STATUSES).doNothing(),
+        conflict.columns(['userId', 'lenderId']).where(HAS_ACTIVE_STATUS).doNothing(),
       )
       .returning('id')
       .executeTakeFirstOrThrow(

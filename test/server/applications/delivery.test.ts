@@ -1,11 +1,15 @@
 import { applicationsApi } from '@app/core/api/applications.ts';
 import { profileApi } from '@app/core/api/profile.ts';
+import { reportApi } from '@app/core/api/report.ts';
 import { getTrackerState } from '@app/core/applications/tracker-state.ts';
 import { createSamplePdf } from '@app/dev/borrowers/sample-files.ts';
 import { applyForLoan, sendMessage } from '@app/dev/borrowers/steps/applications.ts';
-import { uploadDocument } from '@app/dev/borrowers/steps/documents.ts';
+import { uploadDocument, uploadDocuments } from '@app/dev/borrowers/steps/documents.ts';
+import { SAMPLE_BUREAU_DETAILS } from '@app/dev/borrowers/steps/report.ts';
+import { registerBorrower } from '@app/dev/borrowers/steps/sign-in.ts';
 import { withdrawConsent } from '@app/server/features/consents/service.ts';
-import { afterEach, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { afterEach, expect, onTestFinished, test } from 'vitest';
 import {
   createApplication,
   createDeliveredApplication,
@@ -31,6 +35,18 @@ test('the lender receives the fields that the consent lists and no others', asyn
     mobile: borrower.mobile,
     isIdentityVerified: true,
   });
+});
+
+test('the lender is told when the bureau could not verify the identity', async () => {
+  environment.bureau.behaviour.failureCode = 'NO_HIT';
+  onTestFinished(() => environment.bureau.reset());
+  const borrower = await registerBorrower(environment);
+  await uploadDocuments(borrower);
+  await borrower.call(reportApi.startScoreCheck, { body: { details: SAMPLE_BUREAU_DETAILS } });
+  await borrower.call(reportApi.confirmNoRecord);
+  const { id } = await applyForLoan(borrower, { amount: 50_000 });
+  await environment.drainJobs();
+  expect(getSubmission(id).applicant.isIdentityVerified).toBe(false);
 });
 
 test('the lender receives a document as it was at Apply', async () => {
@@ -84,6 +100,18 @@ test('items queued during an outage arrive once each, in order', async () => {
     'second',
     'third',
   ]);
+});
+
+test('a new message does not bring forward the retry of an earlier item', async () => {
+  const { id, borrower, lender } = await createApplication(environment);
+  lender.setBehaviour({ availability: 'down' });
+  await environment.drainJobs();
+  const runAtQuery = sql`select run_at from graphile_worker.jobs where key like ${`%${id}`}`;
+  const {
+    rows: [retryJob],
+  } = await runAtQuery.execute(environment.context.db);
+  await sendMessage(borrower, id, 'Hello');
+  expect((await runAtQuery.execute(environment.context.db)).rows).toEqual([retryJob]);
 });
 
 test('every attempt carries the same webhook-id', async () => {

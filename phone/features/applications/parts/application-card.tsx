@@ -17,13 +17,13 @@ export function ApplicationCard({ application }: { application: ApplicationSumma
 
   return (
     <Card hasChevron={false} onPress={() => router.push(`/applications/${id}`)}>
-      <Row gap="sm" align="flex-start">
-        <Stack gap="none" flex={1}>
+      <Stack gap="none">
+        <Row gap="sm" align="flex-start" justify="space-between">
           <Text isBold>{lenderName}</Text>
-          <Caption>{t('card.applied', { amount, day: application.submittedAt })}</Caption>
-        </Stack>
-        <StatusBadge status={status} />
-      </Row>
+          <StatusBadge status={status} />
+        </Row>
+        <Caption>{t('card.applied', { amount, day: application.submittedAt })}</Caption>
+      </Stack>
       {isActiveStatus(status) && (
         <ProgressBar
           label={t('card.progress')}

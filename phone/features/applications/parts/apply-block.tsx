@@ -38,17 +38,17 @@ function ConsentForm({ offerId, preview }: ConsentFormProps): ReactNode {
       router.replace(`/applications/${id}`);
     },
   });
-  const sharedItems = APPLICATION_FIELDS.flatMap((field) =>
-    field === 'documents'
-      ? documentKinds.map((kind) => t(`apply.documents.${kind}`))
-      : [t(`apply.fields.${field}`)],
+  const fieldNames = APPLICATION_FIELDS.filter((field) => field !== 'documents').map((field) =>
+    t(`apply.fields.${field}`),
   );
+  const documentNames = documentKinds.map((kind) => t(`apply.documents.${kind}`));
 
   return (
     <>
       <Card>
         <Heading>{t('apply.title')}</Heading>
-        <Text>{sharedItems.join(' · ')}</Text>
+        <Text>{t('apply.sharedFields', { list: fieldNames.join(', ') })}</Text>
+        <Text>{t('apply.sharedDocuments', { list: documentNames.join(', ') })}</Text>
         <Caption>{t(isIdentityVerified ? 'apply.verified' : 'apply.unverified')}</Caption>
         <Note icon={Search} tone="warning" message={t('apply.enquiry')} />
         <FormCheckbox

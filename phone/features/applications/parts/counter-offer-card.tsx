@@ -1,8 +1,18 @@
 import type { Application, OfferFigures } from '@app/core/api/applications.ts';
+import { describeForeclosure, describeLatePayment } from '@app/core/offers/kfs.ts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Caption, Card, Heading, Stack, ValueRow } from '../../../ui/index.ts';
+import {
+  Banner,
+  Button,
+  Caption,
+  Card,
+  Heading,
+  Stack,
+  ValueRow,
+  type TermName,
+} from '../../../ui/index.ts';
 import { FIGURE_ROWS } from './figure-rows.ts';
 
 interface CounterOfferCardProps {
@@ -10,33 +20,57 @@ interface CounterOfferCardProps {
   counterOffer: NonNullable<Application['counterOffer']>;
 }
 
-export function CounterOfferCard({ offer, counterOffer }: CounterOfferCardProps): ReactNode {
+interface ChangeRowProps extends CounterOfferCardProps {
+  label: string;
+  term?: TermName;
+  formatValue: (offer: OfferFigures) => string;
+}
+
+/** Renders nothing for a value that is the same in both offers. */
+function ChangeRow({ offer, counterOffer, formatValue, ...rowProps }: ChangeRowProps): ReactNode {
   const { t } = useTranslation('applications');
-  const { id, isExpired, validUntil: day } = counterOffer;
-  const changedRows = FIGURE_ROWS.filter(({ name }) => offer[name] !== counterOffer[name]);
+  const before = formatValue(offer);
+  const after = formatValue(counterOffer);
+  if (before === after) return null;
+  return <ValueRow {...rowProps} value={t('tracker.counterOffer.change', { before, after })} />;
+}
+
+export function CounterOfferCard(props: CounterOfferCardProps): ReactNode {
+  const { t } = useTranslation('applications', { keyPrefix: 'tracker' });
+  const { t: translateKfs } = useTranslation('kfs');
+  const { id, apr, isExpired, validUntil: day } = props.counterOffer;
 
   return (
     <Card>
-      <Heading>{t('tracker.counterOffer.title')}</Heading>
+      <Heading>{t('counterOffer.title')}</Heading>
       <Stack gap="xs">
-        {changedRows.map(({ name, format, term }) => (
-          <ValueRow
+        {FIGURE_ROWS.map(({ name, format, term }) => (
+          <ChangeRow
             key={name}
+            {...props}
             term={term}
-            label={t(`tracker.figures.${name}`)}
-            value={t('tracker.counterOffer.change', {
-              before: format(offer[name]),
-              after: format(counterOffer[name]),
-            })}
+            label={t(`figures.${name}`)}
+            formatValue={(offer) => format(offer[name])}
           />
         ))}
+        <ChangeRow
+          {...props}
+          label={t('figures.latePayment')}
+          formatValue={(offer) => describeLatePayment(offer, translateKfs)}
+        />
+        <ChangeRow
+          {...props}
+          term="foreclosure"
+          label={t('figures.foreclosure')}
+          formatValue={(offer) => describeForeclosure(offer, translateKfs)}
+        />
       </Stack>
-      <Caption>
-        {t(isExpired ? 'tracker.counterOffer.expired' : 'tracker.counterOffer.detail', { day })}
-      </Caption>
+      {apr > props.offer.apr && <Banner tone="warning" message={t('counterOffer.dearer')} />}
+      <Caption>{t(isExpired ? 'counterOffer.expired' : 'counterOffer.detail', { day })}</Caption>
       {!isExpired && (
         <Button
-          label={t('tracker.counterOffer.open')}
+          variant="secondary"
+          label={t('counterOffer.open')}
           onPress={() => router.push(`/offers/${id}`)}
         />
       )}

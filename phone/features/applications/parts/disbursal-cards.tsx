@@ -18,7 +18,7 @@ function CoolingOffCard({ application, disbursal }: DisbursalProps): ReactNode {
   const { reference, lender, amount } = application;
   const { coolingOffDaysLeft, coolingOffEndsOn: day } = disbursal;
   return (
-    <Card tone="action" gap="xs">
+    <Card tone="action">
       <Term name="coolingOff" variant="caption" color="muted" />
       <Heading>
         {coolingOffDaysLeft === 0 ? t('coolingOffLastDay') : t('coolingOffOpen', { day })}

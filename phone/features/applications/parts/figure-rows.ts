@@ -1,9 +1,8 @@
-import type { OfferFigures } from '@app/core/api/applications.ts';
 import { formatPercent, formatRupees } from '@app/core/money.ts';
 import type { TermName } from '../../../ui/index.ts';
 
 interface FigureRow {
-  name: Exclude<keyof OfferFigures, 'id' | 'validUntil'>;
+  name: 'amount' | 'netDisbursed' | 'tenureMonths' | 'ratePa' | 'emi' | 'apr' | 'totalCost';
   format: (value: number) => string;
   term?: TermName;
 }

@@ -1,10 +1,10 @@
 import type { NextStep } from '@app/core/api/lender-protocol.ts';
 import { getLinkHost } from '@app/core/applications/events.ts';
-import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { Button, Card, Heading, Note, Text, useErrorToast } from '../../../ui/index.ts';
 
 export function NextStepCard({ nextStep: { kind, url } }: { nextStep: NextStep }): ReactNode {
@@ -18,7 +18,7 @@ export function NextStepCard({ nextStep: { kind, url } }: { nextStep: NextStep }
         requiresNetwork
         icon={ExternalLink}
         label={t('tracker.nextStep.open', { host: getLinkHost(url) ?? url })}
-        onPress={() => void openURL(url).catch(showError)}
+        onPress={() => void Linking.openURL(url).catch(showError)}
       />
       <Note icon={ShieldCheck} message={t('tracker.nextStep.safety')} />
     </Card>
