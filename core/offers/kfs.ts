@@ -21,6 +21,7 @@ type KfsKey = WithoutPluralSuffix<keyof typeof kfsText.en>;
 /** The `t` function of the `kfs` namespace. */
 export interface TranslateKfs {
   (key: KfsKey): string;
+  // eslint-disable-next-line @typescript-eslint/unified-signatures -- `t` is not assignable to a signature with optional params.
   (key: KfsKey, params: Record<string, string | number>): string;
 }
 
