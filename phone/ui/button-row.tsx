@@ -10,7 +10,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
         children,
         (button) =>
           button && (
-            <View style={{ flexGrow: 1, minWidth: '45%', maxWidth: '100%' }}>{button}</View>
+            <View style={{ flexGrow: 1, minWidth: '48%', maxWidth: '100%' }}>{button}</View>
           ),
       )}
     </Row>

@@ -133,6 +133,15 @@ describe('editing the profile', () => {
     await page.getByRole('button', { name: 'Asha Rani Verma' }).waitFor();
   });
 
+  test('leaves without a question after saving input that the server reformats', async () => {
+    const page = await openProfileEditor(await registerBorrower(environment));
+
+    await getTextbox(page, 'Monthly income').fill('90000');
+    await getButton(page, 'Save').click();
+
+    await page.waitForURL('/settings');
+  });
+
   test('keeps unsaved input when the borrower chooses to keep editing', async () => {
     const page = await openProfileEditor(await registerBorrower(environment));
     await getTextbox(page, 'Employer name').fill('New Employer');

@@ -34,7 +34,7 @@ export function ChoiceChips<Value extends OptionValue>({
               style={[
                 controlStyle,
                 { flexGrow: 1, justifyContent: 'center' },
-                { minWidth: `${90 / options.length}%`, maxWidth: '100%' },
+                { minWidth: `${93 / options.length}%`, maxWidth: '100%' },
                 isChecked && { borderColor: colors.action, backgroundColor: tints.action },
               ]}
             >

@@ -60,7 +60,10 @@ export function ProfileForm({ profile, today, submitLabel, onSaved }: ProfileFor
   });
   const { control, reset } = form;
   // The first render may come from the device's cache, which another device can have outdated.
-  useEffect(() => reset(getDefaultValues(profile), { keepDirtyValues: true }), [profile, reset]);
+  // A reset during a save would clear the submit state and activate the discard guard.
+  useEffect(() => {
+    if (saveProfile.isIdle) reset(getDefaultValues(profile), { keepDirtyValues: true });
+  }, [profile, reset, saveProfile.isIdle]);
   const currentGaps = findFormEligibilityGaps(useWatch({ control }), today);
 
   function renderGaps(...gaps: EligibilityGap[]): ReactNode {
