@@ -134,14 +134,21 @@ function listAccountChanges(previous: ReportAccount, current: ReportAccount): Re
   return changes;
 }
 
-/** A renamed lender, a reissued card, a reordered list and an on-time month are not changes. */
+function isRoutine(change: ReportChange): boolean {
+  return change.kind === 'amount' && change.field === 'balance';
+}
+
+/**
+ * Lists routine changes last. A renamed lender, a reissued card, a reordered list and an on-time
+ * month are not changes.
+ */
 export function listReportChanges(
   previous: ReportWithIdentity,
   current: ReportWithIdentity,
 ): ReportChange[] {
   const getId = ({ id }: { id: string }): string => id;
   const previousAccountsById = new Map(previous.report.accounts.map((item) => [item.id, item]));
-  return [
+  const changes: ReportChange[] = [
     ...diffLists<ReportAccount>(previous.report.accounts, current.report.accounts, getId).map(
       ({ item, isAdded }): ReportChange => ({
         kind: 'account',
@@ -160,4 +167,5 @@ export function listReportChanges(
       listContactChanges(field, previous.identity[field], current.identity[field]),
     ),
   ];
+  return changes.sort((first, second) => Number(isRoutine(first)) - Number(isRoutine(second)));
 }

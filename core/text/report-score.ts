@@ -99,7 +99,7 @@ export const reportScoreText = defineText({
     noRecord: {
       title: 'CIBIL found no record',
       message:
-        'That is normal if you have never had a loan or credit card. It can also be a typing slip, so compare these with your PAN card.',
+        'That is normal if you have never had a loan or credit card. It can also be a typing slip, so compare these with your PAN card. If you are unsure of the hidden part of your PAN, enter it again.',
       attemptsLeft_one: 'You can try {{count}} more time this month.',
       attemptsLeft_other: 'You can try {{count}} more times this month.',
       noAttemptsLeft: 'If you change them now, the next check has to wait until next month.',
@@ -206,7 +206,7 @@ export const reportScoreText = defineText({
     noRecord: {
       title: 'CIBIL को कोई रिकॉर्ड नहीं मिला',
       message:
-        'अगर आपने कभी लोन या क्रेडिट कार्ड नहीं लिया, तो यह सामान्य है। यह लिखने की गलती भी हो सकती है, इसलिए इन्हें अपने पैन कार्ड से मिला लें।',
+        'अगर आपने कभी लोन या क्रेडिट कार्ड नहीं लिया, तो यह सामान्य है। यह लिखने की गलती भी हो सकती है, इसलिए इन्हें अपने पैन कार्ड से मिला लें। पैन के छिपे हिस्से पर शक हो, तो पैन दोबारा लिखें।',
       attemptsLeft_one: 'इस महीने आप {{count}} बार और कोशिश कर सकते हैं।',
       attemptsLeft_other: 'इस महीने आप {{count}} बार और कोशिश कर सकते हैं।',
       noAttemptsLeft: 'अब इन्हें बदलने पर अगली जाँच अगले महीने ही हो पाएगी।',

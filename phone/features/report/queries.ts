@@ -1,6 +1,6 @@
 import type { EndpointResponse } from '@app/core/api/endpoint.ts';
 import { reportApi, type ScoreCheck } from '@app/core/api/report.ts';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useIsMutating, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useApiMutation, type ApiMutation } from '../../api/use-api-mutation.ts';
 import { getQueryKey, useApiQuery } from '../../api/use-api-query.ts';
 
@@ -20,7 +20,10 @@ export function useReportChangesQuery(): UseQueryResult<
 }
 
 export function useScoreCheckQuery(): UseQueryResult<ScoreCheck> {
+  const isMutating = useIsMutating() > 0;
   return useApiQuery(reportApi.getScoreCheck, undefined, {
+    // A refetch during a step would report `in-progress` and unmount the form that awaits it.
+    enabled: !isMutating,
     staleTime: 0,
     refetchInterval: ({ state }) => state.data?.status === 'in-progress' && POLL_INTERVAL_MS,
   });

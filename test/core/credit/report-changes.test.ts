@@ -59,3 +59,11 @@ test('a late mark that was corrected is listed as removed', () => {
     listReportChanges(buildSnapshot({ account: { history: lateHistory } }), buildSnapshot()),
   ).toMatchObject([{ kind: 'late-payment', isAdded: false, month: '2026-12' }]);
 });
+
+test('a new phone is listed before a routine change of balance', () => {
+  const current = buildSnapshot({ account: { balance: 0 }, phones: ['9876543210', '9000000099'] });
+  expect(listReportChanges(buildSnapshot(), current)).toMatchObject([
+    { kind: 'contact' },
+    { kind: 'amount' },
+  ]);
+});

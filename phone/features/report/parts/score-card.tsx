@@ -21,7 +21,7 @@ export function ScoreCard({ summary }: { summary: ScoreSummary }): ReactNode {
     );
   }
   return (
-    <Card gap="xs">
+    <Card>
       {latest.score === null ? (
         <NoScoreWelcome reason={latest.noScoreReason} />
       ) : (
