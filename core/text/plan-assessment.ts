@@ -38,7 +38,7 @@ export const planAssessmentText = defineText({
         'No late payment in the last 3 years. Payments reported: {{reportedCount}}.',
       'overdue-now': 'A payment is overdue now.',
       'late-payments':
-        'You were late with {{lateCount}} of {{reportedCount}} payments in the last 3 years. The worst was a {{worstDpd}}-day delay.',
+        'Your report shows {{lateCount}} of {{reportedCount}} payments as late in the last 3 years. The worst was a {{worstDpd}}-day delay.',
       'no-cards': 'You have no open card of your own. You do not need one for a good score.',
       'no-limits': 'No limit is reported for your cards, so we cannot tell how much you use.',
       'one-card-use':

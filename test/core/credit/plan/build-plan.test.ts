@@ -81,6 +81,12 @@ describe('steps', () => {
     ]);
   });
 
+  test('an account with no number is named by its lender, verbatim', () => {
+    const card = createCard({ balance: 36_000, last4: null, lender: '{{amount}} $t(title)' });
+    const titles = createPlan(createReport([card])).steps.map((step) => translateStep(step, 'en').title);
+    expect(titles).toEqual(['Pay ₹21,000 off your {{amount}} $t(title) card']);
+  });
+
   test.each(LANGUAGES)('every step has complete text in %s', async (language) => {
     const property = fc.property(reportArbitrary, (report) => {
       for (const step of createPlan(report).steps) {
