@@ -83,7 +83,9 @@ describe('steps', () => {
 
   test('an account with no number is named by its lender, verbatim', () => {
     const card = createCard({ balance: 36_000, last4: null, lender: '{{amount}} $t(title)' });
-    const titles = createPlan(createReport([card])).steps.map((step) => translateStep(step, 'en').title);
+    const titles = createPlan(createReport([card])).steps.map(
+      (step) => translateStep(step, 'en').title,
+    );
     expect(titles).toEqual(['Pay ₹21,000 off your {{amount}} $t(title) card']);
   });
 
