@@ -17,6 +17,8 @@ type MatchRule<Item> = (item: Item) => unknown[] | null;
 interface Matcher<Item> {
   /** Strictest first. Each rule sees only the items that the rules before it left unmatched. */
   rules: MatchRule<Item>[];
+  /** Holds between an item and its duplicate within one report. */
+  duplicateRule: MatchRule<Item>;
   /** Decides between several items that satisfy the same rule. */
   measureDistance(first: Item, second: Item): number;
 }
@@ -62,6 +64,7 @@ const ACCOUNT_MATCHER: Matcher<BureauAccount> = {
         [account.typeCode],
       ),
   ],
+  duplicateRule: ({ last4, openedOn }) => requireValues([last4, openedOn]),
   measureDistance(first, second) {
     const differenceCount = countDifferences(first, second, [
       'status',
@@ -86,19 +89,34 @@ const ENQUIRY_MATCHER: Matcher<BureauEnquiry> = {
     ({ date, amount, purposeCode, controlNumber }) =>
       requireValues([date, amount], [purposeCode, controlNumber]),
   ],
+  duplicateRule: ({ controlNumber }) => requireValues([controlNumber]),
   measureDistance: (first, second) =>
     countDifferences(first, second, ['lender', 'date', 'purposeCode', 'amount']),
 };
 
-function groupByRule<Item>(items: Iterable<Item>, rule: MatchRule<Item>): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const values = rule(item);
-    if (values === null) continue;
-    const key = JSON.stringify(values);
-    groups.set(key, [...(groups.get(key) ?? []), item]);
-  }
-  return groups;
+function getMatchKey<Item>(rule: MatchRule<Item>, item: Item): string | null {
+  const values = rule(item);
+  return values && JSON.stringify(values);
+}
+
+/** Returns each pair of a reported and a known item that satisfies `rule`, closest first. */
+function listCandidatePairs<Item>(
+  matcher: Matcher<Item>,
+  rule: MatchRule<Item>,
+  items: Set<Identified<Item>>,
+  knownItems: Set<Identified<Item>>,
+): { item: Identified<Item>; known: Identified<Item> }[] {
+  const itemsByKey = Map.groupBy(items, (item) => getMatchKey(rule, item));
+  itemsByKey.delete(null);
+  return [...knownItems]
+    .flatMap((known) =>
+      (itemsByKey.get(getMatchKey(rule, known)) ?? []).map((item) => ({
+        item,
+        known,
+        distance: matcher.measureDistance(known, item),
+      })),
+    )
+    .sort((first, second) => first.distance - second.distance);
 }
 
 interface Matching<Item> {
@@ -116,20 +134,21 @@ function matchItems<Item>(
   const items = reportedItems.map((item) => ({ ...item, id: generateId() }));
   const unmatchedItems = new Set(items);
   const unmatchedKnownItems = new Set(knownItems);
+  const knownKeyByDuplicateKey = new Map<string | null, string | null>();
 
   for (const rule of matcher.rules) {
-    const knownGroups = groupByRule<Identified<Item>>(unmatchedKnownItems, rule);
-    for (const [key, group] of groupByRule<Identified<Item>>(unmatchedItems, rule)) {
-      const pairs = (knownGroups.get(key) ?? []).flatMap((known) =>
-        group.map((item) => ({ known, item, distance: matcher.measureDistance(known, item) })),
-      );
-      pairs.sort((first, second) => first.distance - second.distance);
-      for (const { known, item } of pairs) {
-        if (!unmatchedKnownItems.has(known) || !unmatchedItems.has(item)) continue;
-        item.id = known.id;
-        unmatchedKnownItems.delete(known);
-        unmatchedItems.delete(item);
-      }
+    const pairs = listCandidatePairs(matcher, rule, unmatchedItems, unmatchedKnownItems);
+    for (const { item, known } of pairs) {
+      if (!unmatchedItems.has(item) || !unmatchedKnownItems.has(known)) continue;
+      // Duplicates continue one known item, so a copy cannot take the id of an absent look-alike.
+      const duplicateKey = getMatchKey(matcher.duplicateRule, item);
+      const knownKey = getMatchKey(matcher.duplicateRule, known);
+      if ((knownKeyByDuplicateKey.get(duplicateKey) ?? knownKey) !== knownKey) continue;
+      if (duplicateKey !== null) knownKeyByDuplicateKey.set(duplicateKey, knownKey);
+
+      item.id = known.id;
+      unmatchedItems.delete(item);
+      unmatchedKnownItems.delete(known);
     }
   }
   return { items, newItems: [...unmatchedItems], absentItems: [...unmatchedKnownItems] };

@@ -94,6 +94,16 @@ describe('accounts', () => {
     expect(listIds(second)).toEqual(listIds(first).toReversed());
   });
 
+  test('a duplicate does not take the id of a look-alike that skips a month', () => {
+    const lookAlike = { ...loan, last4: '0933' };
+    const first = assignIds({ accounts: [loan, lookAlike] });
+    const duplicated = assignIds({ accounts: [loan, loan] }, first);
+    expect(duplicated.absentItems.accounts).toMatchObject([{ last4: '0933' }]);
+    expect(assignIds({ accounts: [loan, loan, lookAlike] }, duplicated).newItems.accounts).toEqual(
+      [],
+    );
+  });
+
   test('a true duplicate gets its own id, and the original id survives its removal', () => {
     const original = assignIds({ accounts: [loan] });
     const duplicated = assignIds({ accounts: [loan, loan] }, original);

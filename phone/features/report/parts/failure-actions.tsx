@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../../api/errors.ts';
 import { ActionRow } from '../../../ui/index.ts';
-import { ExternalLink } from '../../disputes/parts/external-link.tsx';
+import { ExternalLinkRow } from '../../complaints/parts/external-link-row.tsx';
 
 const CIBIL_URL = 'https://www.cibil.com';
 
@@ -30,7 +30,7 @@ export function FailureActions({ error }: { error: unknown }): ReactNode {
         <ActionRow label={t('check.correctDetails')} onPress={() => router.push('/profile')} />
       )}
       {hasErrorCode(error, ...RECORD_ERROR_CODES) && (
-        <ExternalLink label={t('check.openCibil')} url={CIBIL_URL} />
+        <ExternalLinkRow label={t('check.openCibil')} url={CIBIL_URL} />
       )}
     </>
   );
