@@ -120,14 +120,21 @@ function recordResult(context: Context, item: OutboxItem, result: DeliveryResult
   });
 }
 
-/** Makes one attempt at the application's oldest pending item, and schedules what follows. */
-export async function deliverNextItem(context: Context, applicationId: string): Promise<void> {
-  const item = await findNextItem(context, applicationId);
-  if (!item) return;
+/** Returns whether the lender acknowledged the item. */
+async function attemptDelivery(context: Context, item: OutboxItem): Promise<boolean> {
   const request = await buildDeliveryRequest(context, item);
-  if (!request) return;
+  if (!request) return false;
   const connection = await authorizeAttempt(context, item);
-  if (!connection) return;
+  if (!connection) return false;
   const result = await context.ports.lenderGateway.deliverRequest(connection, item.id, request);
   await recordResult(context, item, result);
+  return result.outcome === 'delivered';
+}
+
+/** Sends the application's pending items in order. A failure ends the run and schedules the next. */
+export async function deliverPendingItems(context: Context, applicationId: string): Promise<void> {
+  let item = await findNextItem(context, applicationId);
+  while (item && (await attemptDelivery(context, item))) {
+    item = await findNextItem(context, applicationId);
+  }
 }

@@ -1,11 +1,11 @@
 import { implementJob, implementSweep, type Job } from '../../jobs/job.ts';
 import { expireApplications } from './closure.ts';
-import { deliverNextItem } from './delivery.ts';
+import { deliverPendingItems } from './delivery.ts';
 import { deliverToLenderJob } from './outbox.ts';
 
 export const applicationsJobs: Job[] = [
   implementJob(deliverToLenderJob, (context, { applicationId }) =>
-    deliverNextItem(context, applicationId),
+    deliverPendingItems(context, applicationId),
   ),
   implementSweep('expire-applications', expireApplications),
 ];

@@ -111,7 +111,6 @@ export async function markDelivered(
       .where('deliveredAt', 'is', null)
       .execute();
   }
-  await scheduleDelivery(context, filter.applicationId);
 }
 
 /** True once the application may have reached the lender, even if no attempt was acknowledged. */

@@ -11,7 +11,7 @@ import { createValidationError } from '../../http/errors.ts';
 import type { SignedWebhook } from '../../ports/lender-gateway.ts';
 import { getLenderConnection } from '../lenders/service.ts';
 import { addLenderMessage } from './messages.ts';
-import { markDelivered } from './outbox.ts';
+import { markDelivered, scheduleDelivery } from './outbox.ts';
 import { applyStatusEvent, type EventResult } from './status-events.ts';
 import { runOnApplication, type LockedApplication } from './store.ts';
 
@@ -61,6 +61,7 @@ export async function receiveWebhook(
     // Any event shows that the application arrived, even if its acknowledgement was lost.
     if (application.deliveredAt === null) {
       await markDelivered(context, { applicationId, kind: 'application' });
+      await scheduleDelivery(context, applicationId);
     }
     const { outcome, problem } = await applyLenderEvent(context, application, event);
     if (problem) {

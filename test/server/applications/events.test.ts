@@ -115,7 +115,7 @@ describe('rejection', () => {
     const { id, offer, borrower, lender, fetchApplication } =
       await createDeliveredApplication(environment);
     await lender.rejectApplication(id, { counterOffer: { amount: 120_000 } });
-    const { counterOfferId: offerId } = await fetchApplication();
+    const offerId = (await fetchApplication()).counterOffer.id;
     expect(await borrower.call(offersApi.getOffer, { params: { offerId } })).toMatchObject({
       originalOfferId: offer.id,
     });
@@ -128,7 +128,7 @@ describe('rejection', () => {
   test('applies without a counter-offer that breaks a limit', async () => {
     const { id, lender, fetchApplication } = await createDeliveredApplication(environment);
     await lender.rejectApplication(id, { counterOffer: { tenureMonths: 72 } });
-    expect(await fetchApplication()).toMatchObject({ status: 'rejected', counterOfferId: null });
+    expect(await fetchApplication()).toMatchObject({ status: 'rejected', counterOffer: null });
     expect(await listProblems(id)).toEqual(['counter-offer-refused']);
   });
 });
