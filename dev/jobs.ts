@@ -4,12 +4,23 @@ import { createWorkerOptions } from '@app/server/jobs/worker-options.ts';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 
+async function hasUntriedJob({ db }: Context): Promise<boolean> {
+  const { rows } =
+    await sql`select from graphile_worker.jobs where attempts = 0 and run_at <= now() limit 1`.execute(
+      db,
+    );
+  return rows.length > 0;
+}
+
 /** Runs each waiting job once, delayed jobs and retries included, and the jobs that they queue. */
 export async function drainJobs(context: Context): Promise<void> {
   await sql`select from graphile_worker.reschedule_jobs(
     array(select id from graphile_worker.jobs), run_at => now()
   )`.execute(context.db);
-  await runOnce({ ...createWorkerOptions(context, JOBS), concurrency: 1 });
+  // runOnce can exit while a named queue is still locked by the job that has just finished.
+  do {
+    await runOnce({ ...createWorkerOptions(context, JOBS), concurrency: 1 });
+  } while (await hasUntriedJob(context));
 }
 
 /** Runs all that is due by the clock, without waiting for the worker's schedule. */

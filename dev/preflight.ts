@@ -30,7 +30,7 @@ export async function requireFreePort(variableName: string, defaultPort: number)
 
 /** The default name is unique to this checkout, because the keys to its contents are too. */
 function resolveDatabaseUrl(): string {
-  if (process.env.DATABASE_URL) return DATABASE_URL;
+  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   const generateName = (): string => `loan_aggregator_${randomBytes(3).toString('hex')}`;
   return replaceDatabaseName(
     DATABASE_URL,

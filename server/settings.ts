@@ -32,7 +32,10 @@ const listSetting = z.string().transform((text) => text.split(',').map((entry) =
 
 const encryptionKeySetting = z
   .string()
-  .regex(/^[1-9]\d{0,3}:[A-Za-z0-9+/]{43}=$/, 'must be VERSION:KEY, with 32 bytes in base64 as KEY')
+  .regex(/^[1-9]\d{0,3}:[A-Za-z0-9+/]{43}=$/, {
+    error: 'must be VERSION:KEY, with 32 bytes in base64 as KEY',
+    abort: true,
+  })
   .transform((entry) => ({
     version: parseInt(entry),
     key: Buffer.from(entry.replace(/^\d+:/, ''), 'base64'),
