@@ -17,6 +17,7 @@ export {
 export {
   addLender,
   editLender,
+  generateLenderSecret,
   listLenderSettings,
   matchTrialProfile,
   rotateLenderSecret,

@@ -21,7 +21,7 @@ interface LenderVersion {
 
 type StoredLender = Omit<CatalogueLender, 'secret'> & { version: number };
 
-function generateSecret(): string {
+export function generateLenderSecret(): string {
   return `whsec_${randomBytes(32).toString('base64')}`;
 }
 
@@ -63,7 +63,7 @@ export async function addLender(
   context: Context,
   lender: Omit<CatalogueLender, 'secret'>,
 ): Promise<string> {
-  const secret = generateSecret();
+  const secret = generateLenderSecret();
   const insertedCount = await insertMissingLenders(context, [{ ...lender, secret }]);
   if (insertedCount === 0) throw new ApiError('lender-exists');
   return secret;
@@ -95,7 +95,7 @@ export async function rotateLenderSecret(
   const { lenderId } = target;
   const previousSecret = await readSecret(context, lenderId);
   const validityMs = isCompromised ? 0 : PREVIOUS_SECRET_VALIDITY_MS;
-  const secret = generateSecret();
+  const secret = generateLenderSecret();
   await updateLender(context, target, {
     secretEncrypted: keyring.encrypt('lenders.secretEncrypted', lenderId, secret),
     previousSecretEncrypted: keyring.encrypt(
