@@ -106,7 +106,7 @@ export const applicationTrackerText = defineText({
       coolingOffOpen: 'You can change your mind until {{day, shortday}}',
       coolingOffLastDay: 'Today is the last day to change your mind',
       coolingOffSteps:
-        'Contact the lender’s grievance officer, below, with reference {{reference}} and say you are leaving in the cooling-off period. You repay {{amount, rupees}} and its cost for the days you had it, with no penalty. The lender may keep the processing fee.',
+        'Contact the lender’s grievance officer, below, with reference {{reference}} and say you are leaving in the cooling-off period. You repay up to {{amount, rupees}}, plus its cost for the days you had it, with no penalty. The lender may keep the processing fee.',
       coolingOffEnded: 'The cooling-off period ended on {{day, day}}.',
       schedule: 'Repayment schedule',
       scheduleNote:
@@ -223,7 +223,7 @@ export const applicationTrackerText = defineText({
       coolingOffOpen: 'आप {{day, shortday}} तक फ़ैसला बदल सकते हैं',
       coolingOffLastDay: 'फ़ैसला बदलने का आज आखिरी दिन है',
       coolingOffSteps:
-        'संदर्भ {{reference}} के साथ नीचे दिए लेंडर के शिकायत अधिकारी को बताएँ कि आप कूलिंग-ऑफ़ अवधि में लोन छोड़ रहे हैं। आपको {{amount, rupees}} और उतने दिनों का खर्च लौटाना होगा, कोई जुर्माना नहीं लगेगा। लेंडर प्रोसेसिंग शुल्क रख सकता है।',
+        'संदर्भ {{reference}} के साथ नीचे दिए लेंडर के शिकायत अधिकारी को बताएँ कि आप कूलिंग-ऑफ़ अवधि में लोन छोड़ रहे हैं। आपको ज़्यादा से ज़्यादा {{amount, rupees}} और उतने दिनों का खर्च लौटाना होगा, कोई जुर्माना नहीं लगेगा। लेंडर प्रोसेसिंग शुल्क रख सकता है।',
       coolingOffEnded: 'कूलिंग-ऑफ़ अवधि {{day, day}} को खत्म हो गई।',
       schedule: 'किस्तों की सूची',
       scheduleNote:
