@@ -58,7 +58,8 @@ export async function restoreSession(
 
   async function updateAccount(account: Account): Promise<void> {
     const current = getAccount();
-    if (current?.id !== account.id || replaceEqualDeep(current, account) === current) return;
+    const isSignedInAccount = tokens !== null && current?.id === account.id;
+    if (!isSignedInAccount || replaceEqualDeep(current, account) === current) return;
     await storedValues.setValue(ACCOUNT_KEY, account);
     if (account.restriction !== null) await eraseCachedData();
   }
