@@ -1,3 +1,4 @@
+import { createOidcIdentityProvider } from '@app/server/adapters/oidc-identity-provider.ts';
 import { createPostgresFileStore } from '@app/server/adapters/postgres-file-store.ts';
 import { createSmtpMailer } from '@app/server/adapters/smtp-mailer.ts';
 import type { Context } from '@app/server/context.ts';
@@ -53,6 +54,7 @@ export async function startEnvironment(options: EnvironmentOptions): Promise<Env
     fileStore,
     bureauClient: standIns.bureau.client,
     lenderGateway: standIns.lenders.gateway,
+    identityProvider: createOidcIdentityProvider(standIns.identityProvider.settings),
     logDestination,
   });
   resources.defer(() => server.stop());

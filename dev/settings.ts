@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { openStateFile } from './state-file.ts';
 
+export const FIRST_ADMIN_EMAIL = 'admin@saaf-credit.example';
 export const MAIL_FROM = 'mail@saaf-credit.example';
 
 /** The `dev-` prefix makes the production entry refuse a secret that was copied from here. */
@@ -26,6 +27,6 @@ export function loadDevSettings(stateDirectory: string): Record<string, string> 
     GRIEVANCE_OFFICER_NAME: 'Sample Grievance Officer',
     GRIEVANCE_OFFICER_PHONE: '1800 000 0000',
     GRIEVANCE_OFFICER_EMAIL: 'grievance@saaf-credit.example',
-    FIRST_ADMIN_EMAIL: 'admin@saaf-credit.example',
+    FIRST_ADMIN_EMAIL,
   };
 }

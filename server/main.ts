@@ -1,6 +1,7 @@
 import { destination } from 'pino';
 import { createCibilClient } from './adapters/cibil/client.ts';
 import { createLenderGateway } from './adapters/lender-gateway.ts';
+import { createOidcIdentityProvider } from './adapters/oidc-identity-provider.ts';
 import { createPostgresFileStore } from './adapters/postgres-file-store.ts';
 import { createS3FileStore } from './adapters/s3-file-store.ts';
 import { loadSmsSender } from './adapters/sms-sender-module.ts';
@@ -20,6 +21,7 @@ const ports: Ports = {
     : createPostgresFileStore(settings.DATABASE_URL),
   bureauClient: createCibilClient(settings),
   lenderGateway: createLenderGateway(),
+  identityProvider: createOidcIdentityProvider(settings),
   logDestination: destination({ sync: false }),
 };
 const stopRequest = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));

@@ -1,6 +1,7 @@
 // What the server needs from outside. Only an entry point picks the implementations.
 import type { DestinationStream } from 'pino';
 import type { BureauClient } from './ports/bureau-client.ts';
+import type { IdentityProvider } from './ports/identity-provider.ts';
 import type { LenderGateway } from './ports/lender-gateway.ts';
 
 /** Business time. Tokens, codes, signatures, rate limits and retries use real time instead. */
@@ -47,5 +48,6 @@ export interface Ports {
   fileStore: FileStore;
   bureauClient: BureauClient;
   lenderGateway: LenderGateway;
+  identityProvider: IdentityProvider;
   logDestination: DestinationStream;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { cibilSettingsSchema } from './adapters/cibil/settings.ts';
+import { oidcSettingsSchema } from './adapters/oidc-identity-provider.ts';
 import { s3SettingsSchema } from './adapters/s3-file-store.ts';
 import { smsSettingsSchema } from './adapters/sms-sender-module.ts';
 import { smtpSettingsSchema } from './adapters/smtp-mailer.ts';
@@ -32,6 +33,7 @@ export const productionSettingsSchema = z
   .object({
     ...settingsSchema.shape,
     ...cibilSettingsSchema.shape,
+    ...oidcSettingsSchema.shape,
     ...s3SettingsSchema.shape,
     ...smsSettingsSchema.shape,
     ...smtpSettingsSchema.shape,

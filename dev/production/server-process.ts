@@ -27,6 +27,7 @@ export function buildProductionSettings(
   return {
     ...loadDevSettings(standIns.stateDirectory),
     ...standIns.bureau.settings,
+    ...standIns.identityProvider.settings,
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: standIns.apiUrl.replace(/^http:/, 'https:'),
     TOKEN_SECRET: generateSecret(),

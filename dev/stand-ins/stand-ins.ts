@@ -1,5 +1,9 @@
 import { startBureauStandIn, type BureauStandIn } from './bureau/stand-in.ts';
 import { createMovableClock } from './clock.ts';
+import {
+  startIdentityProviderStandIn,
+  type IdentityProviderStandIn,
+} from './identity-provider/stand-in.ts';
 import { startInbox, type InboxMessage } from './inbox.ts';
 import type { SampleLender } from './lenders/sample-lenders.ts';
 import { startLendersStandIn, type LendersStandIn } from './lenders/stand-in.ts';
@@ -14,6 +18,7 @@ export interface StandInsOptions extends Pick<StandInOptions, 'apiUrl' | 'stateD
 export interface StandIns extends StandInOptions {
   bureau: BureauStandIn;
   lenders: LendersStandIn;
+  identityProvider: IdentityProviderStandIn;
   stop(): Promise<void>;
 }
 
@@ -33,7 +38,15 @@ export async function startStandIns(options: StandInsOptions): Promise<StandIns>
     stepDelayMs: options.lenderStepDelayMs,
   });
   resources.defer(() => lenders.stop());
+  const identityProvider = await startIdentityProviderStandIn(apiUrl);
+  resources.defer(() => identityProvider.stop());
 
   const runningResources = resources.move();
-  return { ...standInOptions, bureau, lenders, stop: () => runningResources.disposeAsync() };
+  return {
+    ...standInOptions,
+    bureau,
+    lenders,
+    identityProvider,
+    stop: () => runningResources.disposeAsync(),
+  };
 }

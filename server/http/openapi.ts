@@ -1,11 +1,13 @@
 import { fileDownloadSchema, type Access, type Endpoint } from '@app/core/api/endpoint.ts';
 import { errorResponseSchema } from '@app/core/api/errors.ts';
+import { CSRF_HEADER } from '@app/core/api/staff.ts';
 import type { OpenAPIHono, RouteConfig } from '@hono/zod-openapi';
 import type { HttpEnvironment } from './route.ts';
 
 const SECURITY_SCHEMES = {
   borrowerToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
-  staffSession: { type: 'apiKey', in: 'cookie', name: 'staff_session' },
+  staffSession: { type: 'apiKey', in: 'cookie', name: '__Host-staff_session' },
+  csrfHeader: { type: 'apiKey', in: 'header', name: CSRF_HEADER },
   lenderSignature: { type: 'apiKey', in: 'header', name: 'webhook-signature' },
 } as const;
 
@@ -13,8 +15,8 @@ const SECURITY_BY_ACCESS: Record<Access, RouteConfig['security']> = {
   public: undefined,
   borrower: [{ borrowerToken: [] }],
   'restricted-borrower': [{ borrowerToken: [] }],
-  reviewer: [{ staffSession: [] }],
-  admin: [{ staffSession: [] }],
+  reviewer: [{ staffSession: [], csrfHeader: [] }],
+  admin: [{ staffSession: [], csrfHeader: [] }],
   lender: [{ lenderSignature: [] }],
 };
 

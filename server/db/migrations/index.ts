@@ -15,6 +15,7 @@ import { closedLoansMigration } from './014-closed-loans.ts';
 import { alertsMigration } from './015-alerts.ts';
 import { planMigration } from './016-plan.ts';
 import { privacyMigration } from './017-privacy.ts';
+import { consoleIndexesMigration } from './018-console-indexes.ts';
 
 /** The SQL of each migration, applied in the order of the names. A released one never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -35,4 +36,5 @@ export const MIGRATIONS: Record<string, string> = {
   '015-alerts': alertsMigration,
   '016-plan': planMigration,
   '017-privacy': privacyMigration,
+  '018-console-indexes': consoleIndexesMigration,
 };
