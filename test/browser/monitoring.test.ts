@@ -1,7 +1,7 @@
 import { createSamplePdf } from '@app/dev/borrowers/sample-files.ts';
 import { buildEnquiry, buildLoan } from '@app/dev/stand-ins/bureau/report-builders.ts';
 import { expect, test } from 'vitest';
-import { restartApp, setUpBrowser, waitForText } from '../support/browser.ts';
+import { getVisibleText, restartApp, setUpBrowser, waitForText } from '../support/browser.ts';
 import { LOAN_LAST4, resetBeforeEach, startMonitoring } from '../support/monitoring.ts';
 import { chooseOption, getButton, getTextbox } from '../support/onboarding-steps.ts';
 
@@ -85,6 +85,14 @@ test("the report's flagged error leads to its alert", async () => {
   await page.getByRole('button', { name: /^An account is listed twice/ }).click();
 
   await getButton(page, 'I have only one').waitFor();
+});
+
+test('the report does not call itself error-free while an alert is open', async () => {
+  const { page } = await openWithUnknownEnquiry('/report');
+
+  await waitForText(page, '1 alert needs you');
+
+  expect(await getVisibleText(page, 'found no errors').count()).toBe(0);
 });
 
 test('an account can be marked as mine', async () => {

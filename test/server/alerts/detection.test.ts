@@ -210,6 +210,15 @@ test('deleting the monitoring data leaves no alert and no closed dispute', async
   expect((await readMonitoringRows(borrower.userId)).flat()).toEqual([]);
 });
 
+test('purging the user removes an alert together with its open dispute', async () => {
+  const borrower = await startMonitoring(environment, { accounts: [CLOSED_WITH_BALANCE] });
+  await borrower.answerAlert(await borrower.getOnlyAlert(), 'disputed');
+
+  await environment.context.db.deleteFrom('users').where('id', '=', borrower.userId).execute();
+
+  expect((await readMonitoringRows(borrower.userId)).flat()).toEqual([]);
+});
+
 test("a report under a corrected PAN starts afresh, without the other report's alerts", async () => {
   const borrower = await startMonitoring(environment, { accounts: [CLOSED_WITH_BALANCE] });
   await unlockIdentity(environment.context, borrower.userId);

@@ -1,4 +1,4 @@
-import type { Alert } from '@app/core/api/alerts.ts';
+import { needsAnswer, type Alert, type AlertList } from '@app/core/api/alerts.ts';
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -10,9 +10,16 @@ import { openDispute } from '../../disputes/parts/navigation.ts';
 import { useAlertsQuery } from '../queries.ts';
 
 /** Dismissing an alert silences it, but the error stays flagged until it is confirmed or gone. */
-function isFlaggedError({ kind, status, isCleared }: Alert): boolean {
-  const isError = kind === 'report-error' || kind === 'closure-mismatch';
-  return isError && !isCleared && status !== 'confirmed';
+function isUnresolved({ status, isCleared }: Alert): boolean {
+  return !isCleared && status !== 'confirmed';
+}
+
+function isError({ kind }: Alert): boolean {
+  return kind === 'report-error' || kind === 'closure-mismatch';
+}
+
+function openAlerts(): void {
+  router.dismissTo('/alerts');
 }
 
 function FlaggedError({ alert: { cause, item, dispute } }: { alert: Alert }): ReactNode {
@@ -22,7 +29,7 @@ function FlaggedError({ alert: { cause, item, dispute } }: { alert: Alert }): Re
     <Card
       tone="warning"
       gap="xs"
-      onPress={() => (dispute ? openDispute(dispute.id) : router.dismissTo('/alerts'))}
+      onPress={() => (dispute ? openDispute(dispute.id) : openAlerts())}
     >
       <Text isBold>{t(`causes.${cause}.title`)}</Text>
       <Caption>{[title, subtitle].join(' · ')}</Caption>
@@ -31,23 +38,33 @@ function FlaggedError({ alert: { cause, item, dispute } }: { alert: Alert }): Re
   );
 }
 
+function FlaggedErrorList({ list: { alerts, openCount } }: { list: AlertList }): ReactNode {
+  const { t } = useTranslation('alerts');
+  const unresolvedAlerts = alerts.filter(isUnresolved);
+  if (unresolvedAlerts.length === 0) return <Note icon={ShieldCheck} message={t('flagged.none')} />;
+  const errors = unresolvedAlerts.filter(isError);
+  const hasOtherOpenAlert = alerts.some((alert) => needsAnswer(alert) && !isError(alert));
+
+  return (
+    <>
+      {hasOtherOpenAlert && (
+        <Card tone="warning" onPress={openAlerts}>
+          <Text isBold>{t('openCount', { count: openCount })}</Text>
+        </Card>
+      )}
+      {errors.length > 0 && (
+        <Section title={t('flagged.title')}>
+          {errors.map((alert) => (
+            <FlaggedError key={alert.id} alert={alert} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
 /** The report screen's section of possible errors. */
 export function FlaggedErrors(): ReactNode {
-  const { t } = useTranslation('alerts');
   const query = useAlertsQuery();
-  return (
-    <QueryContent query={query}>
-      {({ alerts }) => {
-        const errors = alerts.filter(isFlaggedError);
-        if (errors.length === 0) return <Note icon={ShieldCheck} message={t('flagged.none')} />;
-        return (
-          <Section title={t('flagged.title')}>
-            {errors.map((alert) => (
-              <FlaggedError key={alert.id} alert={alert} />
-            ))}
-          </Section>
-        );
-      }}
-    </QueryContent>
-  );
+  return <QueryContent query={query}>{(list) => <FlaggedErrorList list={list} />}</QueryContent>;
 }

@@ -48,12 +48,8 @@ function FilingForm({
 
   return (
     <>
-      <FormDateField
-        control={form.control}
-        name="receivedOn"
-        label={t('selfFiling.receivedOn')}
-        hint={t('selfFiling.receivedOnHint')}
-      />
+      <Caption>{t('selfFiling.receivedOnHint')}</Caption>
+      <FormDateField control={form.control} name="receivedOn" label={t('selfFiling.receivedOn')} />
       <FormTextField
         control={form.control}
         name="bureauReference"

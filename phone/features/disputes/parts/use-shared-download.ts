@@ -11,8 +11,9 @@ export function useSharedDownload<Definition extends Endpoint>(
 ): UseMutationResult<void, Error, ApiInput<Definition>> {
   const api = useApi();
   const { shareFile } = usePorts();
-  return useMutation<void, Error, ApiInput<Definition>>({
-    mutationFn: async (input) => shareFile(await api.download(endpoint, input)),
+  return useMutation({
+    mutationFn: async (input: ApiInput<Definition>) =>
+      shareFile(await api.download(endpoint, input)),
     onError: useErrorToast(),
   });
 }
