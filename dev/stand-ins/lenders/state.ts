@@ -1,6 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import type { ApplicationSubmission, lenderEventSchema } from '@app/core/api/lender-protocol.ts';
 import type { ApplicationStatus } from '@app/core/applications/status.ts';
+import { generateLenderSecret } from '@app/server/features/lenders/service.ts';
 import type { z } from 'zod';
 
 export interface LenderBehaviour {
@@ -50,10 +50,6 @@ export interface LenderState {
   withdrawals: Record<string, 'withdrawn' | 'expired'>;
   /** By webhook id. */
   unacknowledgedEvents: Record<string, EventPayload>;
-}
-
-export function generateLenderSecret(): string {
-  return `whsec_${randomBytes(32).toString('base64')}`;
 }
 
 export function createLenderState(port: number): LenderState {

@@ -1,7 +1,8 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { QUOTE_TIMEOUT_MS, type LenderRequest } from '@app/core/api/lender-protocol.ts';
 import { createSignedHeaders } from '../../adapters/lender-gateway/signatures.ts';
 import { createTransport } from '../../adapters/lender-gateway/transport.ts';
+import { generateLenderSecret } from '../../features/lenders/service.ts';
 import type { LenderConnection } from '../../ports/lender-gateway.ts';
 import { describeFailure, type ProtocolCheck } from './protocol-check.ts';
 import { buildQuoteRequest, buildWithdrawal } from './test-requests.ts';
@@ -17,7 +18,7 @@ interface SignatureCase {
 }
 
 function listSignatureCases(secrets: string[]): SignatureCase[] {
-  const otherSecret = `whsec_${randomBytes(32).toString('base64')}`;
+  const otherSecret = generateLenderSecret();
   const createSigner =
     (signingSecrets: string[], skewMs = 0): SignatureCase['createHeaders'] =>
     (body) =>

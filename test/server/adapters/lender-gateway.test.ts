@@ -2,9 +2,9 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { MAX_LENDER_BODY_BYTES } from '@app/core/api/lender-protocol.ts';
 import { SAMPLE_LENDERS } from '@app/dev/stand-ins/lenders/sample-lenders.ts';
 import { buildSampleTerms } from '@app/dev/stand-ins/lenders/sample-terms.ts';
-import { generateLenderSecret } from '@app/dev/stand-ins/lenders/state.ts';
 import { serveOnLoopback } from '@app/dev/stand-ins/loopback.ts';
 import { createLenderGateway } from '@app/server/adapters/lender-gateway.ts';
+import { generateLenderSecret } from '@app/server/features/lenders/service.ts';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 const gateway = createLenderGateway();

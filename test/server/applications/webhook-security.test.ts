@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_LENDER_BODY_BYTES } from '@app/core/api/lender-protocol.ts';
-import { generateLenderSecret } from '@app/dev/stand-ins/lenders/state.ts';
 import { createSignedHeaders } from '@app/server/adapters/lender-gateway/signatures.ts';
-import { rotateLenderSecret } from '@app/server/features/lenders/service.ts';
+import { generateLenderSecret, rotateLenderSecret } from '@app/server/features/lenders/service.ts';
 import request from 'supertest';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createDeliveredApplication, LENDER_ID } from '../../support/applications.ts';

@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { createMovableClock } from '@app/dev/stand-ins/clock.ts';
 import { startLender } from '@app/dev/stand-ins/lenders/lender.ts';
 import { SAMPLE_LENDERS } from '@app/dev/stand-ins/lenders/sample-lenders.ts';
-import { generateLenderSecret } from '@app/dev/stand-ins/lenders/state.ts';
 import { serveOnLoopback } from '@app/dev/stand-ins/loopback.ts';
 import { createSignedHeaders } from '@app/server/adapters/lender-gateway/signatures.ts';
+import { generateLenderSecret } from '@app/server/features/lenders/service.ts';
 import { expect, onTestFinished, test } from 'vitest';
 
 async function startServer(handleRequest) {
