@@ -3,7 +3,7 @@ import { flatRateFormSchema, instalmentsFormSchema } from '@app/core/loan/planne
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, FormRupeeField, FormTextField, SegmentedControl } from '../../ui/index.ts';
-import { COUNT_INPUT, PERCENT_INPUT } from './parts/field-presets.ts';
+import { PERCENT_INPUT } from './parts/field-presets.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
 import { AmountField, TenureField } from './parts/loan-fields.tsx';
