@@ -8,7 +8,7 @@ import { useErrorToast } from '../../../ui/index.ts';
 /** Downloads a file and opens the share sheet with it. */
 export function useSharedDownload<Definition extends Endpoint>(
   endpoint: Definition,
-): UseMutationResult<void, Error, ApiInput<Definition>> {
+): UseMutationResult<void, unknown, ApiInput<Definition>> {
   const api = useApi();
   const { shareFile } = usePorts();
   return useMutation({
