@@ -25,6 +25,7 @@ export type Spacing = keyof typeof SPACING;
 export const RADII = { small: 8, control: 12, card: 16, sheet: 24, round: 999 } as const;
 
 export const MIN_TARGET_SIZE = 48;
+export const HEADER_HEIGHT = 60;
 /** Keeps lines readable on a tablet. */
 export const MAX_CONTENT_WIDTH = 600;
 
@@ -71,7 +72,7 @@ export const LIGHT_THEME: Theme = {
     neutral: '#7C8A86',
     action: '#0B6B5D',
     good: '#17825A',
-    warning: '#CE7F12',
+    warning: '#C6780E',
     bad: '#C4402F',
   },
 };

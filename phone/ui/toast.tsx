@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { useErrorText } from '../api/use-error-text.ts';
-import { FONTS, MIN_TARGET_SIZE, RADII, TYPE_SCALE, useTheme } from './theme.ts';
+import { FONTS, HEADER_HEIGHT, MIN_TARGET_SIZE, RADII, TYPE_SCALE, useTheme } from './theme.ts';
 
-/** Mounted once, at the root. */
+/** Mounted once, at the root. Toasts appear under the header, clear of Back and the keyboard. */
 export function ToastHost(): ReactNode {
   const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <Toaster
       theme={isDark ? 'dark' : 'light'}
       position="top-center"
+      offset={insets.top + HEADER_HEIGHT}
       visibleToasts={1}
       toastOptions={{
         style: {

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../icon-button.tsx';
 import { Row, Stack } from '../layout.tsx';
 import { Heading } from '../text.tsx';
-import { MAX_CONTENT_WIDTH, SPACING, useTheme } from '../theme.ts';
+import { HEADER_HEIGHT, MAX_CONTENT_WIDTH, SPACING, useTheme } from '../theme.ts';
 import { OfflineBanner, type OfflineBannerProps } from './offline-banner.tsx';
 
 export interface FrameProps extends OfflineBannerProps {
@@ -82,7 +82,7 @@ export function Frame({
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: {
-    minHeight: 60,
+    minHeight: HEADER_HEIGHT,
     paddingVertical: SPACING.xs,
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.lg,
