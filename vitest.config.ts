@@ -6,6 +6,7 @@ export default defineConfig({
     maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    globalSetup: ['test/support/console-build.ts'],
     projects: [
       {
         extends: true,
@@ -21,7 +22,7 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: ['test/browser/**/*.test.ts'],
-          globalSetup: 'test/support/browser-export.ts',
+          globalSetup: ['test/support/browser-export.ts'],
           testTimeout: 180_000,
           expect: { poll: { timeout: 30_000 } },
         },

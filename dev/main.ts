@@ -1,10 +1,13 @@
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
+import { CONSOLE_PATH } from '@app/core/api/staff.ts';
 import { seedSampleBorrowers } from './borrowers/seed.ts';
+import { buildConsole } from './console-build.ts';
 import { createControlApp } from './control/app.ts';
 import { startEnvironment } from './environment.ts';
 import { findLanAddress, startPhoneServer, type PhoneServerOptions } from './phone-server.ts';
 import { PreflightError, prepareDatabase, requireFreePort } from './preflight.ts';
+import { FIRST_ADMIN_EMAIL } from './settings.ts';
 import { PERSONAS } from './stand-ins/bureau/personas.ts';
 import { LOOPBACK_HOST, serveOnLoopback } from './stand-ins/loopback.ts';
 
@@ -28,6 +31,7 @@ async function runUntilAborted(stopSignal: AbortSignal): Promise<void> {
   const database = await prepareDatabase();
 
   console.log('Starting the server, the stand-ins and the app…');
+  buildConsole();
   await using resources = new AsyncDisposableStack();
   let isSeeded = false;
   const environment = await startEnvironment({
@@ -62,6 +66,7 @@ async function runUntilAborted(stopSignal: AbortSignal): Promise<void> {
   console.log(`
   App           ${phone.browserUrl}
   Control page  ${control.url}
+  Console       ${environment.apiUrl}${CONSOLE_PATH} (for staff: choose ${FIRST_ADMIN_EMAIL})
   API           ${environment.apiUrl}/openapi.json`);
   if (phone.developmentBuildUrl) console.log(`  Phone build   ${phone.developmentBuildUrl}`);
   console.log(`

@@ -2,6 +2,7 @@ import type { Context } from './context.ts';
 import { createBorrowerAuthenticators } from './features/sign-in/authenticate.ts';
 import { createStaffAuthenticators } from './features/staff/sessions.ts';
 import { createApp, type App } from './http/app.ts';
+import { serveConsole } from './http/console.ts';
 import { ROUTES } from './route-table.ts';
 
 export function createApi(context: Context): App {
@@ -12,5 +13,7 @@ export function createApi(context: Context): App {
     ...createBorrowerAuthenticators(context),
     ...createStaffAuthenticators(context),
   };
-  return createApp(context, authenticators, ROUTES);
+  const app = createApp(context, authenticators, ROUTES);
+  serveConsole(app);
+  return app;
 }

@@ -17,6 +17,9 @@ export type NewLender = z.infer<typeof newLenderSchema>;
 const storedLenderSchema = newLenderSchema.extend({ version: z.number() });
 export type StoredLender = z.infer<typeof storedLenderSchema>;
 
+/** A compromised secret stops working at once, with no time for the lender to switch. */
+export const secretRotationSchema = z.object({ isCompromised: z.boolean() });
+
 /** The only reply that ever holds the secret. */
 const lenderCredentialsSchema = z.object({ secret: z.string(), webhookUrl: z.string() });
 export type LenderCredentials = z.infer<typeof lenderCredentialsSchema>;
@@ -81,7 +84,7 @@ export const staffLendersApi = {
     method: 'post',
     path: '/v1/staff/lenders/{lenderId}/secret',
     summary: "Replace a lender's signing secret",
-    body: versionedEditSchema.extend({ isCompromised: z.boolean() }),
+    body: versionedEditSchema.extend(secretRotationSchema.shape),
     response: lenderCredentialsSchema,
   }),
   listQuoteStats: defineEndpoint({

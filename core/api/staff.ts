@@ -17,6 +17,9 @@ export const CONSOLE_PATH = '/console';
 /** The console page to which the identity provider redirects. */
 export const SIGN_IN_CALLBACK_PATH = `${CONSOLE_PATH}/callback`;
 
+/** Vite writes it into the console's page, and the server replaces it for each response. */
+export const NONCE_PLACEHOLDER = 'CSP_NONCE';
+
 /** Required on every staff request. Another origin cannot send it, since the API allows no CORS. */
 export const CSRF_HEADER = 'x-console-request';
 

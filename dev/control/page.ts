@@ -1,3 +1,4 @@
+import { CONSOLE_PATH } from '@app/core/api/staff.ts';
 import { html, raw } from 'hono/html';
 import { PERSONAS } from '../stand-ins/bureau/personas.ts';
 import type { InboxMessage } from '../stand-ins/inbox.ts';
@@ -89,7 +90,11 @@ export function renderControlPage(targets: ControlTargets, notice: string | unde
   return renderDocument(html`
     <h1>Control page</h1>
     <p>
-      <a href="${targets.phone.browserUrl}" target="app">Open the app</a> <output>${notice}</output>
+      <a href="${targets.phone.browserUrl}" target="app">Open the app</a> ·
+      <a href="${targets.environment.apiUrl}${CONSOLE_PATH}" target="console"
+        >Open the operations console</a
+      >
+      <output>${notice}</output>
     </p>
     <main>
       <div>

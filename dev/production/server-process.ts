@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { buildConsole } from '../console-build.ts';
 import { loadDevSettings, MAIL_FROM } from '../settings.ts';
 import { findFreePort, LOOPBACK_HOST } from '../stand-ins/loopback.ts';
 import type { StandIns } from '../stand-ins/stand-ins.ts';
@@ -46,6 +47,7 @@ export async function startServerProcess(
   settings: Record<string, string>,
   logFile: string,
 ): Promise<ServerProcess> {
+  buildConsole();
   const metricsPort = await findFreePort();
   const metricsUrl = `http://${LOOPBACK_HOST}:${metricsPort}`;
   const logDescriptor = openSync(logFile, 'a');
