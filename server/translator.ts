@@ -24,6 +24,6 @@ export function getTranslator<Name extends Namespace>(
 }
 
 /** Translates a key that is only known at run time, in the form `namespace:path`. */
-export function translateKey(language: Language, key: string): string {
-  return i18next.t(key, { lng: language, defaultValue: key });
+export function translateKey(language: Language, key: string, params: object = {}): string {
+  return i18next.t(key, { lng: language, defaultValue: key, replace: params });
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { APPLICATION_STATUSES } from '../applications/status.ts';
 import { daySchema, timestampSchema } from './fields.ts';
 
 export const consentsErrors = {
@@ -9,6 +10,9 @@ export const consentsErrors = {
 /** Change it whenever the privacy notice or the wording of a consent changes. */
 export const NOTICE_VERSION = '2027-01';
 
+/** How long before a bureau consent lapses the borrower is asked to renew it. */
+export const RENEWAL_WINDOW_DAYS = 14;
+
 /** `lender-sharing` is given once per application; the other two stand for the whole account. */
 export const consentPurposeSchema = z.enum(['bureau', 'data-use', 'lender-sharing']);
 export type ConsentPurpose = z.infer<typeof consentPurposeSchema>;
@@ -16,6 +20,7 @@ export type ConsentPurpose = z.infer<typeof consentPurposeSchema>;
 export const consentSchema = z.object({
   purpose: consentPurposeSchema,
   applicationId: z.string().nullable(),
+  application: z.object({ reference: z.string(), status: z.enum(APPLICATION_STATUSES) }).nullable(),
   recipientName: z.string().nullable(),
   status: z.enum(['granted', 'withdrawn', 'lapsed']),
   noticeVersion: z.string(),

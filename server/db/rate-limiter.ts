@@ -20,6 +20,8 @@ export interface RateLimiter {
   refund(limit: RateLimit, subject: string): Promise<void>;
   /** Throws the limit's error if no use is left, without counting one. */
   assertAvailable(limit: RateLimit, subject: string): Promise<void>;
+  /** Deletes the stored counters of `subjects` under every limit. */
+  deleteCounters(subjects: string[]): Promise<void>;
 }
 
 type Counter = RateLimiterMemory | RateLimiterPostgres;
@@ -50,8 +52,12 @@ export function createRateLimiter(pool: pg.Pool, keyring: Keyring): RateLimiter 
   }
 
   /** A subject can be a mobile number or an IP address, so the table holds only its hash. */
+  function hashSubject(subject: string): string {
+    return keyring.hash('rate-limit', subject);
+  }
+
   function getKey(limit: RateLimit, subject: string): string {
-    return limit.isPerProcess ? subject : keyring.hash('rate-limit', subject);
+    return limit.isPerProcess ? subject : hashSubject(subject);
   }
 
   return {
@@ -68,6 +74,11 @@ export function createRateLimiter(pool: pg.Pool, keyring: Keyring): RateLimiter 
     async assertAvailable(limit, subject) {
       const usage = await getCounter(limit).get(getKey(limit, subject));
       if (usage?.remainingPoints === 0) throw createLimitError(limit, usage);
+    },
+    async deleteCounters(subjects) {
+      await pool.query(`delete from rate_limits where split_part(key, ':', 2) = any($1)`, [
+        subjects.map(hashSubject),
+      ]);
     },
   };
 }

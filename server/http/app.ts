@@ -11,6 +11,7 @@ import { describeEndpoint, serveOpenApiDocument } from './openapi.ts';
 import type {
   Authenticators,
   Caller,
+  FileStream,
   HttpContext,
   HttpEnvironment,
   Middleware,
@@ -37,8 +38,11 @@ function authorizeCaller(
   };
 }
 
-function sendFile(http: HttpContext, { bytes, contentType, fileName }: FileDownload): Response {
-  return http.body(bytes as Uint8Array<ArrayBuffer>, 200, {
+function sendFile(
+  http: HttpContext,
+  { bytes, contentType, fileName }: FileDownload | FileStream,
+): Response {
+  return http.body(bytes as Uint8Array<ArrayBuffer> | ReadableStream, 200, {
     'Content-Type': contentType,
     'Content-Disposition': `attachment; filename="${fileName.replace(/[^\w.-]/g, '_')}"`,
   });
@@ -66,7 +70,7 @@ function mountRoute(
       http,
     });
     return endpoint.response === fileDownloadSchema
-      ? sendFile(http, result as FileDownload)
+      ? sendFile(http, result as FileDownload | FileStream)
       : http.json(result);
   });
 }

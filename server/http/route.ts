@@ -1,4 +1,10 @@
-import type { Access, Endpoint, EndpointResponse, ValidatedInput } from '@app/core/api/endpoint.ts';
+import type {
+  Access,
+  Endpoint,
+  EndpointResponse,
+  FileDownload,
+  ValidatedInput,
+} from '@app/core/api/endpoint.ts';
 import type { HttpBindings } from '@hono/node-server';
 import type { Context as HonoContext, MiddlewareHandler } from 'hono';
 import type { Context } from '../context.ts';
@@ -39,6 +45,13 @@ export type Authenticators = {
 type RouteRequest<Definition extends Endpoint> = ValidatedInput<Definition> &
   CallerByAccess[Definition['access']] & { http: HttpContext };
 
+/** A file that is sent while it is still being produced. */
+export interface FileStream extends Omit<FileDownload, 'bytes'> {
+  bytes: ReadableStream<Uint8Array>;
+}
+
+type RouteResponse<Response> = Response | (Response extends FileDownload ? FileStream : never);
+
 export interface Route {
   endpoint: Endpoint;
   handle(context: Context, request: object): Promise<unknown>;
@@ -49,7 +62,7 @@ export function implementEndpoint<Definition extends Endpoint>(
   handle: (
     context: Context,
     request: RouteRequest<Definition>,
-  ) => Promise<EndpointResponse<Definition>>,
+  ) => Promise<RouteResponse<EndpointResponse<Definition>>>,
 ): Route {
   return { endpoint, handle };
 }

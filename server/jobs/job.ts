@@ -24,7 +24,7 @@ export interface Job {
 interface EnqueueOptions {
   /** Real time. The default is now. */
   runAt?: Date;
-  /** Replaces a waiting job that has the same key. */
+  /** Replaces a waiting job that has the same key. `removeJobs` expects the form `name:recordId`. */
   jobKey?: string;
   /** Jobs with the same queue name never run concurrently. A retry can be overtaken. */
   queueName?: string;
@@ -66,4 +66,12 @@ export async function enqueueJob<Payload>(
     job_key => ${options.jobKey ?? null},
     queue_name => ${options.queueName ?? null}
   )`.execute(db);
+}
+
+/** Removes every waiting job whose key names one of `recordIds`. */
+export async function removeJobs({ db }: Context, recordIds: string[]): Promise<void> {
+  await sql`
+    select graphile_worker.remove_job(key) from graphile_worker.jobs
+    where split_part(key, ':', 2) = any(${recordIds})
+  `.execute(db);
 }

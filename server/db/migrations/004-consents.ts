@@ -1,4 +1,4 @@
-// "userId" has no foreign key, because these rows outlive the account as proof of consent.
+// The two logs have no foreign key to users, because they outlive the account as proof of consent.
 export const consentsMigration = `
   create table consent_events (
     id bigint generated always as identity primary key,
@@ -12,7 +12,14 @@ export const consentsMigration = `
     "recordedAt" timestamptz not null
   );
   create index on consent_events ("userId", purpose, id);
-  create index on consent_events ("lapsesOn") where "lapsesOn" is not null;
+
+  create table bureau_consent_deadlines (
+    "userId" uuid primary key references users on delete cascade,
+    "lapsesOn" date not null,
+    "needsReminder" boolean not null
+  );
+  create index on bureau_consent_deadlines ("lapsesOn");
+  create index on bureau_consent_deadlines ("lapsesOn") where "needsReminder";
 
   create table disclosures (
     id bigint generated always as identity primary key,

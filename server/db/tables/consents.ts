@@ -3,7 +3,7 @@ import type { Day } from '@app/core/calendar.ts';
 import type { Generated } from 'kysely';
 import type { Timestamp } from '../columns.ts';
 
-/** Both tables are append-only. A row can be deleted only after its user has been purged. */
+/** consent_events and disclosures are append-only. A row can be deleted only after the purge. */
 export interface ConsentsTables {
   consent_events: {
     id: Generated<number>;
@@ -16,6 +16,12 @@ export interface ConsentsTables {
     /** For the bureau purpose: the first day without consent, by expiry or by withdrawal. */
     lapsesOn: Day | null;
     recordedAt: Timestamp;
+  };
+  /** Mirrors the latest bureau event until the reports are deleted, so sweeps read only due rows. */
+  bureau_consent_deadlines: {
+    userId: string;
+    lapsesOn: Day;
+    needsReminder: boolean;
   };
   disclosures: {
     id: Generated<number>;

@@ -1,8 +1,13 @@
-import { NOTICE_VERSION, type Consent, type Disclosure } from '@app/core/api/consents.ts';
+import { NOTICE_VERSION, type Consent } from '@app/core/api/consents.ts';
 import { ApiError } from '@app/core/api/errors.ts';
 import { addDays } from '@app/core/calendar.ts';
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { getNow, getToday, type Context } from '../../context.ts';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { getNow, getToday, runInTransaction, type Context } from '../../context.ts';
+import { saveDeadline } from './deadlines.ts';
+
+export { claimExpiredRetention, sendRenewalReminders } from './deadlines.ts';
+export { listDisclosures, recordDisclosure } from './disclosures.ts';
 
 export type AccountPurpose = 'bureau' | 'data-use';
 
@@ -10,24 +15,30 @@ export type ConsentScope =
   | { purpose: AccountPurpose }
   | { purpose: 'lender-sharing'; applicationId: string; recipientName: string };
 
-async function appendConsentEvent(
+function appendConsentEvent(
   context: Context,
   userId: string,
   scope: ConsentScope,
   isGranted: boolean,
 ): Promise<void> {
   const validDayCount = isGranted ? context.settings.BUREAU_CONSENT_DAYS : 0;
-  await context.db
-    .insertInto('consent_events')
-    .values({
-      ...scope,
-      userId,
-      isGranted,
-      noticeVersion: NOTICE_VERSION,
-      lapsesOn: scope.purpose === 'bureau' ? addDays(getToday(context), validDayCount) : null,
-      recordedAt: getNow(context),
-    })
-    .execute();
+  const lapsesOn = scope.purpose === 'bureau' ? addDays(getToday(context), validDayCount) : null;
+  return runInTransaction(context, async (context) => {
+    // The deadline's row lock comes first, so that concurrent events commit in the order of their ids.
+    if (lapsesOn !== null)
+      await saveDeadline(context, { userId, lapsesOn, needsReminder: isGranted });
+    await context.db
+      .insertInto('consent_events')
+      .values({
+        ...scope,
+        userId,
+        isGranted,
+        noticeVersion: NOTICE_VERSION,
+        lapsesOn,
+        recordedAt: getNow(context),
+      })
+      .execute();
+  });
 }
 
 export function grantConsent(context: Context, userId: string, scope: ConsentScope): Promise<void> {
@@ -98,6 +109,14 @@ export async function listConsents(context: Context, userId: string): Promise<Co
       'recordedAt',
       'lapsesOn',
     ])
+    .select((eb) =>
+      jsonObjectFrom(
+        eb
+          .selectFrom('applications')
+          .select(['reference', 'status'])
+          .whereRef('applications.id', '=', 'applicationId'),
+      ).as('application'),
+    )
     .where('userId', '=', userId)
     .orderBy('purpose')
     .orderBy('applicationId')
@@ -111,15 +130,12 @@ export async function listConsents(context: Context, userId: string): Promise<Co
   });
 }
 
-/** Call it before the data leaves. A retry with the same `idempotencyKey` adds no second row. */
-export async function recordDisclosure(
-  context: Context,
-  userId: string,
-  disclosure: Omit<Disclosure, 'recordedAt'> & { idempotencyKey?: string },
-): Promise<void> {
-  await context.db
-    .insertInto('disclosures')
-    .values({ ...disclosure, userId, recordedAt: getNow(context) })
-    .onConflict((conflict) => conflict.column('idempotencyKey').doNothing())
-    .execute();
+/** The append-only triggers refuse this while any of the users exists. */
+export async function deleteConsentProofs({ db }: Context, userIds: string[]): Promise<void> {
+  for (const table of ['consent_events', 'disclosures'] as const) {
+    await db
+      .deleteFrom(table)
+      .where((eb) => eb('userId', '=', eb.fn.any(eb.val(userIds))))
+      .execute();
+  }
 }

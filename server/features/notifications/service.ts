@@ -33,7 +33,13 @@ export function sendNotification(
         eb.selectFrom('users').select('email').where('users.id', '=', userId).as('email'),
       ])
       .executeTakeFirstOrThrow();
-    if (email !== null) await enqueueJob(context, mailNotificationJob, { notificationId: id });
+    if (email !== null)
+      await enqueueJob(
+        context,
+        mailNotificationJob,
+        { notificationId: id },
+        { jobKey: `${mailNotificationJob.name}:${id}` },
+      );
   });
 }
 

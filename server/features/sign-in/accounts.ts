@@ -47,3 +47,20 @@ export async function updateAccount(
   if (Object.keys(changes).length === 0) return;
   await db.updateTable('users').set(changes).where('id', '=', userId).execute();
 }
+
+/** Deletes the user and all that cascades from it. Returns the number and e-mail address it had. */
+export async function deleteAccount({ db }: Context, userId: string): Promise<string[]> {
+  const { mobile, email } = await db
+    .deleteFrom('users')
+    .where('id', '=', userId)
+    .returning(['mobile', 'email'])
+    .executeTakeFirstOrThrow();
+  const contacts = [mobile, email].filter((contact) => contact !== null);
+  // A sign-in code has no userId, so no cascade reaches it.
+  await db
+    .deleteFrom('one_time_codes')
+    .where('userId', 'is', null)
+    .where('recipient', '=', mobile)
+    .execute();
+  return contacts;
+}

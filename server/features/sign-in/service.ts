@@ -8,9 +8,9 @@ import { getAccount } from './accounts.ts';
 import { detachMobile, lockMobile, markMobileVerified, verifyPan } from './mobile-ownership.ts';
 import { createSession, deleteExcessSessions } from './sessions.ts';
 
-export { ACCOUNT_COLUMNS, getAccount, updateAccount } from './accounts.ts';
+export { ACCOUNT_COLUMNS, deleteAccount, getAccount, updateAccount } from './accounts.ts';
 export { sendOneTimeCode, verifyOneTimeCode } from './one-time-codes.ts';
-export { deleteAllSessions, listDevices } from './sessions.ts';
+export { deleteOtherSessions } from './sessions.ts';
 
 interface VerifiedSignIn {
   mobile: string;

@@ -109,8 +109,15 @@ export async function deleteSession(
     .executeTakeFirstOrThrow(() => new ApiError('not-found'));
 }
 
-export async function deleteAllSessions({ db }: Context, userId: string): Promise<void> {
-  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+export async function deleteOtherSessions(
+  { db }: Context,
+  { userId, sessionId }: BorrowerCaller,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '<>', sessionId)
+    .execute();
 }
 
 export async function deleteIdleSessions({ db }: Context): Promise<void> {

@@ -1,0 +1,1 @@
+export { DeletionPendingScreen as default } from '../features/privacy/deletion-pending-screen.tsx';

@@ -1,0 +1,31 @@
+import type { Disclosure } from '@app/core/api/consents.ts';
+import { DISCLOSURE_PAGE_SIZE } from '@app/core/api/privacy.ts';
+import { getNow, type Context } from '../../context.ts';
+
+/** Call it before the data leaves. A retry with the same `idempotencyKey` adds no second row. */
+export async function recordDisclosure(
+  context: Context,
+  userId: string,
+  disclosure: Omit<Disclosure, 'recordedAt'> & { idempotencyKey?: string },
+): Promise<void> {
+  await context.db
+    .insertInto('disclosures')
+    .values({ ...disclosure, userId, recordedAt: getNow(context) })
+    .onConflict((conflict) => conflict.column('idempotencyKey').doNothing())
+    .execute();
+}
+
+export function listDisclosures(
+  { db }: Context,
+  userId: string,
+  beforeId = Number.MAX_SAFE_INTEGER,
+): Promise<(Disclosure & { id: number })[]> {
+  return db
+    .selectFrom('disclosures')
+    .select(['id', 'recipientKind', 'recipientName', 'fields', 'recordedAt'])
+    .where('userId', '=', userId)
+    .where('id', '<', beforeId)
+    .orderBy('id', 'desc')
+    .limit(DISCLOSURE_PAGE_SIZE)
+    .execute();
+}
