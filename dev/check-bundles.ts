@@ -31,13 +31,13 @@ function findBundleProblems(outputDirectory: string, platform: string): string[]
 
 using outputDirectory = mkdtempDisposableSync(join(tmpdir(), 'loan-bundles-'));
 const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-await runExpo(
-  PHONE_PROJECT_DIRECTORY,
-  ['export', ...platformArguments, '--output-dir', outputDirectory.path, '--source-maps'],
-  {
-    env: { EXPO_PUBLIC_API_URL: 'https://api.saaf-credit.example' },
-  },
-);
+await runExpo(PHONE_PROJECT_DIRECTORY, [
+  'export',
+  ...platformArguments,
+  '--output-dir',
+  outputDirectory.path,
+  '--source-maps',
+]);
 
 for (const platform of PLATFORMS) {
   for (const problem of findBundleProblems(outputDirectory.path, platform)) {

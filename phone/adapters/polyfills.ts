@@ -1,4 +1,4 @@
-// What the app uses and Hermes lacks.
+// Built-ins that pass the type check and every test, but that Hermes may lack.
 import 'core-js/es/array/to-sorted';
 import 'core-js/es/map/group-by';
 import 'core-js/es/object/group-by';

@@ -4,7 +4,7 @@ import { signInApi } from '@app/core/api/sign-in.ts';
 import { createSamplePdf } from '@app/dev/borrowers/sample-files.ts';
 import { ServerUnreachableError } from '@app/phone/api/errors.ts';
 import { onlineManager } from '@tanstack/react-query';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { setUpEnvironment } from '../../support/environment.ts';
 import { startSignedInServices } from '../../support/phone-services.ts';
 
@@ -17,6 +17,11 @@ async function startWithRefusedToken(overrides?) {
   return app;
 }
 
+function advanceSystemTime(minuteCount) {
+  const nowSpy = vi.spyOn(Date, 'now').mockReturnValue(Date.now() + minuteCount * 60_000);
+  onTestFinished(() => nowSpy.mockRestore());
+}
+
 describe('token refresh', () => {
   test('concurrent requests share one refresh', async () => {
     const { api, gateway } = await startWithRefusedToken();
@@ -26,7 +31,7 @@ describe('token refresh', () => {
 
   test('a token about to expire is refreshed before the request', async () => {
     const { api, gateway } = await startSignedInServices(environment);
-    using _now = vi.spyOn(Date, 'now').mockReturnValue(Date.now() + 14.5 * 60_000);
+    advanceSystemTime(14.5);
     await api.call(profileApi.getProfile);
     expect(gateway.requests).toEqual([REFRESH_REQUEST, 'GET /v1/profile']);
   });
@@ -40,7 +45,7 @@ describe('token refresh', () => {
 
   test('an outage during a refresh keeps the session', async () => {
     const { api, gateway, session } = await startSignedInServices(environment);
-    using _now = vi.spyOn(Date, 'now').mockReturnValue(Date.now() + 20 * 60_000);
+    advanceSystemTime(20);
     gateway.mode = 'down';
     await expect(api.call(profileApi.getProfile)).rejects.toThrow(ServerUnreachableError);
     expect(gateway.requests).toEqual([REFRESH_REQUEST]);
