@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { globSync, readFileSync } from 'node:fs';
 import { buildProductionSettings, SERVER_ENTRY_FILE } from '@app/dev/production/server-process.ts';
 import { loadDevSettings } from '@app/dev/settings.ts';
 import { productionSettingsSchema } from '@app/server/production-settings.ts';
@@ -58,4 +59,13 @@ test.each([
   [{ SMS_SENDER_MODULE: 'missing.ts' }, 'SMS_SENDER_MODULE: must name a file that exists'],
 ])('%o is refused', (overrides, expectedMessage) => {
   expect(() => parseWith(overrides)).toThrow(expectedMessage);
+});
+
+test('every setting is in the manual', () => {
+  const manual = globSync('docs/*.md')
+    .map((path) => readFileSync(path, 'utf8'))
+    .join('\n');
+  expect(
+    Object.keys(productionSettingsSchema.shape).filter((name) => !manual.includes(`\`${name}\``)),
+  ).toEqual([]);
 });
