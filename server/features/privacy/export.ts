@@ -87,6 +87,21 @@ async function* generateEntries(
   yield* renderLoanDocuments(context, userId, language);
 }
 
+/** The reply has begun, so the error handler of the routes cannot see a failure in here. */
+async function* generateArchive(
+  context: Context,
+  userId: string,
+  language: Language,
+): AsyncGenerator<Uint8Array> {
+  try {
+    yield* makeZip(generateEntries(context, userId, language));
+  } catch (error) {
+    context.logger.error({ err: error }, 'data export failed');
+    // The HTTP server prints this error with all its fields, and the original may quote row values.
+    throw new Error('Data export failed; see the preceding log entry');
+  }
+}
+
 /** The archive is built as the client reads it, so memory holds one page of rows or one file. */
 export async function exportData(
   context: Context,
@@ -102,6 +117,6 @@ export async function exportData(
   return {
     fileName: `saaf-credit-data-${getToday(context)}.zip`,
     contentType: 'application/zip',
-    bytes: makeZip(generateEntries(context, userId, language)),
+    bytes: ReadableStream.from(generateArchive(context, userId, language)),
   };
 }
