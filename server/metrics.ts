@@ -2,6 +2,8 @@ import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from '@pro
 import { sql } from 'kysely';
 import type { Database } from './db/database.ts';
 
+const QUERY_TIMEOUT_MS = 3000;
+
 export interface Metrics {
   registry: Registry;
   requestSeconds: Histogram<'method' | 'route' | 'status'>;
@@ -12,7 +14,7 @@ async function measureQueueLag(db: Database): Promise<number> {
   const { rows } = await sql<{ seconds: number | null }>`
     select extract(epoch from now() - min(run_at)) as seconds from graphile_worker.jobs
     where run_at <= now() and locked_at is null and attempts < max_attempts
-  `.execute(db);
+  `.execute(db, { signal: AbortSignal.timeout(QUERY_TIMEOUT_MS) });
   return rows[0]?.seconds ?? 0;
 }
 
@@ -22,10 +24,11 @@ export function createMetrics(db: Database): Metrics {
   collectDefaultMetrics({ register: registry });
   new Gauge({
     name: 'job_queue_lag_seconds',
-    help: 'How long the oldest due job has waited',
+    help: 'How long the oldest due job has waited, or NaN without the database',
     registers,
     async collect() {
-      this.set(await measureQueueLag(db));
+      // A rejection would fail the whole scrape, during the outage that it should show.
+      this.set(await measureQueueLag(db).catch(() => NaN));
     },
   });
   return {

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
+import pRetry from 'p-retry';
 import { createApi } from './api.ts';
 import type { Context } from './context.ts';
 import { createDatabase, createPool } from './db/database.ts';
+import { isUnavailableError } from './db/errors.ts';
 import { createKeyring } from './db/keyring.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { createRateLimiter } from './db/rate-limiter.ts';
@@ -17,6 +19,7 @@ import type { Settings } from './settings.ts';
 
 /** Longer than the bureau's timeout, which bounds the slowest request. */
 const DRAIN_TIMEOUT_MS = 25_000;
+const DATABASE_WAIT_MS = 30_000;
 
 export interface RunningServer {
   context: Context;
@@ -29,6 +32,23 @@ export interface RunningServer {
 function readTlsFiles({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings): ListenOptions['tls'] {
   if (TLS_CERT_FILE === undefined || TLS_KEY_FILE === undefined) return undefined;
   return { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) };
+}
+
+/** Waits for a database that is starting or failing over. */
+function prepareDatabase(context: Context): Promise<void> {
+  return pRetry(
+    async () => {
+      await migrateDatabase(context.settings.DATABASE_URL);
+      await loadCatalogue(context);
+    },
+    {
+      retries: Infinity,
+      factor: 1,
+      maxRetryTime: DATABASE_WAIT_MS,
+      shouldRetry: ({ error }) => isUnavailableError(error),
+      onFailedAttempt: ({ error }) => context.logger.warn({ err: error }, 'database not ready'),
+    },
+  );
 }
 
 export async function start(settings: Settings, ports: Ports): Promise<RunningServer> {
@@ -47,8 +67,7 @@ export async function start(settings: Settings, ports: Ports): Promise<RunningSe
     logger: createLogger(settings.LOG_LEVEL, ports.logDestination),
     metrics: createMetrics(db),
   };
-  await migrateDatabase(db, pool);
-  await loadCatalogue(context);
+  await prepareDatabase(context);
 
   if (settings.ROLE !== 'api') {
     const worker = startWorker(context, JOBS);

@@ -25,6 +25,7 @@ export const ERROR_STATUSES = {
   'body-too-large': 413,
   'rate-limited': 429,
   'internal-error': 500,
+  'service-unavailable': 503,
   ...consentsErrors,
   ...signInErrors,
   ...profileErrors,

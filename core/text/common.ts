@@ -64,6 +64,7 @@ export const commonText = defineText({
       'edit-conflict': 'This changed a moment ago. Refresh and try again.',
       'body-too-large': 'That is too large to send. Try something smaller.',
       'rate-limited': 'Too many tries in a short time. Wait a little and try again.',
+      'service-unavailable': 'Our service is briefly unavailable. Try again in a moment.',
       'internal-error': 'Something went wrong on our side. Try again in a moment.',
     },
     problems: {
@@ -146,6 +147,7 @@ export const commonText = defineText({
       'edit-conflict': 'इसमें अभी-अभी बदलाव हुआ है। रिफ़्रेश करके फिर कोशिश करें।',
       'body-too-large': 'यह भेजने के लिए बहुत बड़ा है। कुछ छोटा भेजें।',
       'rate-limited': 'कम समय में बहुत बार कोशिश हुई है। थोड़ा रुककर फिर कोशिश करें।',
+      'service-unavailable': 'हमारी सेवा अभी उपलब्ध नहीं है। थोड़ी देर में फिर कोशिश करें।',
       'internal-error': 'हमारी तरफ़ कुछ गड़बड़ हुई है। थोड़ी देर में फिर कोशिश करें।',
     },
     problems: {

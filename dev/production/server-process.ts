@@ -15,6 +15,7 @@ const POLL_INTERVAL_MS = 100;
 export interface ServerProcess {
   pid: number | undefined;
   metricsUrl: string;
+  sendSignal(signal: NodeJS.Signals): void;
   /** Resolves to the exit code, or to null if the signal ended the process. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -72,6 +73,7 @@ export async function startServerProcess(
   return {
     pid: child.pid,
     metricsUrl,
+    sendSignal: (signal) => void child.kill(signal),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exited;

@@ -19,10 +19,12 @@ export interface InboxMessage {
 export interface Inbox {
   /** Oldest first. */
   messages: InboxMessage[];
-  smsMode: 'normal' | 'down';
-  mailMode: 'normal' | 'down' | 'hanging';
-  /** Counts refused deliveries too. */
+  smsMode: 'normal' | 'down' | 'hanging';
+  /** `repeating` keeps each message and reports a failure, so that the sender repeats it. */
+  mailMode: 'normal' | 'down' | 'hanging' | 'repeating';
+  /** Counts refused deliveries too, as does `smsAttemptCount`. */
   mailAttemptCount: number;
+  smsAttemptCount: number;
   smsSender: SmsSender;
   /** Takes an Sms as JSON, from a server in another process. */
   smsGatewayUrl: string;
@@ -43,6 +45,7 @@ export async function startInbox(onMessage?: (message: InboxMessage) => void): P
     const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
     if (inbox.mailMode === 'down') throw new Error('Mail stand-in is down');
     addMessage({ channel: 'mail', recipient, subject, text });
+    if (inbox.mailMode === 'repeating') throw new Error('Mail stand-in lost its acknowledgement');
   }
 
   const smtpServer = new SMTPServer({
@@ -71,10 +74,13 @@ export async function startInbox(onMessage?: (message: InboxMessage) => void): P
     smsMode: 'normal',
     mailMode: 'normal',
     mailAttemptCount: 0,
+    smsAttemptCount: 0,
     smtpUrl: `smtp://${LOOPBACK_HOST}:${(socketServer.address() as AddressInfo).port}`,
     smsGatewayUrl: smsGateway.url,
     smsSender: {
       send({ mobile, templateId, variables }) {
+        inbox.smsAttemptCount += 1;
+        if (inbox.smsMode === 'hanging') return new Promise(() => undefined);
         if (inbox.smsMode === 'down') return Promise.reject(new Error('SMS stand-in is down'));
         addMessage({
           channel: 'sms',

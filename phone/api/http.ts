@@ -27,8 +27,9 @@ function checkResponse(response: AxiosResponse<unknown>): AxiosResponse<unknown>
   }
   const refusal = errorResponseSchema.safeParse(readErrorBody(response));
   if (!refusal.success) reportUnreachable(`HTTP ${response.status} without an API error body`);
-  onlineManager.setOnline(true);
   const { code, params, fields } = refusal.data.error;
+  if (code === 'service-unavailable') reportUnreachable(code);
+  onlineManager.setOnline(true);
   throw new ApiError(code as ErrorCode, params, fields);
 }
 

@@ -1,7 +1,11 @@
 import { pathToFileURL } from 'node:url';
+import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import type { SmsSender } from '../ports.ts';
 import { fileSetting, SettingsError } from '../settings.ts';
+
+/** Shorter than the app's timeout, so that the borrower learns that no code was sent. */
+export const SMS_TIMEOUT_MS = 8000;
 
 export const smsSettingsSchema = z.object({ SMS_SENDER_MODULE: fileSetting });
 
@@ -9,11 +13,11 @@ export const smsSettingsSchema = z.object({ SMS_SENDER_MODULE: fileSetting });
 export async function loadSmsSender({
   SMS_SENDER_MODULE,
 }: z.infer<typeof smsSettingsSchema>): Promise<SmsSender> {
-  const senderModule = (await import(pathToFileURL(SMS_SENDER_MODULE).href)) as Partial<SmsSender>;
-  if (typeof senderModule.send !== 'function') {
+  const { send } = (await import(pathToFileURL(SMS_SENDER_MODULE).href)) as Partial<SmsSender>;
+  if (typeof send !== 'function') {
     throw new SettingsError(
       `SMS_SENDER_MODULE (${SMS_SENDER_MODULE}) must export a function named send`,
     );
   }
-  return senderModule as SmsSender;
+  return { send: (sms) => pTimeout(Promise.resolve(send(sms)), { milliseconds: SMS_TIMEOUT_MS }) };
 }

@@ -1,8 +1,7 @@
 import { runMigrations } from 'graphile-worker';
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
-import type pg from 'pg';
-import type { Database } from './database.ts';
+import { createDatabase, createMaintenancePool } from './database.ts';
 import { MIGRATIONS } from './migrations/index.ts';
 
 function getMigrations(): Promise<Record<string, Migration>> {
@@ -18,7 +17,12 @@ function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 /** Both migrators take a database lock, so processes that start together migrate once. */
-export async function migrateDatabase(db: Database, pool: pg.Pool): Promise<void> {
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  await using resources = new AsyncDisposableStack();
+  const pool = createMaintenancePool(databaseUrl);
+  resources.defer(() => pool.end());
+  const db = createDatabase(pool);
+
   await runMigrations({ pgPool: pool });
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
   if (error) throw new Error('Database migration failed', { cause: error });

@@ -2,6 +2,7 @@ import { ApiError, ERROR_STATUSES, type ErrorResponse } from '@app/core/api/erro
 import { HTTPException } from 'hono/http-exception';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
+import { isUnavailableError } from '../db/errors.ts';
 import type { HttpContext } from './route.ts';
 
 const MAX_REPORTED_FIELDS = 50;
@@ -20,7 +21,16 @@ function toApiError(logger: Logger, error: Error, http: HttpContext): ApiError {
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError('invalid-request', {}, { body: error.message });
   }
-  logger.error({ err: error, requestId: http.get('requestId') }, 'request failed');
+  const { incoming } = http.env;
+  if (incoming.destroyed && !incoming.complete) {
+    return new ApiError('invalid-request', {}, { body: 'Connection closed before the body ended' });
+  }
+  const details = { err: error, requestId: http.get('requestId') };
+  if (isUnavailableError(error)) {
+    logger.warn(details, 'storage unavailable');
+    return new ApiError('service-unavailable');
+  }
+  logger.error(details, 'request failed');
   return new ApiError('internal-error');
 }
 

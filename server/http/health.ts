@@ -3,11 +3,13 @@ import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { HttpEnvironment } from './route.ts';
 
+const READINESS_TIMEOUT_MS = 3000;
+
 export function serveHealthChecks(app: Hono<HttpEnvironment>, { db }: Context): void {
   app.get('/health/live', (http) => http.json({ status: 'live' }));
   app.get('/health/ready', async (http) => {
     try {
-      await sql`select 1`.execute(db);
+      await sql`select 1`.execute(db, { signal: AbortSignal.timeout(READINESS_TIMEOUT_MS) });
       return http.json({ status: 'ready' });
     } catch {
       return http.json({ status: 'database-unreachable' }, 503);

@@ -1,6 +1,5 @@
 import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { readFile, rm } from 'node:fs/promises';
+import { open, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -24,16 +23,17 @@ export async function receiveUpload<Result>(
   const spoolPath = join(tmpdir(), `upload-${randomUUID()}`);
   const key = randomBytes(32);
   const counter = randomBytes(16);
-  try {
-    await pipeline(
-      http.req.raw.body ?? [],
-      createCipheriv(SPOOL_CIPHER, key, counter),
-      createWriteStream(spoolPath, { mode: 0o600 }),
-    );
-    return await limitConcurrency(async () =>
-      handleBytes(createDecipheriv(SPOOL_CIPHER, key, counter).update(await readFile(spoolPath))),
-    );
-  } finally {
-    await rm(spoolPath, { force: true });
-  }
+  await using spoolFile = await open(spoolPath, 'wx+', 0o600);
+  // An unlinked file lasts as long as its descriptor, so even a killed process leaves none behind.
+  await rm(spoolPath);
+  await pipeline(
+    http.req.raw.body ?? [],
+    createCipheriv(SPOOL_CIPHER, key, counter),
+    (chunks: AsyncIterable<Buffer>) => writeFile(spoolFile, chunks),
+  );
+  return await limitConcurrency(async () => {
+    const { size } = await spoolFile.stat();
+    const { buffer } = await spoolFile.read(Buffer.alloc(size), { position: 0 });
+    return handleBytes(createDecipheriv(SPOOL_CIPHER, key, counter).update(buffer));
+  });
 }

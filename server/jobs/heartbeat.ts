@@ -14,20 +14,41 @@ export async function recordHeartbeat(db: Database, poolId: string): Promise<voi
   `.execute(db);
 }
 
-export async function unlockAbandonedJobs(db: Database): Promise<void> {
+async function unlockDeadPools(db: Database): Promise<void> {
   await sql`delete from worker_heartbeats where "seenAt" < ${staleBefore}`.execute(db);
-  const { rows: deadPools } = await sql<{ poolId: string }>`
-    select distinct locked_by as "poolId" from graphile_worker.jobs
+  await sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs
     where locked_at < ${staleBefore} and locked_by not in (select "poolId" from worker_heartbeats)
+    having count(*) > 0
   `.execute(db);
-  if (deadPools.length === 0) return;
+}
 
-  await sql`select graphile_worker.force_unlock_workers(${deadPools.map(({ poolId }) => poolId)})`.execute(
-    db,
-  );
-  // A job that was interrupted in its last attempt has no attempt left, and would never run again.
+/** A job that was interrupted in its last attempt has no attempt left, and would never run again. */
+async function restoreLastAttempts(db: Database): Promise<void> {
   await sql`
     select graphile_worker.reschedule_jobs(array[id], attempts => max_attempts - 1)
     from graphile_worker.jobs where attempts >= max_attempts and locked_at is null
   `.execute(db);
+}
+
+/**
+ * A pool that was taken for dead can still complete, and so delete, a job that another pool has
+ * resumed. The second pool then never releases the job's queue. No public function unlocks one queue.
+ */
+async function unlockIdleQueues(db: Database): Promise<void> {
+  await sql`
+    update graphile_worker._private_job_queues queue set locked_at = null, locked_by = null
+    where locked_at < ${staleBefore} and not exists (
+      select from graphile_worker.jobs job
+      where job.queue_name = queue.queue_name and job.locked_at is not null
+    )
+  `.execute(db);
+}
+
+/** Each step is complete in itself, so the next call makes up for one that was interrupted. */
+export async function unlockAbandonedJobs(db: Database): Promise<void> {
+  await unlockDeadPools(db);
+  await restoreLastAttempts(db);
+  await unlockIdleQueues(db);
 }

@@ -53,19 +53,23 @@ export function implementSweep(name: string, run: (context: Context) => Promise<
 
 /** Enqueues through SQL, so that the job commits or rolls back with the caller's transaction. */
 export async function enqueueJob<Payload>(
-  { db }: Context,
+  { db }: Pick<Context, 'db'>,
   jobType: JobType<Payload>,
   payload: NoInfer<Payload>,
   options: EnqueueOptions = {},
 ): Promise<void> {
-  await sql`select from graphile_worker.add_job(
+  const query = sql`select from graphile_worker.add_job(
     ${jobType.name},
     payload => ${JSON.stringify(payload)}::json,
     max_attempts => ${jobType.maxAttempts},
     run_at => ${options.runAt ?? null},
     job_key => ${options.jobKey ?? null},
     queue_name => ${options.queueName ?? null}
-  )`.execute(db);
+  ) where id is not null`;
+  // add_job adds nothing if a worker takes the job with the same key at that instant. That worker
+  // cannot see the caller's uncommitted change, so a job must still be added.
+  let isAdded = false;
+  while (!isAdded) isAdded = (await query.execute(db)).rows.length > 0;
 }
 
 /** Removes every waiting job whose key names one of `recordIds`. */

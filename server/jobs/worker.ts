@@ -1,13 +1,24 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run, type ParsedCronItem, type WorkerEvents } from 'graphile-worker';
+import pTimeout from 'p-timeout';
 import type { Context } from '../context.ts';
+import { createPool } from '../db/database.ts';
 import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockAbandonedJobs } from './heartbeat.ts';
 import type { Job } from './job.ts';
 import { createWorkerOptions } from './worker-options.ts';
 
 const SWEEP_SCHEDULE = '*/5 * * * *';
 const RESTART_DELAY_MS = 1000;
+
+/** Longer than a delivery's timeout, which bounds the slowest call that a job makes. */
+const DRAIN_TIMEOUT_MS = 35_000;
+
+/** After any of these the pool may hold a lock on a job that none of its workers is running. */
+const LOST_JOB_EVENTS = ['worker:getJob:error', 'worker:fatalError', 'pool:fatalError'] as const;
+
+/** Unbatched, a failure to record a job's result is an unhandled rejection that ends the process. */
+const BATCHED_RESULTS_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 function scheduleSweeps(jobs: Job[]): ParsedCronItem[] {
   const sweeps = jobs.filter((job) => job.isSweep);
@@ -24,29 +35,44 @@ function sleepUnlessAborted(durationMs: number, signal: AbortSignal): Promise<vo
   return sleep(durationMs, undefined, { signal }).catch(() => undefined);
 }
 
-/** Resolves when `stopSignal` aborts or the runner ends, as it does on a cut connection. */
+/** Resolves when `stopSignal` aborts or the pool fails. Disposing of `resources` drains the pool. */
 async function runWorkerPool(
   context: Context,
   jobs: Job[],
+  resources: AsyncDisposableStack,
   stopSignal: AbortSignal,
 ): Promise<void> {
-  const runnerEnd = new AbortController();
-  const signal = AbortSignal.any([stopSignal, runnerEnd.signal]);
+  const { db, logger, settings } = context;
+  const poolFailure = new AbortController();
+  const signal = AbortSignal.any([stopSignal, poolFailure.signal]);
   const events: WorkerEvents = new EventEmitter();
   let poolId = '';
   events.on('pool:create', ({ workerPool }) => (poolId = workerPool.id));
-  events.on('worker:fatalError', () => runnerEnd.abort());
+  for (const event of LOST_JOB_EVENTS) events.on(event, () => poolFailure.abort());
 
-  await using runner = await run({
+  // The pool that graphile-worker would create has no timeouts.
+  const pgPool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  resources.defer(() => pgPool.end());
+  const runner = await run({
     ...createWorkerOptions(context, jobs),
+    connectionString: undefined,
+    pgPool,
     events,
+    preset: BATCHED_RESULTS_PRESET,
     parsedCronItems: scheduleSweeps(jobs),
   });
-  void Promise.allSettled([runner.promise]).then(() => runnerEnd.abort());
+  resources.defer(async () => {
+    // `stop` rejects if the runner has stopped by itself.
+    const drained = Promise.allSettled([runner.stop(), runner.promise]);
+    await pTimeout(drained, { milliseconds: DRAIN_TIMEOUT_MS });
+  });
+  void Promise.allSettled([runner.promise]).then(() => poolFailure.abort());
+  logger.info({ poolId }, 'worker pool started');
+
   while (!signal.aborted) {
-    await recordHeartbeat(context.db, poolId)
-      .then(() => unlockAbandonedJobs(context.db))
-      .catch((error: unknown) => context.logger.warn({ err: error }, 'heartbeat failed'));
+    await recordHeartbeat(db, poolId)
+      .then(() => unlockAbandonedJobs(db))
+      .catch((error: unknown) => logger.warn({ err: error }, 'heartbeat failed'));
     await sleepUnlessAborted(HEARTBEAT_INTERVAL_MS, signal);
   }
 }
@@ -54,14 +80,20 @@ async function runWorkerPool(
 /** Runs jobs until stopped. A pool that fails is replaced, and its locks expire with its heartbeat. */
 export function startWorker(context: Context, jobs: Job[]): { stop(): Promise<void> } {
   const stopRequest = new AbortController();
+  const logFailure = (error: unknown): void =>
+    context.logger.warn({ err: error }, 'worker pool failed');
 
   async function superviseWorkerPool(): Promise<void> {
+    let drains: Promise<unknown> = Promise.resolve();
     while (!stopRequest.signal.aborted) {
-      await runWorkerPool(context, jobs, stopRequest.signal).catch((error: unknown) =>
-        context.logger.error({ err: error }, 'worker pool failed'),
-      );
+      const resources = new AsyncDisposableStack();
+      await runWorkerPool(context, jobs, resources, stopRequest.signal).catch(logFailure);
+      // The replacement does not wait for the jobs that the failed pool is still running.
+      const drain = resources.disposeAsync().catch(logFailure);
+      drains = drains.then(() => drain);
       await sleepUnlessAborted(RESTART_DELAY_MS, stopRequest.signal);
     }
+    await drains;
   }
 
   const supervision = superviseWorkerPool();

@@ -16,6 +16,17 @@ export interface Borrower extends Session {
   profile: Required<ProfileInput>;
 }
 
+export const SAMPLE_PROFILE: Omit<ProfileInput, 'pan'> = {
+  fullName: 'Asha Verma',
+  birthDate: '1992-04-15',
+  employmentType: 'salaried',
+  employerName: 'Sample Textiles',
+  monthlyIncome: 85_000,
+  pincode: '560001',
+  hasBankAccount: true,
+  isResident: true,
+};
+
 export function generateMobile(): string {
   return `+91${randomInt(7_000_000_000, 9_000_000_000)}`;
 }
@@ -29,8 +40,8 @@ export function generatePan(): string {
 export async function signIn(
   { apiUrl, inbox }: StepEnvironment,
   mobile = generateMobile(),
+  client = createApiClient(apiUrl),
 ): Promise<Session> {
-  const client = createApiClient(apiUrl);
   const { requestId } = await client.call(signInApi.requestSignInCode, {
     body: { mobile, language: 'en' },
   });
@@ -54,18 +65,7 @@ export async function registerBorrower(
   { mobile, ...overrides }: Partial<ProfileInput> & { mobile?: string } = {},
 ): Promise<Borrower> {
   const session = await signIn(environment, mobile);
-  const profile: Required<ProfileInput> = {
-    fullName: 'Asha Verma',
-    birthDate: '1992-04-15',
-    pan: generatePan(),
-    employmentType: 'salaried',
-    employerName: 'Sample Textiles',
-    monthlyIncome: 85_000,
-    pincode: '560001',
-    hasBankAccount: true,
-    isResident: true,
-    ...overrides,
-  };
+  const profile: Required<ProfileInput> = { ...SAMPLE_PROFILE, pan: generatePan(), ...overrides };
   await session.call(profileApi.saveProfile, { body: profile });
   return { ...session, profile };
 }

@@ -78,6 +78,7 @@ const answersRequestSchema = requestSchema.extend({
 export interface Bureau extends Pick<StandInOptions, 'clock' | 'inbox'> {
   state: BureauState;
   behaviour: BureauBehaviour;
+  requestCount: number;
 }
 
 /** Becomes a reply with `code` as its FailureEnum. */
@@ -142,11 +143,15 @@ async function getAuthenticationQuestions(bureau: Bureau, body: unknown): Promis
   if (!challenge) return { IVStatus: 'Success' };
   if (challenge.kind === 'code' && challenge.code === null) {
     const code = generateCode();
-    await bureau.inbox.smsSender.send({
-      mobile: challenge.mobile,
-      templateId: 'sample-bureau-code',
-      variables: { code },
-    });
+    await bureau.inbox.smsSender
+      .send({
+        mobile: challenge.mobile,
+        templateId: 'sample-bureau-code',
+        variables: { code },
+      })
+      .catch(() => {
+        throw new OperationFailure('FAILURE');
+      });
     challenge.code = code;
   }
   return writeChallenge(challenge);

@@ -32,6 +32,7 @@ export function createBureauApp(bureau: Bureau, onStateChange: () => void): Hono
   const app = new Hono();
   for (const operation of OPERATIONS) {
     app.post(`/consumer/dtc/v4/${operation.path}`, async (http) => {
+      bureau.requestCount += 1;
       const { mode, delayMs } = bureau.behaviour;
       if (mode === 'down') return http.html('<h1>Service Unavailable</h1>', 503);
       const isAuthorised =

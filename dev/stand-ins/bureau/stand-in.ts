@@ -39,6 +39,10 @@ export interface BureauStandIn {
   plantAccount(pan: string, overrides?: Partial<BureauAccount>): BureauAccount;
   /** Counts the orders that the bureau accepted, whether or not their reply arrived. */
   countOrders(pan: string): number;
+  /** Dates the PAN's latest order a month earlier, for a server whose clock cannot be moved. */
+  backdateOrder(pan: string): void;
+  /** Counts refused requests too. */
+  countRequests(): number;
   listCustomers(): { pan: string; mobile: string; name: string | null }[];
   stop(): Promise<void>;
 }
@@ -64,7 +68,8 @@ export async function startBureauStandIn({
   const behaviour = { ...DEFAULT_BEHAVIOUR };
   const serverFiles = await ensureCertificate(stateDirectory, 'bureau-server');
   const clientFiles = await ensureCertificate(stateDirectory, 'bureau-client');
-  const app = createBureauApp({ state, behaviour, clock, inbox }, scheduleSave);
+  const bureau = { state, behaviour, clock, inbox, requestCount: 0 };
+  const app = createBureauApp(bureau, scheduleSave);
   const listener = await serveWithMutualTls(app, serverFiles, clientFiles);
 
   const settings = {
@@ -115,6 +120,13 @@ export async function startBureauStandIn({
       return account;
     },
     countOrders: (pan) => state.recordsByPan[pan]?.orderCount ?? 0,
+    backdateOrder(pan) {
+      for (const enrolment of Object.values(state.enrolmentsByClientKey)) {
+        if (enrolment.pan === pan) enrolment.orderedOn = addMonths(enrolment.orderedOn, -1);
+      }
+      scheduleSave();
+    },
+    countRequests: () => bureau.requestCount,
     listCustomers: () =>
       Object.values(state.enrolmentsByClientKey).map(({ pan, mobile, identity }) => ({
         pan,

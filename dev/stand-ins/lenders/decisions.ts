@@ -90,7 +90,9 @@ export function createDecisions({ lender, state, clock, sender }: DecisionOption
     },
 
     sendReply(applicationId, message = DEFAULT_REPLY) {
-      getApplication(applicationId).isReplyDue = false;
+      const application = getApplication(applicationId);
+      application.isReplyDue = false;
+      application.replyCount += 1;
       return sender.sendEvent({ applicationId, message });
     },
   };

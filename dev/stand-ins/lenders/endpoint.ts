@@ -45,6 +45,8 @@ function applyDelivery(state: LenderState, { type, data }: DeliveryRequest): voi
         status: state.withdrawals[applicationId] ?? 'submitted',
         messages: [],
         isReplyDue: false,
+        replyCount: 0,
+        submissionCount: (application?.submissionCount ?? 0) + 1,
         eventCount: 0,
         changedAtMs: Date.now(),
       };

@@ -33,6 +33,9 @@ export interface ReceivedApplication extends Pick<
   /** The borrower's messages, in order of arrival. */
   messages: string[];
   isReplyDue: boolean;
+  replyCount: number;
+  /** More than 1 if it arrived under several request ids, which a real lender would book twice. */
+  submissionCount: number;
   eventCount: number;
   /** Real time, in milliseconds. */
   changedAtMs: number;

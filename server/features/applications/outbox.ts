@@ -11,6 +11,9 @@ export const deliverToLenderJob = defineJobType({
   maxAttempts: 25,
 });
 
+/** Bounds the worker slots that a hanging lender can occupy, across all workers. */
+export const QUEUES_PER_LENDER = 3;
+
 export const UNDELIVERED_STATUSES: DeliveryStatus[] = ['pending', 'failed'];
 
 /** What a borrower sees of an item. */
@@ -22,7 +25,18 @@ interface DeliveryFilter {
   kind?: DeliveryKind;
 }
 
-export function scheduleDelivery(
+/** An application always maps to the same queue, which serialises its jobs. */
+async function getQueueName({ db }: Context, applicationId: string): Promise<string> {
+  const { lenderId } = await db
+    .selectFrom('applications')
+    .select('lenderId')
+    .where('id', '=', applicationId)
+    .executeTakeFirstOrThrow();
+  const queueIndex = parseInt(applicationId.slice(0, 8), 16) % QUEUES_PER_LENDER;
+  return `${deliverToLenderJob.name}:${lenderId}:${queueIndex}`;
+}
+
+export async function scheduleDelivery(
   context: Context,
   applicationId: string,
   delaySeconds = 0,
@@ -34,9 +48,7 @@ export function scheduleDelivery(
     {
       runAt: delaySeconds > 0 ? new Date(Date.now() + delaySeconds * 1000) : undefined,
       jobKey: `${deliverToLenderJob.name}:${applicationId}`,
-      // Serialises an application's jobs. The 256 queues are shared, because graphile-worker
-      // scans every queue name when it fetches a job.
-      queueName: `${deliverToLenderJob.name}:${applicationId.slice(0, 2)}`,
+      queueName: await getQueueName(context, applicationId),
     },
   );
 }

@@ -28,6 +28,13 @@ function startRecordingWorker() {
   return labels;
 }
 
+async function countBlockedSessions(db) {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(db);
+  return rows.length;
+}
+
 /** Leaves the queue as a pool does that took the job a minute ago. */
 async function enqueueLockedJob(poolId) {
   await enqueueJob(environment.context, recordLabelJob, { label: 'interrupted' });
@@ -40,6 +47,38 @@ test("a dead pool's job resumes, even from its last attempt", async () => {
   await enqueueLockedJob('dead-pool');
   const labels = startRecordingWorker();
   await expect.poll(() => labels, POLL_OPTIONS).toEqual(['interrupted']);
+});
+
+test('a named queue is unlocked when the job that held it is gone', async () => {
+  const { context } = environment;
+  await enqueueJob(context, recordLabelJob, { label: 'blocked' }, { queueName: 'orphaned' });
+  await sql`update graphile_worker._private_job_queues set locked_by = 'live-pool', locked_at = now() - interval '1 minute'`.execute(
+    context.db,
+  );
+  await recordHeartbeat(context.db, 'live-pool');
+  const labels = startRecordingWorker();
+  await expect.poll(() => labels, POLL_OPTIONS).toEqual(['blocked']);
+});
+
+test('a job is added even if a worker takes the one with its key at that instant', async () => {
+  const { context } = environment;
+  const enqueueKeyedJob = () =>
+    enqueueJob(context, recordLabelJob, { label: '' }, { jobKey: 'key' });
+  await enqueueKeyedJob();
+  const workerTransaction = await context.db.startTransaction().execute();
+  await sql`update graphile_worker._private_jobs set locked_by = 'pool', locked_at = now()`.execute(
+    workerTransaction,
+  );
+
+  const enqueueing = enqueueKeyedJob();
+  await expect.poll(() => countBlockedSessions(context.db), POLL_OPTIONS).toBe(1);
+  await workerTransaction.commit().execute();
+  await enqueueing;
+
+  const { rows } = await sql`select locked_by from graphile_worker.jobs order by id`.execute(
+    context.db,
+  );
+  expect(rows).toEqual([{ locked_by: 'pool' }, { locked_by: null }]);
 });
 
 test('a live pool keeps its long-running job', async () => {

@@ -1,0 +1,55 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { applyForLoan } from '@app/dev/borrowers/steps/applications.ts';
+import { loadSmsSender, SMS_TIMEOUT_MS } from '@app/server/adapters/sms-sender-module.ts';
+import { QUEUES_PER_LENDER } from '@app/server/features/applications/outbox.ts';
+import { JOBS } from '@app/server/job-table.ts';
+import { startWorker } from '@app/server/jobs/worker.ts';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createApplication, LENDER_ID } from '../../support/applications.ts';
+import { setUpEnvironment } from '../../support/environment.ts';
+import { createReadyBorrower } from '../../support/offer-borrower.ts';
+import { POLL_OPTIONS } from './proxied-environment.ts';
+
+const WORKER_CONCURRENCY = QUEUES_PER_LENDER + 1;
+const environment = setUpEnvironment({
+  settings: { WORKER_CONCURRENCY: String(WORKER_CONCURRENCY) },
+});
+
+test('a hanging lender leaves a worker slot for the others', async () => {
+  const { context, lenders } = environment;
+  for (let count = 0; count < WORKER_CONCURRENCY; count++) await createApplication(environment);
+  const { id } = await applyForLoan(await createReadyBorrower(environment), { lenderId: 'kite' });
+
+  // Unlike the stand-in's hanging mode, this holds a slot without a timeout and ends with the test.
+  const testEnd = Promise.withResolvers();
+  const lenderGateway = {
+    ...lenders.gateway,
+    async deliverRequest(connection, requestId, request) {
+      if (connection.endpointUrl === lenders.getLender(LENDER_ID).endpointUrl)
+        await testEnd.promise;
+      return lenders.gateway.deliverRequest(connection, requestId, request);
+    },
+  };
+  const worker = startWorker({ ...context, ports: { ...context.ports, lenderGateway } }, JOBS);
+  onTestFinished(() => {
+    testEnd.resolve();
+    return worker.stop();
+  });
+
+  await expect
+    .poll(() => lenders.getLender('kite').findApplication(id), POLL_OPTIONS)
+    .toBeDefined();
+  expect(lenders.getLender(LENDER_ID).listApplications()).toEqual([]);
+});
+
+test('an SMS module that never answers times out', async () => {
+  const modulePath = join(environment.stateDirectory, 'hanging-sms.mjs');
+  await writeFile(modulePath, 'export const send = () => new Promise(() => {});');
+  const smsSender = await loadSmsSender({ SMS_SENDER_MODULE: modulePath });
+
+  vi.useFakeTimers();
+  const sending = smsSender.send({ mobile: '+917000000000', templateId: 'code', variables: {} });
+  vi.advanceTimersByTime(SMS_TIMEOUT_MS).useRealTimers();
+  await expect(sending).rejects.toMatchObject({ name: 'TimeoutError' });
+});
