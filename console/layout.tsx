@@ -41,8 +41,10 @@ function Navigation({ member }: { member: StaffMember }): ReactNode {
   const { data: overview } = useOverviewQuery();
   const signOut = useMutation({
     mutationFn: () => callApi(staffApi.signOut),
-    // A page load leaves nothing of the session in memory.
-    onSuccess: () => location.assign(CONSOLE_PATH),
+    onSettled(_result, error) {
+      // A page load leaves nothing of the session in memory.
+      if (!error || hasErrorCode(error, 'unauthenticated')) location.assign(CONSOLE_PATH);
+    },
   });
   return (
     <AppShell.Navbar p="sm">

@@ -42,13 +42,18 @@ export function FormButton<Values extends object, Output>(
     },
   });
 
+  function openDialog(): void {
+    if (submission.isError) submission.reset();
+    dialog.open();
+  }
+
   return (
     <>
       <Button
         variant={props.variant ?? 'default'}
         size={props.size}
         color={color}
-        onClick={dialog.open}
+        onClick={openDialog}
       >
         {label}
       </Button>

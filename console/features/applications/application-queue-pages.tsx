@@ -64,7 +64,7 @@ export function DeliveryQueuePage(): ReactNode {
         ),
         'Last failure': ({ lastFailure, failureCount, status }) => (
           <TwoLineCell
-            text={lastFailure}
+            text={formatCode(lastFailure ?? '')}
             detail={`${formatCount(failureCount, 'attempt')}, ${status === 'failed' ? 'now stopped' : 'still trying'}`}
           />
         ),

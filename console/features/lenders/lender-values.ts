@@ -1,7 +1,7 @@
 // Converts between a lender and the values of its form, in which a blank field is an omitted rule.
 import { newLenderSchema, type NewLender } from '@app/core/api/staff-lenders.ts';
 import { MAX_SCORE } from '@app/core/credit/score-bands.ts';
-import type { LendingRules, Tier } from '@app/core/offers/catalogue.ts';
+import type { Tier } from '@app/core/offers/catalogue.ts';
 import { z } from 'zod';
 import { NUMBER_RULE_NAMES, type NumberRuleName } from './rules.ts';
 

@@ -30,8 +30,16 @@ export function TierFields({ form, index }: LenderFieldsProps & { index: number 
           <NumberInput label="Processing fee (%)" {...form.getInputProps(`${path}.feePct`)} />
           {!tier?.isForNoHistory && (
             <>
-              <NumberInput label="Lowest score" {...form.getInputProps(`${path}.score.min`)} />
-              <NumberInput label="Highest score" {...form.getInputProps(`${path}.score.max`)} />
+              <NumberInput
+                label="Lowest score"
+                allowDecimal={false}
+                {...form.getInputProps(`${path}.score.min`)}
+              />
+              <NumberInput
+                label="Highest score"
+                allowDecimal={false}
+                {...form.getInputProps(`${path}.score.max`)}
+              />
             </>
           )}
         </SimpleGrid>

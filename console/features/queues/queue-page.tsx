@@ -29,7 +29,7 @@ interface QueuePageProps<Item> {
 const SHARED_COLUMNS: Columns<QueueItem> = {
   Borrower: ({ borrower }) => (
     <TextLink to={`/borrowers/${borrower.id}`}>
-      {borrower.maskedName}&nbsp;·&nbsp;{borrower.maskedMobile ?? 'No number'}
+      {borrower.maskedName},&nbsp;{borrower.maskedMobile ?? 'No number'}
     </TextLink>
   ),
   Since: ({ queuedOn }) => (

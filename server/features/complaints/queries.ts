@@ -47,17 +47,3 @@ export async function listComplaints(context: Context, userId: string): Promise<
     .execute();
   return rows.map((row) => addProgress(context, row));
 }
-
-/** For staff: the unanswered complaints nearest to their deadline or furthest past it. */
-export async function listUnansweredComplaints(
-  context: Context,
-): Promise<(Complaint & { userId: string; version: number })[]> {
-  const rows = await selectComplaints(context)
-    .select(['userId', 'version'])
-    .where('reply', 'is', null)
-    .orderBy('filedOn')
-    .orderBy('referenceNumber')
-    .limit(COMPLAINT_LIST_SIZE)
-    .execute();
-  return rows.map((row) => addProgress(context, row));
-}

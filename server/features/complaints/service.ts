@@ -11,7 +11,7 @@ import { isKnownLender } from '../lenders/service.ts';
 import { sendNotification } from '../notifications/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 
-export { getComplaint, listComplaints, listUnansweredComplaints } from './queries.ts';
+export { getComplaint, listComplaints } from './queries.ts';
 
 /** Returns the complaint's id. A double tap or a retry gets the id of the first. */
 export function fileComplaint(

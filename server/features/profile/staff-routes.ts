@@ -14,6 +14,7 @@ export const profileStaffRoutes: Route[] = [
       'birth-date',
       'pan',
       'applications',
+      'dispute',
     ]);
     return borrower;
   }),

@@ -11,7 +11,6 @@ import {
   filterQueue,
   openConsole,
   openQueuedRecord,
-  openSection,
   searchBorrower,
   submitAction,
 } from '../../support/console.ts';
