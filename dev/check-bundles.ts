@@ -1,20 +1,18 @@
 // Exports the Android and iOS bundles, and fails if one holds tooling or is too large.
-import { globSync, mkdtempDisposableSync, readFileSync, statSync } from 'node:fs';
+import { mkdtempDisposableSync, readFileSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { PHONE_PROJECT_DIRECTORY, runExpo } from './expo-cli.ts';
+import { exportBundles, findBundleFile, LIBRARY_BYTECODE_BYTES } from './bundles.ts';
 
 const PLATFORMS = ['android', 'ios'];
-const MAX_BYTECODE_BYTES = 7_250_000;
+const MAX_BYTECODE_BYTES = LIBRARY_BYTECODE_BYTES * 1.25;
 
 /** Source maps name files from the repository's root. */
 const ENTRY_SOURCE = '/phone/main.tsx';
 const FORBIDDEN_SOURCE = /^\/(dev|test|bench|server|console)\//;
 
 function findBundleProblems(outputDirectory: string, platform: string): string[] {
-  const [bundleFile] = globSync(join(outputDirectory, '_expo/static/js', platform, '*.hbc'));
-  if (bundleFile === undefined) return ['the export holds no bytecode'];
-
+  const bundleFile = findBundleFile(outputDirectory, platform);
   const { size } = statSync(bundleFile);
   const { sources } = JSON.parse(readFileSync(`${bundleFile}.map`, 'utf8')) as {
     sources: string[];
@@ -30,14 +28,7 @@ function findBundleProblems(outputDirectory: string, platform: string): string[]
 }
 
 using outputDirectory = mkdtempDisposableSync(join(tmpdir(), 'loan-bundles-'));
-const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-await runExpo(PHONE_PROJECT_DIRECTORY, [
-  'export',
-  ...platformArguments,
-  '--output-dir',
-  outputDirectory.path,
-  '--source-maps',
-]);
+await exportBundles(outputDirectory.path, PLATFORMS);
 
 for (const platform of PLATFORMS) {
   for (const problem of findBundleProblems(outputDirectory.path, platform)) {

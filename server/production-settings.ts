@@ -64,3 +64,4 @@ export const productionSettingsSchema = z
       message: 'must be set together with TLS_CERT_FILE',
     },
   );
+export type ProductionSettings = z.infer<typeof productionSettingsSchema>;

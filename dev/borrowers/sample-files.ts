@@ -29,3 +29,11 @@ export function drawSampleCard(): Sharp {
     </svg>`),
   );
 }
+
+/** A 12-megapixel JPEG, as a phone's camera takes. Noise gives it a photograph's size. */
+export function createSamplePhoto(): Promise<Buffer> {
+  const noise = { type: 'gaussian', mean: 128, sigma: 12 } as const;
+  return sharp({ create: { width: 4000, height: 3000, channels: 3, background: 'grey', noise } })
+    .jpeg()
+    .toBuffer();
+}

@@ -20,21 +20,27 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
+export function generateProductionSecrets(): Record<string, string> {
+  const generateSecret = (): string => randomBytes(32).toString('base64');
+  return {
+    TOKEN_SECRET: generateSecret(),
+    HASH_SECRET: generateSecret(),
+    ENCRYPTION_KEYS: `1:${generateSecret()}`,
+  };
+}
+
 /** Settings that the production entry accepts once TLS or TRUSTED_PROXIES is added. */
 export function buildProductionSettings(
   standIns: StandIns,
   databaseUrl: string,
 ): Record<string, string> {
-  const generateSecret = (): string => randomBytes(32).toString('base64');
   return {
     ...loadDevSettings(standIns.stateDirectory),
     ...standIns.bureau.settings,
     ...standIns.identityProvider.settings,
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: standIns.apiUrl.replace(/^http:/, 'https:'),
-    TOKEN_SECRET: generateSecret(),
-    HASH_SECRET: generateSecret(),
-    ENCRYPTION_KEYS: `1:${generateSecret()}`,
+    ...generateProductionSecrets(),
     LENDER_CATALOGUE_FILE: standIns.lenders.catalogueFile,
     SMS_SENDER_MODULE: join(import.meta.dirname, 'sms-module.ts'),
     SMS_GATEWAY_URL: standIns.inbox.smsGatewayUrl,

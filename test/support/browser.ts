@@ -1,16 +1,12 @@
-import { signInApi } from '@app/core/api/sign-in.ts';
 import type { Language } from '@app/core/text/define-text.ts';
 import type { Session } from '@app/dev/borrowers/steps/sign-in.ts';
-import { createBrowserGateway, type BrowserGateway } from '@app/dev/stand-ins/browser-gateway.ts';
-import { serveOnLoopback } from '@app/dev/stand-ins/loopback.ts';
-import { serveStatic } from '@hono/node-server/serve-static';
+import { createSignInSeed, PHONE_VIEWPORT, serveBrowserApp } from '@app/dev/browser/app.ts';
+import { launchChromium } from '@app/dev/browser/launch.ts';
+import type { BrowserGateway } from '@app/dev/stand-ins/browser-gateway.ts';
 import type { Browser, Locator, Page } from 'playwright';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
-import { EXPORT_DIRECTORY } from './browser-export.ts';
-import { launchChromium } from './browser-launch.ts';
 import { startTestEnvironment, type TestEnvironment } from './environment.ts';
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
 const ACTION_TIMEOUT_MS = 30_000;
 /** Several times the throttle on the cache's writes. */
 const CACHE_WRITE_DELAY_MS = 750;
@@ -33,12 +29,6 @@ export interface BrowserEnvironment extends TestEnvironment {
   gateway: BrowserGateway;
   /** Opens the app on a new phone, which is closed after the test. */
   openApp(options?: OpenAppOptions): Promise<Page>;
-}
-
-/** dev/phone/main.tsx starts a session from this entry of localStorage. */
-async function createSignInSeed({ accessToken, refreshToken, call }: Session) {
-  const account = await call(signInApi.getAccount);
-  return { name: 'seededSignIn', value: JSON.stringify({ accessToken, refreshToken, account }) };
 }
 
 /**
@@ -76,12 +66,7 @@ export function setUpBrowser(
       settings: { ROLE: 'both', ...options.settings },
     });
     resources.defer(() => server.stop());
-    const gateway = createBrowserGateway(server.apiUrl);
-    gateway.app.use(
-      serveStatic({ root: EXPORT_DIRECTORY }),
-      serveStatic({ root: EXPORT_DIRECTORY, path: 'index.html' }),
-    );
-    const listener = await serveOnLoopback(gateway.app.fetch);
+    const { gateway, ...listener } = await serveBrowserApp(server.apiUrl);
     resources.defer(() => listener.stop());
     const browser = resources.use(await launchChromium());
     Object.assign(environment, server, { appUrl: listener.url, browser, gateway, openApp });

@@ -12,6 +12,13 @@ import { orderTips } from '@app/core/credit/monitoring/tips.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
+import {
+  prepareQuery,
+  requireRow,
+  type BorrowerPlaceholders,
+  type Operand,
+  type QueryContext,
+} from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import { selectSnapshots } from '../report/service.ts';
 
@@ -38,8 +45,8 @@ function toAlert(context: Context, row: AlertRow): Alert {
 }
 
 function selectAlertRows(
-  { db }: Context,
-  userId: string,
+  { db }: QueryContext,
+  userId: Operand<string>,
 ): SelectQueryBuilder<Tables, 'alerts', AlertRow> {
   return db
     .selectFrom('alerts')
@@ -67,7 +74,7 @@ function selectAlertRows(
     .where('alerts.userId', '=', userId);
 }
 
-function selectOpenCount({ db }: Context, userId: string): RawBuilder<number> {
+function selectOpenCount({ db }: QueryContext, userId: Operand<string>): RawBuilder<number> {
   const countQuery = db
     .selectFrom('alerts')
     .select((eb) => eb.fn.countAll().as('count'))
@@ -77,7 +84,10 @@ function selectOpenCount({ db }: Context, userId: string): RawBuilder<number> {
 }
 
 /** An SQL expression for Home. */
-export function selectAlertSummary(context: Context, userId: string): RawBuilder<AlertSummary> {
+export function selectAlertSummary(
+  context: QueryContext,
+  userId: Operand<string>,
+): RawBuilder<AlertSummary> {
   const newestQuery = context.db
     .selectFrom('alerts')
     .select(['id', 'cause', 'occurredOn'])
@@ -92,20 +102,22 @@ export function selectAlertSummary(context: Context, userId: string): RawBuilder
   });
 }
 
-export async function listAlerts(context: Context, userId: string): Promise<AlertList> {
+const queryAlerts = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
   const alertsQuery = selectAlertRows(context, userId)
     .orderBy(NEEDS_ANSWER, 'desc')
     .orderBy('createdAt', 'desc')
     .orderBy('findingIndex')
     .limit(MAX_LISTED_ALERTS);
   const reportQuery = selectSnapshots(context, userId).select(['pulledOn', 'isBaseline']).limit(1);
-  const { rows, ...summary } = await context.db
-    .selectNoFrom([
-      jsonArrayFrom(alertsQuery).as('rows'),
-      selectOpenCount(context, userId).as('openCount'),
-      jsonObjectFrom(reportQuery).as('latestReport'),
-    ])
-    .executeTakeFirstOrThrow();
+  return context.db.selectNoFrom([
+    jsonArrayFrom(alertsQuery).as('rows'),
+    selectOpenCount(context, userId).as('openCount'),
+    jsonObjectFrom(reportQuery).as('latestReport'),
+  ]);
+});
+
+export async function listAlerts(context: Context, userId: string): Promise<AlertList> {
+  const { rows, ...summary } = requireRow(await queryAlerts(context, { userId }));
   return { ...summary, alerts: rows.map((row) => toAlert(context, row)), tips: orderTips(rows) };
 }
 
@@ -116,7 +128,7 @@ export async function getAlert(context: Context, userId: string, alertId: string
   return toAlert(context, row);
 }
 
-export function getItemStates({ db }: Context, userId: string): Promise<ItemStates> {
+const queryItemStates = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) => {
   const ownItemsQuery = db
     .selectFrom('own_report_items')
     .select('itemId')
@@ -130,11 +142,13 @@ export function getItemStates({ db }: Context, userId: string): Promise<ItemStat
     .selectFrom('closed_loan_claims')
     .select(['accountId', 'verdict'])
     .where('userId', '=', userId);
-  return db
-    .selectNoFrom([
-      sql<string[]>`array${ownItemsQuery}`.as('ownItemIds'),
-      jsonArrayFrom(disputesQuery).as('openDisputes'),
-      jsonArrayFrom(claimsQuery).as('claims'),
-    ])
-    .executeTakeFirstOrThrow();
+  return db.selectNoFrom([
+    sql<string[]>`array${ownItemsQuery}`.as('ownItemIds'),
+    jsonArrayFrom(disputesQuery).as('openDisputes'),
+    jsonArrayFrom(claimsQuery).as('claims'),
+  ]);
+});
+
+export async function getItemStates(context: Context, userId: string): Promise<ItemStates> {
+  return requireRow(await queryItemStates(context, { userId }));
 }

@@ -2,6 +2,7 @@ import type { AlertCause, AlertStatus } from '@app/core/credit/monitoring/findin
 import type { KnownItems } from '@app/core/credit/monitoring/known-items.ts';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
+import { prepareQuery, requireRow, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
 import { ITEM_BASE64, type EncryptedItem } from './queries.ts';
 
 const KNOWN_ITEMS_COLUMN = 'known_report_items.itemsEncrypted';
@@ -23,17 +24,14 @@ interface MonitoringState {
   hasDisputes: boolean;
 }
 
-export async function loadMonitoringState(
-  { db, keyring }: Context,
-  userId: string,
-): Promise<MonitoringState> {
+const queryMonitoringState = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) => {
   const alertsQuery = db
     .selectFrom('alerts')
     .select(['id', 'cause', 'itemId', 'occurrence', 'status', 'isCleared', ITEM_BASE64])
     .where('alerts.userId', '=', userId);
   const claimsQuery = db.selectFrom('closed_loan_claims').select('id').where('userId', '=', userId);
   const disputesQuery = db.selectFrom('disputes').select('id').where('userId', '=', userId);
-  const { itemsEncrypted, ...state } = await db
+  return db
     .selectFrom('users')
     .leftJoin('known_report_items', 'known_report_items.userId', 'users.id')
     .select((eb) => [
@@ -43,10 +41,16 @@ export async function loadMonitoringState(
       eb.exists(claimsQuery).$castTo<boolean>().as('hasClaims'),
       eb.exists(disputesQuery).$castTo<boolean>().as('hasDisputes'),
     ])
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow();
+    .where('users.id', '=', userId);
+});
+
+export async function loadMonitoringState(
+  context: Context,
+  userId: string,
+): Promise<MonitoringState> {
+  const { itemsEncrypted, ...state } = requireRow(await queryMonitoringState(context, { userId }));
   if (itemsEncrypted === null) return { ...state, knownItems: null };
-  const json = keyring.decrypt(KNOWN_ITEMS_COLUMN, userId, itemsEncrypted).toString();
+  const json = context.keyring.decrypt(KNOWN_ITEMS_COLUMN, userId, itemsEncrypted).toString();
   return { ...state, knownItems: JSON.parse(json) as KnownItems };
 }
 

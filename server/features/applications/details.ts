@@ -6,7 +6,6 @@ import type {
   OfferFigures,
 } from '@app/core/api/applications.ts';
 import { DOCUMENT_KINDS } from '@app/core/api/documents.ts';
-import { ApiError } from '@app/core/api/errors.ts';
 import type { Offer } from '@app/core/api/offers.ts';
 import { describeDisbursal } from '@app/core/applications/disbursal.ts';
 import {
@@ -19,6 +18,13 @@ import { selectDisplayedAprs } from '@app/core/offers/pricing.ts';
 import type { RawBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
+import {
+  prepareQuery,
+  requireRow,
+  type Operand,
+  type QueryContext,
+  type RecordPlaceholders,
+} from '../../db/prepared-query.ts';
 import { DELIVERY_COLUMNS } from './outbox.ts';
 import type { BorrowerApplicationKey } from './store.ts';
 import { selectSummaries } from './summaries.ts';
@@ -29,8 +35,8 @@ function toOfferFigures({ id, terms, price }: Pick<Offer, 'id' | 'terms' | 'pric
 }
 
 function selectDelivery(
-  { db }: Context,
-  applicationId: string,
+  { db }: QueryContext,
+  applicationId: Operand<string>,
   kind: DeliveryKind,
 ): RawBuilder<Delivery | null> {
   return jsonObjectFrom(
@@ -42,16 +48,13 @@ function selectDelivery(
   );
 }
 
-export async function getApplication(
-  context: Context,
-  { id, userId }: BorrowerApplicationKey,
-): Promise<Application> {
+const queryApplication = prepareQuery((context, { id, userId }: RecordPlaceholders) => {
   const historyQuery = context.db
     .selectFrom('application_history')
     .select(['status', 'recordedAt'])
     .where('applicationId', '=', id)
     .orderBy('id');
-  const row = await selectSummaries(context, userId)
+  return selectSummaries(context, userId)
     .innerJoin('offers', 'offers.id', 'applications.offerId')
     .select(['applications.lenderId', 'offerId', 'lender', 'terms', 'price', 'rejectionReason'])
     .select(['disbursedAmount', 'disbursedOn', 'firstDueOn'])
@@ -66,8 +69,14 @@ export async function getApplication(
           .whereRef('counter.id', '=', 'counterOfferId'),
       ).as('counterOffer'),
     ])
-    .where('applications.id', '=', id)
-    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+    .where('applications.id', '=', id);
+});
+
+export async function getApplication(
+  context: Context,
+  { id, userId }: BorrowerApplicationKey,
+): Promise<Application> {
+  const row = requireRow(await queryApplication(context, { id, userId }));
 
   const {
     offerId,
@@ -100,18 +109,14 @@ export async function getApplication(
   };
 }
 
-export async function previewApplication(
-  { db }: Context,
-  userId: string,
-  offerId: string,
-): Promise<ApplicationPreview> {
+const queryPreview = prepareQuery(({ db }, { id: offerId, userId }: RecordPlaceholders) => {
   const documentsQuery = db
     .selectFrom('documents')
     .select('kind')
     .where('userId', '=', userId)
     .where('isCurrent', '=', true)
     .where('status', '!=', 'rejected');
-  const { lender, documents, ...preview } = await db
+  return db
     .selectFrom('offers')
     .innerJoin('profiles', 'profiles.userId', 'offers.userId')
     .select((eb) => [
@@ -130,8 +135,17 @@ export async function previewApplication(
       ).as('existingApplication'),
     ])
     .where('offers.id', '=', offerId)
-    .where('offers.userId', '=', userId)
-    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+    .where('offers.userId', '=', userId);
+});
+
+export async function previewApplication(
+  context: Context,
+  userId: string,
+  offerId: string,
+): Promise<ApplicationPreview> {
+  const { lender, documents, ...preview } = requireRow(
+    await queryPreview(context, { id: offerId, userId }),
+  );
   return {
     ...preview,
     lenderName: lender.name,

@@ -8,6 +8,7 @@ import { ApiError } from '@app/core/api/errors.ts';
 import { isThreadOpen } from '@app/core/applications/sharing.ts';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getNow, type Context } from '../../context.ts';
+import { prepareQuery, requireRow, type RecordPlaceholders } from '../../db/prepared-query.ts';
 import { hasConsent, requireConsent, selectHasConsent } from '../consents/service.ts';
 import { DELIVERY_COLUMNS, enqueueDelivery } from './outbox.ts';
 import type { EventResult } from './status-events.ts';
@@ -32,10 +33,7 @@ async function isAtMessageLimit(
   return messageCount >= MAX_MESSAGE_COUNT;
 }
 
-export async function getThread(
-  context: Context,
-  { id, userId }: BorrowerApplicationKey,
-): Promise<Thread> {
+const queryThread = prepareQuery((context, { id, userId }: RecordPlaceholders) => {
   const messagesQuery = context.db
     .selectFrom('application_messages as message')
     .select((eb) => [
@@ -54,7 +52,7 @@ export async function getThread(
     .where('applicationId', '=', id)
     .orderBy('message.id');
   const consentScope = { purpose: 'lender-sharing', applicationId: id } as const;
-  const { status, hasSharingConsent, ...thread } = await context.db
+  return context.db
     .selectFrom('applications')
     .innerJoin('lenders', 'lenders.id', 'applications.lenderId')
     .select([
@@ -64,8 +62,16 @@ export async function getThread(
       jsonArrayFrom(messagesQuery).as('messages'),
     ])
     .where('applications.id', '=', id)
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+    .where('userId', '=', userId);
+});
+
+export async function getThread(
+  context: Context,
+  { id, userId }: BorrowerApplicationKey,
+): Promise<Thread> {
+  const { status, hasSharingConsent, ...thread } = requireRow(
+    await queryThread(context, { id, userId }),
+  );
   return { ...thread, isOpen: isThreadOpen(status, hasSharingConsent) };
 }
 

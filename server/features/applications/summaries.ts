@@ -3,12 +3,18 @@ import { ACTIVE_STATUSES } from '@app/core/applications/status.ts';
 import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
+import {
+  prepareQuery,
+  type Operand,
+  type Placeholders,
+  type QueryContext,
+} from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 
 /** The borrower's applications, newest first. */
 export function selectSummaries(
-  { db }: Context,
-  userId: string,
+  { db }: QueryContext,
+  userId: Operand<string>,
 ): SelectQueryBuilder<Tables, 'applications' | 'lenders', ApplicationSummary> {
   return db
     .selectFrom('applications')
@@ -37,15 +43,22 @@ export function selectSummaries(
     .orderBy('submittedAt', 'desc');
 }
 
+const queryApplicationPage = prepareQuery(
+  (context, { userId, offset }: Placeholders<{ userId: string; offset: number }>) =>
+    selectSummaries(context, userId)
+      .offset(offset)
+      .limit(APPLICATION_PAGE_SIZE + 1),
+);
+
 export async function listApplications(
   context: Context,
   userId: string,
   pageIndex: number,
 ): Promise<{ applications: ApplicationSummary[]; hasMore: boolean }> {
-  const rows = await selectSummaries(context, userId)
-    .offset(pageIndex * APPLICATION_PAGE_SIZE)
-    .limit(APPLICATION_PAGE_SIZE + 1)
-    .execute();
+  const rows = await queryApplicationPage(context, {
+    userId,
+    offset: pageIndex * APPLICATION_PAGE_SIZE,
+  });
   return {
     applications: rows.slice(0, APPLICATION_PAGE_SIZE),
     hasMore: rows.length > APPLICATION_PAGE_SIZE,
@@ -54,8 +67,8 @@ export async function listApplications(
 
 /** For Home: an expression for the active applications, newest first. */
 export function selectActiveApplications(
-  context: Context,
-  userId: string,
+  context: QueryContext,
+  userId: Operand<string>,
 ): RawBuilder<ApplicationSummary[]> {
   return jsonArrayFrom(selectSummaries(context, userId).where('status', 'in', ACTIVE_STATUSES));
 }

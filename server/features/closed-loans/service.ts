@@ -9,6 +9,7 @@ import { ApiError } from '@app/core/api/errors.ts';
 import { checkClaim, findClaimedAccount } from '@app/core/credit/monitoring/claims.ts';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { getNow, getToday, type Context } from '../../context.ts';
+import { prepareQuery, requireRow, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
 import { selectHasConsent } from '../consents/service.ts';
 import { sendNotification } from '../notifications/service.ts';
 import type { Snapshot } from '../report/service.ts';
@@ -25,7 +26,7 @@ const CLAIM_COLUMNS = [
   'reportedStatus',
 ] as const;
 
-export function listClaims(context: Context, userId: string): Promise<ClaimList> {
+const queryClaims = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
   const { db } = context;
   const claimsQuery = db
     .selectFrom('closed_loan_claims as claims')
@@ -46,9 +47,14 @@ export function listClaims(context: Context, userId: string): Promise<ClaimList>
     .select('refreshDueOn')
     .where('userId', '=', userId)
     .where(selectHasConsent(context, userId, { purpose: 'bureau' }));
-  return db
-    .selectNoFrom([jsonArrayFrom(claimsQuery).as('claims'), nextCheckQuery.as('nextCheckOn')])
-    .executeTakeFirstOrThrow();
+  return db.selectNoFrom([
+    jsonArrayFrom(claimsQuery).as('claims'),
+    nextCheckQuery.as('nextCheckOn'),
+  ]);
+});
+
+export async function listClaims(context: Context, userId: string): Promise<ClaimList> {
+  return requireRow(await queryClaims(context, { userId }));
 }
 
 function buildClaim(input: ClaimInput, snapshot: Snapshot | null): Omit<Claim, 'id'> {

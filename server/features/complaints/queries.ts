@@ -1,13 +1,21 @@
 import { COMPLAINT_LIST_SIZE, type Complaint } from '@app/core/api/complaints.ts';
-import { ApiError } from '@app/core/api/errors.ts';
 import { getComplaintProgress, type ComplaintProgress } from '@app/core/complaints.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import { getToday, type Context } from '../../context.ts';
+import {
+  prepareQuery,
+  requireRow,
+  type BorrowerPlaceholders,
+  type QueryContext,
+  type RecordPlaceholders,
+} from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 
 type ComplaintRow = Omit<Complaint, keyof ComplaintProgress>;
 
-function selectComplaints({ db }: Context): SelectQueryBuilder<Tables, 'complaints', ComplaintRow> {
+function selectComplaints({
+  db,
+}: QueryContext): SelectQueryBuilder<Tables, 'complaints', ComplaintRow> {
   return db
     .selectFrom('complaints')
     .select(['id', 'referenceNumber', 'lenderId', 'description', 'filedOn', 'reply', 'repliedOn'])
@@ -27,23 +35,27 @@ function addProgress<Row extends ComplaintRow>(
   return { ...row, ...getComplaintProgress(row, getToday(context)) };
 }
 
+const queryComplaint = prepareQuery((context, { id, userId }: RecordPlaceholders) =>
+  selectComplaints(context).where('id', '=', id).where('userId', '=', userId),
+);
+
 export async function getComplaint(
   context: Context,
   userId: string,
   complaintId: string,
 ): Promise<Complaint> {
-  const row = await selectComplaints(context)
-    .where('id', '=', complaintId)
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+  const row = requireRow(await queryComplaint(context, { id: complaintId, userId }));
   return addProgress(context, row);
 }
 
-export async function listComplaints(context: Context, userId: string): Promise<Complaint[]> {
-  const rows = await selectComplaints(context)
+const queryComplaints = prepareQuery((context, { userId }: BorrowerPlaceholders) =>
+  selectComplaints(context)
     .where('userId', '=', userId)
     .orderBy('referenceNumber', 'desc')
-    .limit(COMPLAINT_LIST_SIZE)
-    .execute();
+    .limit(COMPLAINT_LIST_SIZE),
+);
+
+export async function listComplaints(context: Context, userId: string): Promise<Complaint[]> {
+  const rows = await queryComplaints(context, { userId });
   return rows.map((row) => addProgress(context, row));
 }

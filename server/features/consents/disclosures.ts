@@ -1,6 +1,7 @@
 import type { Disclosure } from '@app/core/api/consents.ts';
 import { DISCLOSURE_PAGE_SIZE } from '@app/core/api/privacy.ts';
 import { getNow, type Context } from '../../context.ts';
+import { prepareQuery, type Placeholders } from '../../db/prepared-query.ts';
 
 /** Call it before the data leaves. A retry with the same `idempotencyKey` adds no second row. */
 export async function recordDisclosure(
@@ -15,17 +16,18 @@ export async function recordDisclosure(
     .execute();
 }
 
-export function listDisclosures(
-  { db }: Context,
-  userId: string,
-  beforeId = Number.MAX_SAFE_INTEGER,
-): Promise<(Disclosure & { id: number })[]> {
-  return db
+const queryDisclosurePage = prepareQuery(({ db }, { userId, beforeId }: Placeholders<{ userId: string; beforeId: number }>) => db
     .selectFrom('disclosures')
     .select(['id', 'recipientKind', 'recipientName', 'fields', 'recordedAt'])
     .where('userId', '=', userId)
     .where('id', '<', beforeId)
     .orderBy('id', 'desc')
-    .limit(DISCLOSURE_PAGE_SIZE)
-    .execute();
+    .limit(DISCLOSURE_PAGE_SIZE));
+
+export function listDisclosures(
+  context: Context,
+  userId: string,
+  beforeId = Number.MAX_SAFE_INTEGER,
+): Promise<(Disclosure & { id: number })[]> {
+return queryDisclosurePage(context, { userId, beforeId });
 }

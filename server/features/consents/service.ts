@@ -1,9 +1,10 @@
 import { NOTICE_VERSION, type Consent } from '@app/core/api/consents.ts';
 import { ApiError } from '@app/core/api/errors.ts';
 import { addDays } from '@app/core/calendar.ts';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getNow, getToday, runInTransaction, type Context } from '../../context.ts';
+import { prepareQuery, selectToday, type BorrowerPlaceholders, type Operand, type QueryContext } from '../../db/prepared-query.ts';
 import { saveDeadline } from './deadlines.ts';
 
 export { claimExpiredRetention, sendRenewalReminders } from './deadlines.ts';
@@ -55,16 +56,17 @@ export function withdrawConsent(
 
 /** An SQL condition that is true while the consent stands. `userId` can be an outer column. */
 export function selectHasConsent(
-  context: Context,
-  userId: string | Expression<string>,
-  scope: { purpose: AccountPurpose } | { purpose: 'lender-sharing'; applicationId: string },
+  context: QueryContext,
+  userId: Operand<string>,
+  scope:
+    { purpose: AccountPurpose } | { purpose: 'lender-sharing'; applicationId: Operand<string> },
 ): RawBuilder<boolean> {
   const applicationId = 'applicationId' in scope ? scope.applicationId : null;
   const latestEventQuery = context.db
     .selectFrom('consent_events')
     .select((eb) =>
       eb('isGranted', 'is', true)
-        .and(eb('lapsesOn', 'is', null).or('lapsesOn', '>', getToday(context)))
+        .and(eb('lapsesOn', 'is', null).or('lapsesOn', '>', selectToday(context)))
         .as('isInForce'),
     )
     .where('consent_events.userId', '=', userId)
@@ -95,9 +97,7 @@ export async function requireConsent(
     throw new ApiError(`${purpose}-consent-required`);
 }
 
-/** Returns the latest state of each consent that the borrower ever gave. */
-export async function listConsents(context: Context, userId: string): Promise<Consent[]> {
-  const latestEvents = await context.db
+const queryLatestEvents = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) => db
     .selectFrom('consent_events')
     .distinctOn(['purpose', 'applicationId'])
     .select([
@@ -120,8 +120,11 @@ export async function listConsents(context: Context, userId: string): Promise<Co
     .where('userId', '=', userId)
     .orderBy('purpose')
     .orderBy('applicationId')
-    .orderBy('id', 'desc')
-    .execute();
+    .orderBy('id', 'desc'));
+
+/** Returns the latest state of each consent that the borrower ever gave. */
+export async function listConsents(context: Context, userId: string): Promise<Consent[]> {
+const latestEvents = await queryLatestEvents(context, { userId });
   const today = getToday(context);
   return latestEvents.map(({ isGranted, ...consent }) => {
     if (!isGranted) return { ...consent, status: 'withdrawn' };

@@ -6,6 +6,7 @@ import {
 } from '@app/core/credit/monitoring/dispute-clock.ts';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
+import { prepareQuery, type Placeholders } from '../../db/prepared-query.ts';
 
 export function decryptDetails(
   { keyring }: Context,
@@ -15,43 +16,48 @@ export function decryptDetails(
   return JSON.parse(json.toString()) as DisputeDetails;
 }
 
+const queryDisputes = prepareQuery(
+  ({ db }, { userId, disputeId }: Placeholders<{ userId: string; disputeId: string | null }>) =>
+    db
+      .selectFrom('disputes')
+      .select((eb) => [
+        'id',
+        'reason',
+        'detailsEncrypted',
+        'status',
+        'raisedAt',
+        'receivedOn',
+        'filedBy',
+        'bureauReference',
+        'closedOn',
+        'closedBy',
+        'rejectReason',
+        'correction',
+        'correctionCheckedOn',
+        'version',
+        jsonArrayFrom(
+          eb
+            .selectFrom('dispute_proofs')
+            .innerJoin('files', 'files.id', 'fileId')
+            .select(['files.id', 'contentType', 'sizeBytes', 'uploadedAt'])
+            .whereRef('disputeId', '=', 'disputes.id')
+            .orderBy('uploadedAt'),
+        ).as('proofs'),
+      ])
+      .where('userId', '=', userId)
+      .where((eb) => eb('id', '=', disputeId).or(disputeId, 'is', null))
+      .orderBy((eb) => eb('closedOn', 'is not', null))
+      .orderBy('raisedAt', 'desc')
+      .limit(MAX_LISTED_DISPUTES),
+);
+
 /** Open disputes come first. With `disputeId`, the list holds that dispute or nothing. */
 export async function listDisputes(
   context: Context,
   userId: string,
-  disputeId?: string,
+  disputeId: string | null = null,
 ): Promise<Dispute[]> {
-  const rows = await context.db
-    .selectFrom('disputes')
-    .select((eb) => [
-      'id',
-      'reason',
-      'detailsEncrypted',
-      'status',
-      'raisedAt',
-      'receivedOn',
-      'filedBy',
-      'bureauReference',
-      'closedOn',
-      'closedBy',
-      'rejectReason',
-      'correction',
-      'correctionCheckedOn',
-      'version',
-      jsonArrayFrom(
-        eb
-          .selectFrom('dispute_proofs')
-          .innerJoin('files', 'files.id', 'fileId')
-          .select(['files.id', 'contentType', 'sizeBytes', 'uploadedAt'])
-          .whereRef('disputeId', '=', 'disputes.id')
-          .orderBy('uploadedAt'),
-      ).as('proofs'),
-    ])
-    .where((eb) => eb.and({ userId, id: disputeId }))
-    .orderBy((eb) => eb('closedOn', 'is not', null))
-    .orderBy('raisedAt', 'desc')
-    .limit(MAX_LISTED_DISPUTES)
-    .execute();
+  const rows = await queryDisputes(context, { userId, disputeId });
 
   const today = getToday(context);
   return rows.map((row) => {

@@ -1,6 +1,7 @@
 import type { BorrowerDocument, DocumentKind } from '@app/core/api/documents.ts';
 import { ApiError } from '@app/core/api/errors.ts';
 import { getNow, runInTransaction, type Context } from '../../context.ts';
+import { prepareQuery, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
 import { sendNotification } from '../notifications/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { retainFile, storeFile } from './files.ts';
@@ -19,8 +20,8 @@ export type DocumentReview = { expectedVersion: number } & (
   { status: 'verified' } | { status: 'rejected'; reason: string }
 );
 
-export function listDocuments({ db }: Context, userId: string): Promise<BorrowerDocument[]> {
-  return db
+const queryDocuments = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) =>
+  db
     .selectFrom('documents')
     .innerJoin('files', 'files.id', 'documents.fileId')
     .select([
@@ -34,8 +35,11 @@ export function listDocuments({ db }: Context, userId: string): Promise<Borrower
     ])
     .where('documents.userId', '=', userId)
     .where('isCurrent', '=', true)
-    .orderBy('kind')
-    .execute();
+    .orderBy('kind'),
+);
+
+export function listDocuments(context: Context, userId: string): Promise<BorrowerDocument[]> {
+  return queryDocuments(context, { userId });
 }
 
 export async function uploadDocument(

@@ -2,6 +2,7 @@ import type { Home } from '@app/core/api/home.ts';
 import { findEligibilityGaps } from '@app/core/eligibility.ts';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
+import { prepareQuery, requireRow, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
 import { selectAlertSummary } from '../alerts/service.ts';
 import { selectActiveApplications } from '../applications/service.ts';
 import { selectUnreadCount } from '../notifications/service.ts';
@@ -9,13 +10,12 @@ import { selectPlanSummary } from '../plan/service.ts';
 import { selectScoreSummary, toScoreSummary } from '../report/service.ts';
 import { ACCOUNT_COLUMNS } from '../sign-in/service.ts';
 
-/** One query, because every launch of the app asks for it. */
-export async function getHome(context: Context, userId: string): Promise<Home> {
+const queryHome = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
   const profileQuery = context.db
     .selectFrom('profiles')
     .select(['birthDate', 'monthlyIncome', 'isResident', 'hasBankAccount'])
     .where('userId', '=', userId);
-  const { profile, score, alerts, plan, applications, unreadCount, ...user } = await context.db
+  return context.db
     .selectFrom('users')
     .select(ACCOUNT_COLUMNS)
     .select([
@@ -26,8 +26,14 @@ export async function getHome(context: Context, userId: string): Promise<Home> {
       selectActiveApplications(context, userId).as('applications'),
       selectUnreadCount(context, userId).as('unreadCount'),
     ])
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow();
+    .where('users.id', '=', userId);
+});
+
+/** One query, because every launch of the app asks for it. */
+export async function getHome(context: Context, userId: string): Promise<Home> {
+  const { profile, score, alerts, plan, applications, unreadCount, ...user } = requireRow(
+    await queryHome(context, { userId }),
+  );
 
   const today = getToday(context);
   return {

@@ -4,6 +4,7 @@ import type { LenderPolicy } from '@app/core/offers/matching.ts';
 import type { Expression, RawBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
+import { prepareQuery, type QueryContext } from '../../db/prepared-query.ts';
 import { DETAIL_COLUMNS } from './rows.ts';
 
 export interface NamedPolicy extends LenderPolicy {
@@ -19,16 +20,19 @@ export function getPlatformOfficer({ settings }: Context): GrievanceOfficer {
   };
 }
 
-export function listPartners({ db }: Context): Promise<Partner[]> {
-  return db
+const queryPartners = prepareQuery(({ db }) =>
+  db
     .selectFrom('lenders')
     .select(['id', 'isActive', ...DETAIL_COLUMNS])
-    .orderBy('name')
-    .execute();
+    .orderBy('name'),
+);
+
+export function listPartners(context: Context): Promise<Partner[]> {
+  return queryPartners(context, {});
 }
 
 /** An expression for the rules and tiers of each active lender, as `matchLender` takes them. */
-export function selectActivePolicies({ db }: Context): RawBuilder<NamedPolicy[]> {
+export function selectActivePolicies({ db }: QueryContext): RawBuilder<NamedPolicy[]> {
   return jsonArrayFrom(
     db
       .selectFrom('lenders')

@@ -3,6 +3,13 @@ import type { NotificationTemplate } from '@app/core/text/resources.ts';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { getNow, runInTransaction, type Context } from '../../context.ts';
+import {
+  prepareQuery,
+  requireRow,
+  type Operand,
+  type Placeholders,
+  type QueryContext,
+} from '../../db/prepared-query.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { mailNotificationJob } from './mail.ts';
 
@@ -43,7 +50,10 @@ export function sendNotification(
   });
 }
 
-export function selectUnreadCount({ db }: Context, userId: string): RawBuilder<number> {
+export function selectUnreadCount(
+  { db }: QueryContext,
+  userId: Operand<string>,
+): RawBuilder<number> {
   const countQuery = db
     .selectFrom('notifications')
     .select((eb) => eb.fn.countAll().as('count'))
@@ -52,24 +62,28 @@ export function selectUnreadCount({ db }: Context, userId: string): RawBuilder<n
   return sql<number>`${countQuery}`;
 }
 
-export function listNotifications(
+const queryNotificationPage = prepareQuery(
+  (context, { userId, beforeId }: Placeholders<{ userId: string; beforeId: number }>) => {
+    const pageQuery = context.db
+      .selectFrom('notifications')
+      .select(['id', 'template', 'params', 'subject', 'createdAt', 'isRead'])
+      .where('userId', '=', userId)
+      .where('id', '<', beforeId)
+      .orderBy('id', 'desc')
+      .limit(NOTIFICATION_PAGE_SIZE);
+    return context.db.selectNoFrom([
+      jsonArrayFrom(pageQuery).as('notifications'),
+      selectUnreadCount(context, userId).as('unreadCount'),
+    ]);
+  },
+);
+
+export async function listNotifications(
   context: Context,
   userId: string,
   beforeId = Number.MAX_SAFE_INTEGER,
 ): Promise<{ notifications: Notification[]; unreadCount: number }> {
-  const pageQuery = context.db
-    .selectFrom('notifications')
-    .select(['id', 'template', 'params', 'subject', 'createdAt', 'isRead'])
-    .where('userId', '=', userId)
-    .where('id', '<', beforeId)
-    .orderBy('id', 'desc')
-    .limit(NOTIFICATION_PAGE_SIZE);
-  return context.db
-    .selectNoFrom([
-      jsonArrayFrom(pageQuery).as('notifications'),
-      selectUnreadCount(context, userId).as('unreadCount'),
-    ])
-    .executeTakeFirstOrThrow();
+  return requireRow(await queryNotificationPage(context, { userId, beforeId }));
 }
 
 export async function markNotificationsRead(

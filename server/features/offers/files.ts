@@ -1,9 +1,9 @@
 import type { FileDownload } from '@app/core/api/endpoint.ts';
-import { ApiError } from '@app/core/api/errors.ts';
 import { buildKfs } from '@app/core/offers/kfs.ts';
 import { selectTranslation } from '@app/core/offers/terms.ts';
 import type { Language } from '@app/core/text/define-text.ts';
 import type { Context } from '../../context.ts';
+import { prepareQuery, requireRow, type RecordPlaceholders } from '../../db/prepared-query.ts';
 import { renderPdf } from '../../pdf/render-pdf.ts';
 import { getTranslator } from '../../translator.ts';
 import { buildAgreementDocument } from './agreement-html.ts';
@@ -28,17 +28,16 @@ export async function renderKfsFile(
   };
 }
 
+const queryAgreement = prepareQuery(({ db }, { id, userId }: RecordPlaceholders) =>
+  db.selectFrom('offers').select('agreementHtml').where('id', '=', id).where('userId', '=', userId),
+);
+
 /** Falls back to English, and returns the language that the document is in. */
 export async function getAgreement(
-  { db }: Context,
+  context: Context,
   { userId, offerId, language: requestedLanguage }: OfferDocumentRequest,
 ): Promise<{ html: string; language: Language }> {
-  const { agreementHtml } = await db
-    .selectFrom('offers')
-    .select('agreementHtml')
-    .where('id', '=', offerId)
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+  const { agreementHtml } = requireRow(await queryAgreement(context, { id: offerId, userId }));
   const language = requestedLanguage in agreementHtml ? requestedLanguage : 'en';
   return {
     language,

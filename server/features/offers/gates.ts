@@ -4,6 +4,7 @@ import { findOfferGate, type GateFacts } from '@app/core/offers/gates.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
+import type { Operand, QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import { selectSnapshots } from '../report/service.ts';
 
@@ -16,8 +17,8 @@ const ERROR_CODE_BY_GATE: Record<OfferGate['kind'], ErrorCode> = {
 
 /** Yields no row for a borrower without a profile. */
 export function selectGateFacts(
-  context: Context,
-  userId: string,
+  context: QueryContext,
+  userId: Operand<string>,
 ): SelectQueryBuilder<Tables, 'profiles', GateFacts> {
   const documentsQuery = context.db
     .selectFrom('documents')

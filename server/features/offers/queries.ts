@@ -1,4 +1,3 @@
-import { ApiError } from '@app/core/api/errors.ts';
 import type { Offer, OffersOverview } from '@app/core/api/offers.ts';
 import { countDaysBetween, type Day } from '@app/core/calendar.ts';
 import { findOfferGate } from '@app/core/offers/gates.ts';
@@ -7,14 +6,22 @@ import { getOfferStatus, type OfferState } from '@app/core/offers/status.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
+import {
+  prepareQuery,
+  requireRow,
+  type BorrowerPlaceholders,
+  type Operand,
+  type QueryContext,
+  type RecordPlaceholders,
+} from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import { selectGateFacts } from './gates.ts';
 
 type OfferRow = Omit<Offer, 'status' | 'daysLeft'> & OfferState;
 
 function selectOffers(
-  { db }: Context,
-  userId: string,
+  { db }: QueryContext,
+  userId: Operand<string>,
 ): SelectQueryBuilder<Tables, 'offers' | 'lenders' | 'profiles', OfferRow> {
   return db
     .selectFrom('offers')
@@ -40,14 +47,16 @@ function toOffer(row: OfferRow, today: Day): Offer {
   };
 }
 
+const queryOffer = prepareQuery((context, { id, userId }: RecordPlaceholders) =>
+  selectOffers(context, userId).where('offers.id', '=', id),
+);
+
 export async function getOffer(context: Context, userId: string, offerId: string): Promise<Offer> {
-  const row = await selectOffers(context, userId)
-    .where('offers.id', '=', offerId)
-    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+  const row = requireRow(await queryOffer(context, { id: offerId, userId }));
   return toOffer(row, getToday(context));
 }
 
-export async function getOffersOverview(context: Context, userId: string): Promise<OffersOverview> {
+const queryOverview = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
   const searchQuery = context.db
     .selectFrom('offer_searches as search')
     .innerJoin('profiles', 'profiles.userId', 'search.userId')
@@ -62,9 +71,11 @@ export async function getOffersOverview(context: Context, userId: string): Promi
         selectOffers(context, userId).where('offers.id', '=', eb.fn.any('search.offerIds')),
       ).as('offers'),
     ]);
-  const row = await selectGateFacts(context, userId)
-    .select(jsonObjectFrom(searchQuery).as('search'))
-    .executeTakeFirst();
+  return selectGateFacts(context, userId).select(jsonObjectFrom(searchQuery).as('search'));
+});
+
+export async function getOffersOverview(context: Context, userId: string): Promise<OffersOverview> {
+  const [row] = await queryOverview(context, { userId });
 
   const today = getToday(context);
   const gate = findOfferGate(row, today);

@@ -4,14 +4,20 @@ import { findEligibilityGaps } from '@app/core/eligibility.ts';
 import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
+import {
+  prepareQuery,
+  type BorrowerPlaceholders,
+  type Operand,
+  type QueryContext,
+} from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import { selectActivePolicies } from '../lenders/service.ts';
 import { selectScoreHistory, selectSnapshots } from '../report/service.ts';
 
 /** Leaves out a plan whose snapshot was deleted or describes an earlier identity. */
 export function selectCurrentPlan(
-  context: Context,
-  userId: string,
+  context: QueryContext,
+  userId: Operand<string>,
 ): SelectQueryBuilder<Tables, 'plans', object> {
   return context.db
     .selectFrom('plans')
@@ -21,19 +27,18 @@ export function selectCurrentPlan(
 
 /** An SQL expression for Home. It is null before the first report. */
 export function selectPlanSummary(
-  context: Context,
-  userId: string,
+  context: QueryContext,
+  userId: Operand<string>,
 ): RawBuilder<PlanSummary | null> {
   return jsonObjectFrom(selectCurrentPlan(context, userId).select(['outlook', 'nextStep']));
 }
 
-/** Lenders are matched on each read, so that a catalogue edit shows at once. */
-export async function findPlan(context: Context, userId: string): Promise<PlanDetails | null> {
+const queryPlan = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
   const latestSearch = context.db
     .selectFrom('offer_searches')
     .select(['amount', 'tenureMonths'])
     .where('offer_searches.userId', '=', userId);
-  const row = await selectCurrentPlan(context, userId)
+  return selectCurrentPlan(context, userId)
     .innerJoin('profiles', 'profiles.userId', 'plans.userId')
     .select(['outlook', 'assessment', 'steps'])
     .select(['birthDate', 'monthlyIncome', 'employmentType', 'pincode'])
@@ -42,8 +47,12 @@ export async function findPlan(context: Context, userId: string): Promise<PlanDe
       selectScoreHistory(context, userId).as('scoreHistory'),
       selectActivePolicies(context).as('policies'),
       jsonObjectFrom(latestSearch).as('searchedLoan'),
-    ])
-    .executeTakeFirst();
+    ]);
+});
+
+/** Lenders are matched on each read, so that a catalogue edit shows at once. */
+export async function findPlan(context: Context, userId: string): Promise<PlanDetails | null> {
+  const [row] = await queryPlan(context, { userId });
   if (!row) return null;
 
   const { outlook, assessment, steps, scoreHistory, policies, searchedLoan, ...profile } = row;

@@ -11,6 +11,7 @@ import {
 import type { PlanStep, StepStatus } from '@app/core/credit/plan/step.ts';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { runInTransaction, type Context } from '../../context.ts';
+import { prepareQuery, requireRow, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { findLatestSnapshot, type Snapshot } from '../report/service.ts';
 import { selectCurrentPlan } from './plan-queries.ts';
@@ -25,7 +26,7 @@ interface PlanSources {
   storedPlan: StoredPlan | null;
 }
 
-async function readPlanSources({ db }: Context, userId: string): Promise<PlanSources> {
+const queryPlanSources = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) => {
   const alertsQuery = db
     .selectFrom('alerts')
     .select(['itemId', 'cause', 'status'])
@@ -46,7 +47,7 @@ async function readPlanSources({ db }: Context, userId: string): Promise<PlanSou
     .selectFrom('plans')
     .select(['snapshotId', 'outlook', 'assessment', 'steps'])
     .where('userId', '=', userId);
-  const { alerts, disputes, claims, ...sources } = await db
+  return db
     .selectFrom('profiles')
     .select([
       'monthlyIncome',
@@ -55,8 +56,13 @@ async function readPlanSources({ db }: Context, userId: string): Promise<PlanSou
       jsonArrayFrom(claimsQuery).as('claims'),
       jsonObjectFrom(planQuery).as('storedPlan'),
     ])
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
+    .where('userId', '=', userId);
+});
+
+async function readPlanSources(context: Context, userId: string): Promise<PlanSources> {
+  const { alerts, disputes, claims, ...sources } = requireRow(
+    await queryPlanSources(context, { userId }),
+  );
   const claimedAccountIds = claims.flatMap(({ accountId }) => accountId ?? []);
   return { ...sources, monitoring: { alerts, disputes, claimedAccountIds } };
 }

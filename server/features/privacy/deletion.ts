@@ -5,6 +5,7 @@ import { isLegalMove } from '@app/core/applications/status.ts';
 import { addDays, type Day } from '@app/core/calendar.ts';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getNow, getToday, runInTransaction, type Context } from '../../context.ts';
+import { prepareQuery, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
 import type { BorrowerCaller } from '../../http/route.ts';
 import { withdrawAllApplications } from '../applications/service.ts';
 import { sendNotification } from '../notifications/service.ts';
@@ -22,8 +23,7 @@ function getPurgeDay(context: Context): Day {
   return addDays(getToday(context), context.settings.DELETION_DELAY_DAYS);
 }
 
-export async function getDeletion(context: Context, userId: string): Promise<Deletion> {
-  const { db, settings } = context;
+const queryDeletion = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) => {
   const requestQuery = db
     .selectFrom('deletion_requests')
     .select(['referenceNumber', 'requestedAt'])
@@ -39,7 +39,7 @@ export async function getDeletion(context: Context, userId: string): Promise<Del
     .selectFrom('applications')
     .select('status')
     .where('userId', '=', userId);
-  const { request, lenders, applications, ...user } = await db
+  return db
     .selectFrom('users')
     .select([
       'purgeOn',
@@ -47,15 +47,20 @@ export async function getDeletion(context: Context, userId: string): Promise<Del
       jsonArrayFrom(lendersQuery).as('lenders'),
       jsonArrayFrom(applicationsQuery).as('applications'),
     ])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
+    .where('id', '=', userId);
+});
 
-  const purgeOn = user.purgeOn ?? getPurgeDay(context);
+export async function getDeletion(context: Context, userId: string): Promise<Deletion> {
+const [row] = await queryDeletion(context, { userId });
+if (!row) throw new ApiError('unauthenticated');
+const { request, lenders, applications } = row;
+
+  const purgeOn = row.purgeOn ?? getPurgeDay(context);
   const statuses = applications.map(({ status }) => status);
   return {
     request,
     purgeOn,
-    proofDeletedOn: addDays(purgeOn, settings.CONSENT_PROOF_RETENTION_DAYS),
+    proofDeletedOn: addDays(purgeOn, context.settings.CONSENT_PROOF_RETENTION_DAYS),
     lenderNames: lenders.map(({ recipientName }) => recipientName),
     withdrawableApplicationCount: statuses.filter((status) => isLegalMove(status, 'withdrawn'))
       .length,

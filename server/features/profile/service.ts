@@ -4,6 +4,7 @@ import { computeAge } from '@app/core/calendar.ts';
 import { ADULT_AGE, findEligibilityGaps } from '@app/core/eligibility.ts';
 import { sql } from 'kysely';
 import { getNow, getToday, runInTransaction, type Context } from '../../context.ts';
+import { prepareQuery, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
 import { sendNotification } from '../notifications/service.ts';
 
 const PROFILE_COLUMNS = [
@@ -28,17 +29,21 @@ export interface FullProfile extends Profile {
   identityVersion: number;
 }
 
+const lockUserRow = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) =>
+  db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate(),
+);
+
 /** Serialises the transactions that change one borrower's records. Take it before other locks. */
-export async function lockBorrower({ db }: Context, userId: string): Promise<void> {
-  await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+export async function lockBorrower(context: Context, userId: string): Promise<void> {
+  await lockUserRow(context, { userId });
 }
 
+const queryProfile = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) =>
+  db.selectFrom('profiles').select(PROFILE_COLUMNS).where('userId', '=', userId),
+);
+
 export async function findProfile(context: Context, userId: string): Promise<Profile | null> {
-  const row = await context.db
-    .selectFrom('profiles')
-    .select(PROFILE_COLUMNS)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  const [row] = await queryProfile(context, { userId });
   return row ? { ...row, eligibilityGaps: findEligibilityGaps(row, getToday(context)) } : null;
 }
 

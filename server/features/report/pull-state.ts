@@ -5,11 +5,12 @@ import { getNextRefreshDay } from '@app/core/credit/refresh-date.ts';
 import { sql, type Selectable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
+import { prepareQuery, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import type { BureauChallenge, BureauCustomer } from '../../ports/bureau-client.ts';
 import { selectHasConsent } from '../consents/service.ts';
 import type { FullProfile } from '../profile/service.ts';
-import { selectSnapshots } from './snapshot-queries.ts';
+import { selectCurrentMonth, selectSnapshots } from './snapshot-queries.ts';
 
 export const MAX_ORDER_ATTEMPTS = 3;
 
@@ -43,19 +44,17 @@ export interface PullState {
   } | null;
 }
 
-/** Returns null for a borrower who has no profile or no longer exists. */
-export async function findPullState(context: Context, userId: string): Promise<PullState | null> {
-  const { db, keyring } = context;
-  const month = toMonth(getToday(context));
+const queryPullState = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
+  const { db } = context;
   const orderQuery = db
     .selectFrom('bureau_orders')
     .where('userId', '=', userId)
-    .where('month', '=', month);
+    .where('month', '=', selectCurrentMonth(context));
   const latestSnapshotQuery = selectSnapshots(context, userId)
     .select(['id', 'pulledOn', 'identityVersion', 'hasBureauRecord'])
     .select(sql<string | null>`report ->> 'controlNumber'`.as('controlNumber'))
     .limit(1);
-  const row = await db
+  return db
     .selectFrom('profiles')
     .innerJoin('users', 'users.id', 'profiles.userId')
     .leftJoin('bureau_customers', 'bureau_customers.userId', 'profiles.userId')
@@ -77,8 +76,14 @@ export async function findPullState(context: Context, userId: string): Promise<P
       orderQuery.select('challengeEncrypted').as('challengeEncrypted'),
       jsonObjectFrom(latestSnapshotQuery).as('latestSnapshot'),
     ])
-    .where('profiles.userId', '=', userId)
-    .executeTakeFirst();
+    .where('profiles.userId', '=', userId);
+});
+
+/** Returns null for a borrower who has no profile or no longer exists. */
+export async function findPullState(context: Context, userId: string): Promise<PullState | null> {
+  const { keyring } = context;
+  const month = toMonth(getToday(context));
+  const [row] = await queryPullState(context, { userId });
   if (!row) return null;
 
   const { fullName, birthDate, pincode, identityVersion, isIdentityVerified, ...rest } = row;

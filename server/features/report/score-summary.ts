@@ -1,12 +1,12 @@
 import type { ScoreSummary } from '@app/core/api/report.ts';
-import { toMonth, type Day } from '@app/core/calendar.ts';
+import { type Day } from '@app/core/calendar.ts';
 import { getNextRefreshDay } from '@app/core/credit/refresh-date.ts';
 import type { RawBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { getToday, type Context } from '../../context.ts';
+import type { Operand, QueryContext } from '../../db/prepared-query.ts';
 import type { OrderStatus } from '../../db/tables/report.ts';
 import { selectHasConsent } from '../consents/service.ts';
-import { selectSnapshots } from './snapshot-queries.ts';
+import { selectCurrentMonth, selectSnapshots } from './snapshot-queries.ts';
 
 interface ScoreSummaryRow {
   latest: Omit<NonNullable<ScoreSummary['latest']>, 'nextRefreshOn'> | null;
@@ -17,8 +17,8 @@ interface ScoreSummaryRow {
 
 /** An SQL expression for `toScoreSummary`. Its value is null for a borrower with no profile. */
 export function selectScoreSummary(
-  context: Context,
-  userId: string,
+  context: QueryContext,
+  userId: Operand<string>,
 ): RawBuilder<ScoreSummaryRow | null> {
   const latestQuery = selectSnapshots(context, userId)
     .select(['pulledOn', 'scoreChange', 'hasBureauRecord', 'isBaseline', 'score', 'noScoreReason'])
@@ -30,7 +30,7 @@ export function selectScoreSummary(
         join
           .onRef('bureau_orders.userId', '=', 'profiles.userId')
           .onRef('bureau_orders.identityVersion', '=', 'profiles.identityVersion')
-          .on('bureau_orders.month', '=', toMonth(getToday(context))),
+          .on('bureau_orders.month', '=', selectCurrentMonth(context)),
       )
       .select([
         'isIdentityVerified',

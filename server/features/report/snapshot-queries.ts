@@ -1,10 +1,18 @@
 import { ApiError } from '@app/core/api/errors.ts';
 import type { ReportComparison, ReportSnapshot, ScoreHistoryEntry } from '@app/core/api/report.ts';
+import type { Month } from '@app/core/calendar.ts';
 import { listReportChanges } from '@app/core/credit/report-changes.ts';
 import type { ReportIdentity } from '@app/core/credit/report.ts';
-import type { Expression, RawBuilder, SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
+import {
+  prepareQuery,
+  selectToday,
+  type Operand,
+  type Placeholders,
+  type QueryContext,
+} from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 
 const SCORE_HISTORY_MONTHS = 36;
@@ -21,14 +29,18 @@ export const SNAPSHOT_COLUMNS = [
 export type SnapshotWithIdentity = Omit<ReportSnapshot, 'nextRefreshOn'>;
 export type Snapshot = Omit<SnapshotWithIdentity, 'identity'>;
 
+export function selectCurrentMonth(context: QueryContext): RawBuilder<Month> {
+  return sql<Month>`to_char(${selectToday(context)}::date, 'YYYY-MM')`;
+}
+
 /**
  * The snapshots that describe the borrower's present identity, newest first. A report counts while
  * the PAN is unchanged, and a "no record" while name and birth date are too. `userId` can be an
  * outer column.
  */
 export function selectSnapshots(
-  { db }: Context,
-  userId: string | Expression<string>,
+  { db }: QueryContext,
+  userId: Operand<string>,
 ): SelectQueryBuilder<Tables, 'snapshots', object> {
   return db
     .selectFrom('snapshots')
@@ -74,15 +86,19 @@ export async function requireLatestSnapshot(context: Context, userId: string): P
   return snapshot;
 }
 
+const querySnapshots = prepareQuery(
+  (context, { userId, maxCount }: Placeholders<{ userId: string; maxCount: number }>) =>
+    selectSnapshots(context, userId)
+      .select([...SNAPSHOT_COLUMNS, 'identityEncrypted'])
+      .limit(maxCount),
+);
+
 async function listSnapshotsWithIdentity(
   context: Context,
   userId: string,
   maxCount: number,
 ): Promise<SnapshotWithIdentity[]> {
-  const rows = await selectSnapshots(context, userId)
-    .select([...SNAPSHOT_COLUMNS, 'identityEncrypted'])
-    .limit(maxCount)
-    .execute();
+  const rows = await querySnapshots(context, { userId, maxCount });
   return rows.map((row) => decryptIdentity(context, row));
 }
 
@@ -112,8 +128,8 @@ export async function compareLatestSnapshots(
 
 /** An SQL expression for the latest 36 pulls, oldest first. */
 export function selectScoreHistory(
-  context: Context,
-  userId: string,
+  context: QueryContext,
+  userId: Operand<string>,
 ): RawBuilder<ScoreHistoryEntry[]> {
   const latestPulls = selectSnapshots(context, userId)
     .select(['month', 'pulledOn', 'score'])

@@ -1,6 +1,7 @@
 import { ApiError } from '@app/core/api/errors.ts';
 import type { Account, Preferences } from '@app/core/api/sign-in.ts';
 import type { Context } from '../../context.ts';
+import { prepareQuery, type Placeholders } from '../../db/prepared-query.ts';
 import type { BorrowerCaller } from '../../http/route.ts';
 
 export const ACCOUNT_COLUMNS = [
@@ -20,18 +21,23 @@ export function getRestriction(
   return session.purgeOn === null ? null : 'deletion-pending';
 }
 
-export async function getAccount(
-  { db }: Context,
-  { sessionId }: Pick<BorrowerCaller, 'sessionId'>,
-): Promise<Account> {
-  const { needsPanCheck, ...account } = await db
+const queryAccount = prepareQuery(({ db }, { sessionId }: Placeholders<{ sessionId: string }>) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('profiles', 'profiles.userId', 'users.id')
     .select([...ACCOUNT_COLUMNS, 'needsPanCheck'])
     .select((eb) => eb('profiles.userId', 'is not', null).$castTo<boolean>().as('hasProfile'))
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
+    .where('sessions.id', '=', sessionId),
+);
+
+export async function getAccount(
+  context: Context,
+  { sessionId }: Pick<BorrowerCaller, 'sessionId'>,
+): Promise<Account> {
+  const [row] = await queryAccount(context, { sessionId });
+  if (!row) throw new ApiError('unauthenticated');
+  const { needsPanCheck, ...account } = row;
   const restriction = getRestriction({ needsPanCheck, purgeOn: account.purgeOn });
   // Until the PAN check passes, the caller may be the number's new owner.
   return needsPanCheck

@@ -2,6 +2,7 @@ import { ApiError } from '@app/core/api/errors.ts';
 import type { Account } from '@app/core/api/sign-in.ts';
 import DataLoader from 'dataloader';
 import type { Context } from '../../context.ts';
+import { prepareQuery, type Placeholders } from '../../db/prepared-query.ts';
 import type { Authenticators, BorrowerCaller, HttpContext } from '../../http/route.ts';
 import { getRestriction } from './accounts.ts';
 import { markGenerationReceived } from './sessions.ts';
@@ -12,16 +13,20 @@ interface SessionState extends Pick<Account, 'purgeOn'> {
   isGenerationReceived: boolean;
 }
 
+const querySessions = prepareQuery(
+  ({ db }, { sessionIds }: Placeholders<{ sessionIds: readonly string[] }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['sessions.id', 'needsPanCheck', 'isGenerationReceived', 'purgeOn'])
+      .where((eb) => eb('sessions.id', '=', eb.fn.any(sessionIds))),
+);
+
 async function findSessions(
-  { db }: Context,
+  context: Context,
   sessionIds: readonly string[],
 ): Promise<(SessionState | undefined)[]> {
-  const sessions = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id', 'needsPanCheck', 'isGenerationReceived', 'purgeOn'])
-    .where((eb) => eb('sessions.id', '=', eb.fn.any(eb.val(sessionIds))))
-    .execute();
+  const sessions = await querySessions(context, { sessionIds });
   const sessionsById = new Map(sessions.map((session) => [session.id, session]));
   return sessionIds.map((sessionId) => sessionsById.get(sessionId));
 }

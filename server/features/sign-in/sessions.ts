@@ -2,6 +2,7 @@ import { ApiError } from '@app/core/api/errors.ts';
 import type { Device, Tokens } from '@app/core/api/sign-in.ts';
 import { DAY_MS } from '@app/core/calendar.ts';
 import type { Context } from '../../context.ts';
+import { prepareQuery, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
 import type { BorrowerCaller } from '../../http/route.ts';
 import { issueTokens, verifyRefreshToken, type SessionGeneration } from './tokens.ts';
 
@@ -83,17 +84,20 @@ export async function markGenerationReceived(
     .execute();
 }
 
-export async function listDevices(
-  { db }: Context,
-  { userId, sessionId }: BorrowerCaller,
-): Promise<Device[]> {
-  const sessions = await db
+const queryDevices = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) =>
+  db
     .selectFrom('sessions')
     .select(['id', 'deviceName as name', 'createdAt as signedInAt', 'refreshedAt as lastActiveAt'])
     .where('userId', '=', userId)
     .where('needsPanCheck', 'is', false)
-    .orderBy('refreshedAt', 'desc')
-    .execute();
+    .orderBy('refreshedAt', 'desc'),
+);
+
+export async function listDevices(
+  context: Context,
+  { userId, sessionId }: BorrowerCaller,
+): Promise<Device[]> {
+  const sessions = await queryDevices(context, { userId });
   return sessions.map((session) => ({ ...session, isCurrent: session.id === sessionId }));
 }
 
