@@ -1,3 +1,6 @@
+import { alertsApi } from '@app/core/api/alerts.ts';
+import { planApi } from '@app/core/api/plan.ts';
+import { reportApi } from '@app/core/api/report.ts';
 import { searchOffers } from '@app/dev/borrowers/steps/offers.ts';
 import { expect, test } from 'vitest';
 import { createApplication, LENDER_NAME } from '../support/applications.ts';
@@ -7,6 +10,12 @@ import { getButton } from '../support/onboarding-steps.ts';
 import { getGauge } from '../support/report-steps.ts';
 
 const OFFLINE_BANNER = 'You are offline';
+const PREFETCH_REQUESTS = [
+  reportApi.getReport,
+  planApi.getPlan,
+  alertsApi.listAlerts,
+  alertsApi.getItemStates,
+].map(({ path }) => `GET ${path}`);
 
 const environment = setUpBrowser();
 const waitForOnline = (page) =>
@@ -16,6 +25,9 @@ async function openHome() {
   const borrower = await createReadyBorrower(environment, { score: 780 });
   const page = await environment.openApp({ borrower });
   await getGauge(page, 780).waitFor();
+  await expect
+    .poll(() => environment.gateway.requests)
+    .toEqual(expect.arrayContaining(PREFETCH_REQUESTS));
   return { borrower, page };
 }
 
@@ -43,23 +55,25 @@ test('acceptance check 5: started offline, the calculator and the cached score d
   await waitForText(page, OFFLINE_BANNER);
 });
 
-test('the report, plan, alerts and an application open offline after a cold start', async () => {
+test.each([
+  ['/report', '780'],
+  ['/plan', '780'],
+  ['/alerts', 'Nothing needs you'],
+])('%s opens offline without having been opened online', async (path, expectedText) => {
+  const { page } = await openHome();
+  environment.gateway.mode = 'down';
+  await restartApp(page, path);
+  await waitForText(page, expectedText);
+});
+
+test('an application that was opened online opens offline after a cold start', async () => {
   const { id, borrower } = await createApplication(environment);
-  const page = await environment.openApp({ borrower });
-  await getGauge(page, 780).waitFor();
-  const expectedTextByPath = {
-    '/report': '780',
-    '/plan': '780',
-    '/alerts': 'Nothing needs you',
-    [`/applications/${id}`]: '₹2,00,000',
-  };
-  for (const mode of ['normal', 'down'] as const) {
-    environment.gateway.mode = mode;
-    for (const [path, expectedText] of Object.entries(expectedTextByPath)) {
-      await restartApp(page, path);
-      await waitForText(page, expectedText);
-    }
-  }
+  const path = `/applications/${id}`;
+  const page = await environment.openApp({ borrower, path });
+  await waitForText(page, '₹2,00,000');
+  environment.gateway.mode = 'down';
+  await restartApp(page, path);
+  await waitForText(page, '₹2,00,000');
 });
 
 test('a returning borrower’s Home makes exactly one request', async () => {
