@@ -30,6 +30,7 @@ export const loanRequestSchema = z.object({
 /** The first step that stands between the borrower and offers. */
 export const offerGateSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('profile') }),
+  z.object({ kind: z.literal('consent') }),
   z.object({ kind: z.literal('eligibility'), gaps: z.array(z.enum(ELIGIBILITY_GAPS)) }),
   z.object({ kind: z.literal('documents'), missingKinds: z.array(documentKindSchema) }),
   z.object({ kind: z.literal('bureau-result'), isOutdated: z.boolean() }),

@@ -7,6 +7,7 @@ import { findEligibilityGaps, type EligibilityFacts } from '../eligibility.ts';
 const MAX_RESULT_AGE_MONTHS = 1;
 
 export interface GateFacts extends EligibilityFacts {
+  hasDataUseConsent: boolean;
   documents: Pick<BorrowerDocument, 'kind' | 'status'>[];
   /** The day of the latest bureau result. "No history" is a result. */
   pulledOn: Day | null;
@@ -15,6 +16,7 @@ export interface GateFacts extends EligibilityFacts {
 /** Returns the first gate that is not passed. `facts` is undefined without a profile. */
 export function findOfferGate(facts: GateFacts | undefined, today: Day): OfferGate | null {
   if (!facts) return { kind: 'profile' };
+  if (!facts.hasDataUseConsent) return { kind: 'consent' };
   const { documents, pulledOn } = facts;
   const gaps = findEligibilityGaps(facts, today);
   if (gaps.length > 0) return { kind: 'eligibility', gaps };

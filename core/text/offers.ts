@@ -26,6 +26,11 @@ export const offersText = defineText({
         body: 'Offers depend on your age, income and work.',
         action: 'Open profile',
       },
+      consent: {
+        title: 'Offers are paused',
+        body: 'You withdrew your consent to use your details. Give it again to see offers.',
+        action: 'Open Privacy',
+      },
       eligibility: {
         title: 'Offers are not open to you now',
         body: 'The reason is below. If your profile has a mistake, correct it.',
@@ -136,6 +141,11 @@ export const offersText = defineText({
         title: 'पहले अपने बारे में बताएँ',
         body: 'ऑफ़र आपकी उम्र, आय और काम पर निर्भर हैं।',
         action: 'प्रोफ़ाइल खोलें',
+      },
+      consent: {
+        title: 'ऑफ़र रुके हुए हैं',
+        body: 'आपने अपनी जानकारी के इस्तेमाल की सहमति वापस ले ली है। ऑफ़र देखने के लिए दोबारा सहमति दें।',
+        action: 'गोपनीयता खोलें',
       },
       eligibility: {
         title: 'अभी आपके लिए ऑफ़र उपलब्ध नहीं हैं',

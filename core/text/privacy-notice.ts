@@ -38,7 +38,8 @@ export const privacyNoticeText = defineText({
       },
       reportRetention: {
         title: 'Reports, score history, alerts and plan',
-        period: 'While that consent stands, and {{dayCount}} days after it ends',
+        period:
+          'While that consent stands, and {{dayCount}} days after it ends. An open dispute stays until the time to take it further has passed.',
       },
       documentRetention: {
         title: 'Documents',
@@ -97,7 +98,8 @@ export const privacyNoticeText = defineText({
       },
       reportRetention: {
         title: 'रिपोर्ट, पुराने स्कोर, अलर्ट और प्लान',
-        period: 'जब तक वह सहमति है, और उसके खत्म होने के {{dayCount}} दिन बाद तक',
+        period:
+          'जब तक वह सहमति है, और उसके खत्म होने के {{dayCount}} दिन बाद तक। चालू विवाद तब तक रहता है जब तक उसे आगे ले जाने का समय बाकी है।',
       },
       documentRetention: {
         title: 'दस्तावेज़',

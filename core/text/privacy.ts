@@ -19,8 +19,7 @@ export const privacyText = defineText({
         'Your reports, alerts and plan will be deleted on {{reportsDeletedOn, day}}, unless you give this consent again.',
       dataUseStopped:
         'Score checks, uploads, offers and applications are paused. To carry on, give this consent again. You can still download or delete your data.',
-      lenderPurpose:
-        'To send this lender application {{reference}}, with your documents and messages.',
+      lenderPurpose: 'To share your details, documents and messages for application {{reference}}.',
       withdraw: 'Withdraw consent',
       give: 'Give consent again',
       renew: 'Renew consent',
@@ -123,7 +122,7 @@ export const privacyText = defineText({
         'दोबारा सहमति न देने पर आपकी रिपोर्ट, अलर्ट और प्लान {{reportsDeletedOn, day}} को मिटा दिए जाएँगे।',
       dataUseStopped:
         'स्कोर की जाँच, अपलोड, ऑफ़र और आवेदन रुके हुए हैं। आगे बढ़ने के लिए यह सहमति दोबारा दें। आप अपना डेटा अब भी डाउनलोड कर या मिटा सकते हैं।',
-      lenderPurpose: 'इस लेंडर को आवेदन {{reference}} और उसके साथ आपके दस्तावेज़ और संदेश भेजने के लिए।',
+      lenderPurpose: 'आवेदन {{reference}} के लिए आपकी जानकारी, दस्तावेज़ और संदेश साझा करना।',
       withdraw: 'सहमति वापस लें',
       give: 'दोबारा सहमति दें',
       renew: 'सहमति आगे बढ़ाएँ',
@@ -175,8 +174,8 @@ export const privacyText = defineText({
       current: 'यह डिवाइस',
       signedInOn: '{{signedInAt, day}} को साइन इन किया',
       lastActiveOn: 'आखिरी इस्तेमाल {{lastActiveAt, day}} को',
-      signOut: 'साइन आउट',
-      signOutLabel: 'साइन आउट: {{name}}',
+      signOut: 'साइन आउट करें',
+      signOutLabel: 'साइन आउट करें: {{name}}',
       signedOut: '{{name}} साइन आउट हो गया',
     },
     notice: privacyNoticeText.hi,

@@ -60,8 +60,9 @@ export async function restoreSession(
     const current = getAccount();
     const isSignedInAccount = tokens !== null && current?.id === account.id;
     if (!isSignedInAccount || replaceEqualDeep(current, account) === current) return;
-    await storedValues.setValue(ACCOUNT_KEY, account);
+    // Erasing afterwards would also cancel the queries of the screen that the restriction opens.
     if (account.restriction !== null) await eraseCachedData();
+    if (tokens !== null) await storedValues.setValue(ACCOUNT_KEY, account);
   }
 
   async function end(): Promise<void> {

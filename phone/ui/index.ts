@@ -34,6 +34,7 @@ export * from './note.tsx';
 export * from './progress-bar.tsx';
 export * from './screen/frame.tsx';
 export * from './screen/list-screen.tsx';
+export * from './screen/paged-list-screen.tsx';
 export * from './screen/query-content.tsx';
 export * from './screen/query-screen.tsx';
 export * from './screen/screen.tsx';

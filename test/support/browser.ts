@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Language } from '@app/core/text/define-text.ts';
 import type { Session } from '@app/dev/borrowers/steps/sign-in.ts';
 import { createSignInSeed, PHONE_VIEWPORT, serveBrowserApp } from '@app/dev/browser/app.ts';
@@ -120,4 +121,13 @@ export async function saveScreenshot(page: Page, outputFile: string): Promise<vo
   });
   await page.screenshot({ path: outputFile, animations: 'disabled' });
   await page.setViewportSize(viewport);
+}
+
+/** Presses a button and returns the file that the app hands to the share sheet. */
+export async function downloadFile(page: Page, buttonName: string) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: buttonName, exact: true }).click(),
+  ]);
+  return new Uint8Array(await readFile(await download.path()));
 }

@@ -29,6 +29,8 @@ export function RootLayout(): ReactNode {
   const navigationTheme = useNavigationTheme();
   const openRoute = selectEntryRoute(useSession().account);
   const hasSession = openRoute !== '(signed-out)';
+  // Someone who cannot or will not save a profile still has an account with their number in it.
+  const canDeleteAccount = openRoute === '(signed-in)' || openRoute === 'profile-setup';
   useDeferredDeepLink(openRoute === '(signed-in)');
 
   useEffect(() => {
@@ -44,6 +46,9 @@ export function RootLayout(): ReactNode {
               <Stack.Screen name={route} />
             </Stack.Protected>
           ))}
+          <Stack.Protected guard={canDeleteAccount} redirectTo={openRoute}>
+            <Stack.Screen name="privacy/delete" />
+          </Stack.Protected>
         </Stack>
         <ToastHost />
       </AppLock>

@@ -4,7 +4,7 @@ import InboxIcon from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/use-api-mutation.ts';
-import { Button, EmptyState, ListScreen, Row, Text, useErrorToast } from '../../ui/index.ts';
+import { Button, EmptyState, PagedListScreen, Row, Text, useErrorToast } from '../../ui/index.ts';
 import { NotificationCard } from './parts/notification-card.tsx';
 import { getSubjectPath } from './parts/subject-link.ts';
 import { useInboxQuery, type Inbox } from './queries.ts';
@@ -39,12 +39,8 @@ export function NotificationsScreen(): ReactNode {
     router.navigate(getSubjectPath(subject));
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return (
-    <ListScreen
+    <PagedListScreen
       title={t('title')}
       query={query}
       gap="sm"
@@ -57,21 +53,10 @@ export function NotificationsScreen(): ReactNode {
         />
       )}
       renderListHeader={(inbox) => <UnreadSummary {...inbox} />}
-      renderListFooter={() =>
-        query.hasNextPage && (
-          <Button
-            variant="link"
-            label={t('showOlder')}
-            isBusy={query.isFetchingNextPage}
-            requiresNetwork
-            onPress={loadNextPage}
-          />
-        )
-      }
+      nextPageLabel={t('showOlder')}
       emptyState={
         <EmptyState icon={InboxIcon} title={t('empty.title')} message={t('empty.message')} />
       }
-      onEndReached={loadNextPage}
     />
   );
 }

@@ -65,10 +65,9 @@ export function DeletionPendingScreen(): ReactNode {
   const { t } = useTranslation(['privacy', 'common']);
   const { language } = useLanguage();
   const purgeOn = useSession().account?.purgeOn;
-  // The preview from before the request has the same key, and must not be read as a cancellation.
   const query = useApiQuery(privacyApi.getDeletion);
 
-  if (query.isFetchedAfterMount && query.isSuccess && query.data.request === null) {
+  if (query.data?.request === null) {
     return (
       <Screen kind="root" title={t('title')}>
         <Banner tone="good" message={t('deletion.cancelledElsewhere')} />

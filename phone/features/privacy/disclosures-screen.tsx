@@ -6,13 +6,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   Caption,
   Card,
   EmptyState,
   Heading,
   IconCircle,
-  ListScreen,
+  PagedListScreen,
   Row,
   Stack,
   Text,
@@ -43,12 +42,8 @@ export function DisclosuresScreen(): ReactNode {
   const { t } = useTranslation('privacy', { keyPrefix: 'disclosures' });
   const query = useDisclosuresQuery();
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return (
-    <ListScreen
+    <PagedListScreen
       title={t('title')}
       query={query}
       getItems={(disclosures) => disclosures}
@@ -57,21 +52,10 @@ export function DisclosuresScreen(): ReactNode {
       renderListHeader={(disclosures) =>
         disclosures.length > 0 && <Text color="muted">{t('introduction')}</Text>
       }
-      renderListFooter={() =>
-        query.hasNextPage && (
-          <Button
-            variant="link"
-            label={t('showOlder')}
-            isBusy={query.isFetchingNextPage}
-            requiresNetwork
-            onPress={loadNextPage}
-          />
-        )
-      }
+      nextPageLabel={t('showOlder')}
       emptyState={
         <EmptyState icon={ShieldCheck} title={t('empty.title')} message={t('empty.message')} />
       }
-      onEndReached={loadNextPage}
     />
   );
 }

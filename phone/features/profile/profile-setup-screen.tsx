@@ -1,15 +1,16 @@
+import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../api/use-session.ts';
-import { Note, QueryScreen } from '../../ui/index.ts';
+import { Button, Note, QueryScreen } from '../../ui/index.ts';
 import { LanguageButton } from '../settings/parts/language-controls.tsx';
 import { SignOutButton } from '../sign-in/parts/sign-out-button.tsx';
 import { ProfileForm } from './parts/profile-form.tsx';
 import { useProfileQuery } from './queries.ts';
 
 export function ProfileSetupScreen(): ReactNode {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'privacy']);
   const { account, updateAccount } = useSession();
   const query = useProfileQuery();
 
@@ -29,6 +30,11 @@ export function ProfileSetupScreen(): ReactNode {
           <Note icon={ShieldCheck} message={t('setupIntro')} />
           <ProfileForm {...response} submitLabel={t('saveAndContinue')} onSaved={finishSetup} />
           <SignOutButton />
+          <Button
+            variant="link"
+            label={t('privacy:deletion.title')}
+            onPress={() => router.push('/privacy/delete')}
+          />
         </>
       )}
     </QueryScreen>

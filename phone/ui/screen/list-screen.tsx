@@ -7,7 +7,7 @@ import { QueryContent } from './query-content.tsx';
 import { getFrameProps, type QueryFrameProps } from './query-screen.tsx';
 import { useScrollProps } from './use-scroll-props.tsx';
 
-interface ListScreenProps<Data, Item> extends QueryFrameProps<Data> {
+export interface ListScreenProps<Data, Item> extends QueryFrameProps<Data> {
   getItems: (data: Data) => readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;

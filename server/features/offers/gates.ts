@@ -6,10 +6,12 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
 import type { Operand, QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
+import { selectHasConsent } from '../consents/service.ts';
 import { selectSnapshots } from '../report/service.ts';
 
 const ERROR_CODE_BY_GATE: Record<OfferGate['kind'], ErrorCode> = {
   profile: 'profile-required',
+  consent: 'data-use-consent-required',
   eligibility: 'not-eligible',
   documents: 'documents-required',
   'bureau-result': 'bureau-result-required',
@@ -33,6 +35,7 @@ export function selectGateFacts(
       'monthlyIncome',
       'isResident',
       'hasBankAccount',
+      selectHasConsent(context, userId, { purpose: 'data-use' }).as('hasDataUseConsent'),
       jsonArrayFrom(documentsQuery).as('documents'),
       selectSnapshots(context, userId).select('pulledOn').limit(1).as('pulledOn'),
     ]);

@@ -13,7 +13,7 @@ import { insertOffers, type Quote } from './store.ts';
 export { getAgreement, renderAgreementFile, renderKfsFile } from './files.ts';
 export { getOffer, getOffersOverview } from './queries.ts';
 export { searchOffers } from './search.ts';
-export { deleteExpiredOffers } from './store.ts';
+export { deleteExpiredOffers, deleteOfferSearch } from './store.ts';
 
 export type ClaimedOffer = Offer & Pick<Quote, 'quoteReference' | 'tierCode'>;
 

@@ -51,7 +51,22 @@ export async function insertOffers(
   return rows.map(({ id }) => id);
 }
 
-/** Drops the previous search's offers, but no counter-offer and none that was applied for. */
+/** Keeps counter-offers and the offers that were applied for. */
+async function deleteSearchedOffers({ db }: Context, userId: string): Promise<void> {
+  await db
+    .deleteFrom('offers')
+    .where('userId', '=', userId)
+    .where('appliedAt', 'is', null)
+    .where('originalOfferId', 'is', null)
+    .execute();
+}
+
+/** Deletes the last search and its offers. The caller holds the borrower's lock. */
+export async function deleteOfferSearch(context: Context, userId: string): Promise<void> {
+  await deleteSearchedOffers(context, userId);
+  await context.db.deleteFrom('offer_searches').where('userId', '=', userId).execute();
+}
+
 export function replaceSearch(
   context: Context,
   owner: OfferOwner,
@@ -59,12 +74,7 @@ export function replaceSearch(
 ): Promise<void> {
   return runInTransaction(context, async (context) => {
     await lockBorrower(context, owner.userId);
-    await context.db
-      .deleteFrom('offers')
-      .where('userId', '=', owner.userId)
-      .where('appliedAt', 'is', null)
-      .where('originalOfferId', 'is', null)
-      .execute();
+    await deleteSearchedOffers(context, owner.userId);
     const row = {
       ...owner,
       ...search,

@@ -13,6 +13,7 @@ import {
   withdrawConsent,
   type AccountPurpose,
 } from '../consents/service.ts';
+import { deleteOfferSearch } from '../offers/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 
 /** Only old consents for lenders fall beyond it, and the export holds those. */
@@ -62,6 +63,7 @@ export function withdrawAccountConsent(
     await withdrawConsent(context, userId, { purpose });
     if (purpose === 'data-use') {
       await withdrawAllApplications(context, userId);
+      await deleteOfferSearch(context, userId);
     }
   });
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { EncryptedColumn } from '../../db/keyring.ts';
@@ -115,7 +116,11 @@ export async function* readOwnedRows(
       select * from ${sql.table(table)} where ${selectIsOwned(userId)} and ${isAfterLastPage}
       order by ${sortColumns} limit ${PAGE_SIZE}
     `.execute(context.db);
-    for (const row of rows) yield toExportedRow(context, table, row);
+    for (const row of rows) {
+      yield toExportedRow(context, table, row);
+      // Rendering a page of large reports in one turn of the event loop would stall other requests.
+      await setImmediate();
+    }
 
     const lastOfFullPage = rows[PAGE_SIZE - 1];
     if (!lastOfFullPage) return;

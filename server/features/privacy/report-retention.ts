@@ -2,6 +2,7 @@ import { runInTransaction, type Context } from '../../context.ts';
 import { deleteMonitoringData } from '../alerts/service.ts';
 import { claimExpiredRetention } from '../consents/service.ts';
 import { sendNotification } from '../notifications/service.ts';
+import { deleteOfferSearch } from '../offers/service.ts';
 import { deletePlan } from '../plan/service.ts';
 import { deleteBureauData, findLatestSnapshot } from '../report/service.ts';
 
@@ -14,6 +15,8 @@ async function deleteNextBorrowerReports(context: Context): Promise<boolean> {
   await deleteBureauData(context, userId);
   await deleteMonitoringData(context, userId);
   await deletePlan(context, userId);
+  // A search holds the EMIs of the report that it was based on.
+  await deleteOfferSearch(context, userId);
   if (hadReport) {
     await sendNotification(context, userId, {
       template: 'privacy:notifications.reportsDeleted',

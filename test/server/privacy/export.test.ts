@@ -104,12 +104,12 @@ describe('the export of a borrower who used every feature', () => {
   });
 
   test.each([
-    ['en', '<dt>Date of birth</dt> <dd><p>15 Apr 1992</p>', 'A copy of your data was requested'],
-    ['hi', '<dt>जन्म तिथि</dt> <dd><p>15 अप्रैल 1992</p>', 'आपके डेटा की कॉपी माँगी गई'],
+    ['en', '<dt>Date of birth</dt><dd><p>15 Apr 1992</p>', 'A copy of your data was requested'],
+    ['hi', '<dt>जन्म तिथि</dt><dd><p>15 अप्रैल 1992</p>', 'आपके डेटा की कॉपी माँगी गई'],
   ])('has a page with labels, dates and notifications in %s', async (language, field, title) => {
     await environment.resetRateLimits();
     const { html } = await downloadExport(borrower, language);
-    expect(html.replace(/\s+/g, ' ')).toContain(field);
+    expect(html).toContain(field);
     expect(html).toContain(title);
   });
 });

@@ -2,6 +2,7 @@ import type { OfferGate } from '@app/core/api/offers.ts';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Gauge from 'lucide-react-native/icons/gauge';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { EligibilityGapList } from '../../profile/parts/eligibility-gaps.tsx';
 
 const NOTICES = {
   profile: { icon: UserRound, path: '/profile' },
+  consent: { icon: ShieldCheck, path: '/privacy' },
   eligibility: { icon: UserRound, path: '/profile' },
   documents: { icon: FileUp, path: '/documents' },
   'bureau-result': { icon: Gauge, path: '/check-score' },
