@@ -9,8 +9,10 @@ import { daySchema, idSchema, timestampSchema } from './fields.ts';
 
 export const alertsErrors = {
   'item-disputed-as-not-mine': 409,
+  'denial-blocked-by-dispute': 409,
 } as const;
 
+/** In addition to those that need an answer, which are all listed. */
 export const MAX_LISTED_ALERTS = 200;
 
 export const alertSchema = z.object({

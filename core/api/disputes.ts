@@ -26,6 +26,7 @@ export const disputesErrors = {
   'too-many-proofs': 409,
 } as const;
 
+/** In addition to the open ones, which are all listed. */
 export const MAX_LISTED_DISPUTES = 200;
 export const MAX_PROOF_COUNT = 3;
 export const MAX_NOTE_LENGTH = 1000;

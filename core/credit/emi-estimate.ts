@@ -1,6 +1,7 @@
 import { computeExactEmi, type LoanTerms } from '../loan/annuity.ts';
 import { roundRupees } from '../money.ts';
 import { isCard } from './codes.ts';
+import { isOpenAccount } from './obligations.ts';
 import type { BureauAccount } from './report.ts';
 
 type AssumedTerms = Omit<LoanTerms, 'amount'>;
@@ -21,24 +22,26 @@ const TERMS_BY_TYPE_CODE = new Map<string | null, AssumedTerms>([
   ['44', HOUSING_TERMS],
 ]);
 
+/** Overdrafts and the Kisan card, whose `highCredit` is a limit that may never have been drawn. */
+const CREDIT_LINE_TYPE_CODES = new Set<string | null>(['12', '36', '38', '71']);
+
 function keepPositive(value: number | null): number | null {
   return value !== null && value > 0 ? value : null;
 }
 
 /** Estimates the EMI of a running loan that reports none. Returns null for any other account. */
 export function estimateMonthlyEmi(account: Omit<BureauAccount, 'lender'>): number | null {
-  const isRunning =
-    ['active', 'restructured'].includes(account.status) &&
-    account.closedOn === null &&
-    (account.balance === null || account.balance > 0);
-  const amount = keepPositive(account.highCredit) ?? account.balance;
+  const { typeCode, balance, highCredit } = account;
+  const isRunning = isOpenAccount(account) && (balance === null || balance > 0);
+  const amount = CREDIT_LINE_TYPE_CODES.has(typeCode)
+    ? (balance ?? keepPositive(highCredit))
+    : (keepPositive(highCredit) ?? balance);
   if (isCard(account) || !isRunning || amount === null) return null;
-  const assumedTerms = TERMS_BY_TYPE_CODE.get(account.typeCode) ?? DEFAULT_TERMS;
-  return roundRupees(
-    computeExactEmi({
-      amount,
-      ratePa: keepPositive(account.ratePa) ?? assumedTerms.ratePa,
-      tenureMonths: keepPositive(account.tenureMonths) ?? assumedTerms.tenureMonths,
-    }),
-  );
+  const assumedTerms = TERMS_BY_TYPE_CODE.get(typeCode) ?? DEFAULT_TERMS;
+  const emi = computeExactEmi({
+    amount,
+    ratePa: keepPositive(account.ratePa) ?? assumedTerms.ratePa,
+    tenureMonths: keepPositive(account.tenureMonths) ?? assumedTerms.tenureMonths,
+  });
+  return roundRupees(Math.min(emi, balance ?? emi));
 }

@@ -5,13 +5,20 @@ import { getDaysPastDue, isCard } from './codes.ts';
 import type { PaymentMonth, ReportAccount } from './report.ts';
 
 /** The usual minimum amount due on an Indian card bill, as a share of the balance. */
-export const MINIMUM_DUE_SHARE = 0.05;
+const MINIMUM_DUE_SHARE = 0.05;
 
 const RECENT_MONTH_COUNT = 12;
 
-/** The account still has instalments or bills. A restructured account can also be closed. */
-export function isOpenAccount({ status, closedOn }: ReportAccount): boolean {
+type AccountState = Pick<ReportAccount, 'status' | 'closedOn'>;
+
+/** The account still has instalments or bills. */
+export function isOpenAccount({ status, closedOn }: AccountState): boolean {
   return status === 'active' || (status === 'restructured' && closedOn === null);
+}
+
+/** A restructured account keeps its status when it closes. Settled and written off are not closed. */
+export function isClosedAccount({ status, closedOn }: AccountState): boolean {
+  return status === 'closed' || (status === 'restructured' && closedOn !== null);
 }
 
 /** An add-on card's holder is not liable for it. A guarantor and a joint holder are. */
@@ -24,8 +31,10 @@ export function isOwnAccount(account: ReportAccount): boolean {
   return isLiableFor(account) && account.ownership !== 'guarantor';
 }
 
-export function isOverdue({ overdueAmount, dpd }: ReportAccount): boolean {
-  return overdueAmount === null ? (dpd ?? 0) > 0 : overdueAmount > 0;
+/** Without an overdue amount, the newest month decides, unless nothing is owed any more. */
+export function isOverdue({ overdueAmount, dpd, balance }: ReportAccount): boolean {
+  if (overdueAmount !== null) return overdueAmount > 0;
+  return (dpd ?? 0) > 0 && (balance === null || balance > 0);
 }
 
 /**

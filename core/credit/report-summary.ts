@@ -1,6 +1,6 @@
 import { computeCardUse, getDebt, listOpenCards } from './model/cards.ts';
 import { sumBy } from './model/numbers.ts';
-import { isOwnAccount } from './obligations.ts';
+import { isOpenAccount, isOwnAccount } from './obligations.ts';
 import type { ReportAccount } from './report.ts';
 
 export interface AccountsSummary {
@@ -14,7 +14,7 @@ export interface AccountsSummary {
 export function summarizeAccounts(accounts: ReportAccount[]): AccountsSummary {
   const debts = accounts.filter(
     (account) =>
-      isOwnAccount(account) && account.status !== 'closed' && account.status !== 'settled',
+      isOwnAccount(account) && (isOpenAccount(account) || account.status === 'written-off'),
   );
   const cardUse = computeCardUse(listOpenCards(accounts));
   return {

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { daySchema, idSchema, monthSchema } from '../api/fields.ts';
 
-export const paymentMonthSchema = z.object({
+const paymentMonthSchema = z.object({
   month: monthSchema,
   /** Days past due, or the bureau's code: STD, SMA, SUB, DBT, LSS, XXX (unreported) or another. */
   status: z.union([z.number(), z.string()]),

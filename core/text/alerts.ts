@@ -55,6 +55,8 @@ export const alertsText = defineText({
     errors: {
       'item-disputed-as-not-mine':
         'You have an open dispute that says this is not yours. Open the dispute first.',
+      'denial-blocked-by-dispute':
+        'You already have another dispute about this. Cancel it first or, if CIBIL has it, tell CIBIL that this is not yours. To report fraud now, call 1930.',
     },
     notifications: {
       raised: {
@@ -121,6 +123,8 @@ export const alertsText = defineText({
     },
     errors: {
       'item-disputed-as-not-mine': 'आपके एक खुले विवाद में लिखा है कि यह आपका नहीं है। पहले वह विवाद खोलें।',
+      'denial-blocked-by-dispute':
+        'इस पर आपका एक और विवाद खुला है। पहले उसे रद्द करें, या अगर वह CIBIL के पास पहुँच चुका है, तो CIBIL को बताएँ कि यह आपका नहीं है। धोखाधड़ी की शिकायत के लिए अभी 1930 पर फ़ोन करें।',
     },
     notifications: {
       raised: {

@@ -15,6 +15,7 @@ export const disputeProgressText = defineText({
       deadline:
         'It must settle this by {{deadlineOn, day}}. After that you are owed {{dailyAmount, rupees}} for each day of delay.',
       owed: 'You are owed {{amount, rupees}}',
+      owedIfUnanswered: 'If CIBIL has not answered you, you are owed {{amount, rupees}}',
       owedAtMost: 'You may be owed up to {{amount, rupees}}',
       overdue_one:
         '{{count}} day past the deadline of {{deadlineOn, day}}, at {{dailyAmount, rupees}} a day. Ask CIBIL for it: CIBIL or the lender pays, whichever was late.',
@@ -89,7 +90,7 @@ export const disputeProgressText = defineText({
       rejected: { title: 'Your dispute was rejected', body: 'Reason given: {{reason}}' },
       overdue: {
         title: 'Your dispute is past its deadline',
-        body: 'You are now owed {{dailyAmount, rupees}} for each day of delay, and can go to the RBI Ombudsman.',
+        body: 'If CIBIL has not answered, you are now owed {{dailyAmount, rupees}} for each day of delay, and can go to the RBI Ombudsman.',
       },
       corrected: {
         title: 'Your credit report has been corrected',
@@ -118,6 +119,7 @@ export const disputeProgressText = defineText({
       deadline:
         'उसे {{deadlineOn, day}} तक इसे निपटाना है। उसके बाद देरी के हर दिन के आपको {{dailyAmount, rupees}} मिलने चाहिए।',
       owed: 'आपके {{amount, rupees}} बनते हैं',
+      owedIfUnanswered: 'अगर CIBIL ने आपको जवाब नहीं दिया है, तो आपके {{amount, rupees}} बनते हैं',
       owedAtMost: 'आपके {{amount, rupees}} तक बन सकते हैं',
       overdue_one:
         '{{deadlineOn, day}} की समय-सीमा से {{count}} दिन की देरी, हर दिन के {{dailyAmount, rupees}}। यह रकम CIBIL से माँगें। CIBIL या लेंडर, जिसने देर की, वही देगा।',
@@ -190,7 +192,7 @@ export const disputeProgressText = defineText({
       rejected: { title: 'आपका विवाद नामंज़ूर हुआ', body: 'बताई गई वजह: {{reason}}' },
       overdue: {
         title: 'आपके विवाद की समय-सीमा निकल गई है',
-        body: 'अब देरी के हर दिन के आपके {{dailyAmount, rupees}} बनते हैं, और आप RBI लोकपाल के पास जा सकते हैं।',
+        body: 'अगर CIBIL ने जवाब नहीं दिया है, तो अब देरी के हर दिन के आपके {{dailyAmount, rupees}} बनते हैं, और आप RBI लोकपाल के पास जा सकते हैं।',
       },
       corrected: {
         title: 'आपकी क्रेडिट रिपोर्ट सुधर गई है',

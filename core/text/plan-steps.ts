@@ -24,7 +24,7 @@ export const planStepsText = defineText({
     'dispute-duplicate': {
       title: 'Dispute the {{account}} that is listed twice',
       reason:
-        'Lenders count its {{balance, rupees}} twice. If you really have both accounts, mark it as yours instead.',
+        'Lenders count its {{balance, rupees}} twice. If you really have both accounts, say so in Alerts instead.',
     },
     'dispute-dates': {
       title: 'Dispute the dates on the {{account}}',
@@ -64,6 +64,11 @@ export const planStepsText = defineText({
     'contact-guaranteed-borrower': {
       title: 'Talk to the person whose {{account}} you stood guarantor for',
       reason: 'It is overdue. That shows on your report too, and the lender can ask you to pay.',
+    },
+    'ask-about-suit': {
+      title: 'Ask about the legal mark on the {{account}}',
+      reason:
+        'The lender reports a court case or a wilful default on it, and most lenders refuse a loan while that shows. Ask the lender in writing what it takes to remove it, and get legal advice.',
     },
     'repay-written-off': {
       title: 'Repay the {{amount, rupees}} written off on your {{account}}',
@@ -148,7 +153,7 @@ export const planStepsText = defineText({
     'dispute-duplicate': {
       title: 'दो बार दर्ज {{account}} पर विवाद दर्ज करें',
       reason:
-        'लेंडर इसके {{balance, rupees}} दो बार गिनते हैं। अगर सच में दोनों खाते आपके हैं, तो इसे अपना बता दें।',
+        'लेंडर इसके {{balance, rupees}} दो बार गिनते हैं। अगर सच में दोनों खाते आपके हैं, तो अलर्ट में यह बता दें।',
     },
     'dispute-dates': {
       title: '{{account}} की तारीखों पर विवाद दर्ज करें',
@@ -186,6 +191,11 @@ export const planStepsText = defineText({
     'contact-guaranteed-borrower': {
       title: '{{account}} में आप गारंटर हैं: लोन लेने वाले से बात करें',
       reason: 'इसका भुगतान रुका है। यह आपकी रिपोर्ट में भी दिखता है, और लेंडर आपसे पैसा माँग सकता है।',
+    },
+    'ask-about-suit': {
+      title: '{{account}} पर लगे कानूनी निशान के बारे में पूछें',
+      reason:
+        'लेंडर ने इस पर मुकदमा या जानबूझकर न चुकाना दर्ज किया है। जब तक यह दिखता है, ज़्यादातर लेंडर लोन नहीं देते। लेंडर से लिखित में पूछें कि यह कैसे हटेगा, और कानूनी सलाह लें।',
     },
     'repay-written-off': {
       title: '{{account}} के राइट-ऑफ़ हुए {{amount, rupees}} चुकाएँ',

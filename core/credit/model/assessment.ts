@@ -16,6 +16,7 @@ import {
   listOpenCards,
   TARGET_CARD_USE,
 } from './cards.ts';
+import { getScoredStatus } from './defaults.ts';
 import { listReportedMonths } from './lateness.ts';
 import { findMax, sumBy, toWholePercent } from './numbers.ts';
 import { measureRecord, sumRisk, type CreditRecord, type Measurements } from './scorecard.ts';
@@ -131,7 +132,7 @@ function gradeDefaults({ accounts, measurements }: GradingInput): Grading {
   const liableAccounts = accounts.filter(isLiableFor);
   if (liableAccounts.length === 0) return createGrading('unrated', 'no-accounts');
   const countStatus = (status: ReportAccount['status']): number =>
-    liableAccounts.filter((account) => account.status === status).length;
+    liableAccounts.filter((account) => getScoredStatus(account) === status).length;
   const figures = {
     writtenOffCount: countStatus('written-off'),
     settledCount: countStatus('settled'),

@@ -15,6 +15,17 @@ const SEVERITY_BY_STATUS = {
 const SUIT_SEVERITY = 0.5;
 const FADE_MONTHS = 84;
 
+/** "Closed after write-off" and "restructured and closed". */
+const PAST_STATUS_BY_FACILITY_CODE = new Map<string, ReportAccount['status']>([
+  ['13', 'written-off'],
+  ['14', 'restructured'],
+]);
+
+/** Returns the status by which lenders judge the account, which closing it does not erase. */
+export function getScoredStatus({ status, facilityCode }: ReportAccount): ReportAccount['status'] {
+  return PAST_STATUS_BY_FACILITY_CODE.get(facilityCode ?? '') ?? status;
+}
+
 /** Returns what is still owed on a written-off account, or 0 for any other account. */
 export function getWrittenOffDues(account: ReportAccount): number {
   if (account.status !== 'written-off') return 0;
@@ -26,7 +37,7 @@ function computeSeverity(account: ReportAccount, today: Day): number {
   if (getWrittenOffDues(account) > 0) return 1 + suitSeverity;
   const ageMonths = countMonthsBetween(account.closedOn ?? today, today);
   const weight = clamp(1 - ageMonths / FADE_MONTHS, 0, 1);
-  return (SEVERITY_BY_STATUS[account.status] + suitSeverity) * weight;
+  return (SEVERITY_BY_STATUS[getScoredStatus(account)] + suitSeverity) * weight;
 }
 
 /** An unpaid write-off never fades. Any other mark fades over seven years from its closing. */

@@ -59,7 +59,7 @@ function addLoan(record: CreditRecord, amount: number, today: Day): CreditRecord
 }
 
 /** Returns the record as it would stand at the end of the scenario. */
-export function applyScenario(record: CreditRecord, scenario: Scenario, today: Day): CreditRecord {
+function applyScenario(record: CreditRecord, scenario: Scenario, today: Day): CreditRecord {
   const { accounts, enquiries } = scenario.newLoanAmount
     ? addLoan(record, scenario.newLoanAmount, today)
     : record;

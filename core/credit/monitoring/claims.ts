@@ -1,5 +1,6 @@
 // A claim is the borrower's statement that a loan is closed.
 import { addDays, type Day } from '../../calendar.ts';
+import { isClosedAccount } from '../obligations.ts';
 import type { ReportAccount } from '../report.ts';
 import type { Finding } from './findings.ts';
 import { toAccountItem } from './items.ts';
@@ -40,7 +41,7 @@ export function findClaimedAccount(
   );
   const exactAccounts = similarAccounts.filter((account) => isSameLender(lender, account.lender));
   const candidates = exactAccounts.length > 0 ? exactAccounts : similarAccounts;
-  return candidates.find(({ status }) => status !== 'closed') ?? candidates[0] ?? null;
+  return candidates.find((account) => !isClosedAccount(account)) ?? candidates[0] ?? null;
 }
 
 export function getGraceEndDay(closedOn: Day): Day {
@@ -48,7 +49,7 @@ export function getGraceEndDay(closedOn: Day): Day {
 }
 
 function judgeClosure(closedOn: Day, account: ReportAccount, pulledOn: Day): ClaimVerdict {
-  if (account.status === 'closed') return 'ok';
+  if (isClosedAccount(account)) return 'ok';
   const hasLenderReported = account.reportedOn !== null && account.reportedOn > closedOn;
   const isGraceOver = pulledOn >= getGraceEndDay(closedOn);
   return hasLenderReported || isGraceOver ? 'mismatch' : 'pending';

@@ -1,3 +1,4 @@
+import { isClosedAccount } from '../obligations.ts';
 import type { ReportAccount, ReportIdentity } from '../report.ts';
 import { isSameAddress, isSamePhone } from './contacts.ts';
 import type { DisputedItem, DisputeReason } from './dispute-reasons.ts';
@@ -36,7 +37,7 @@ function checkAccount(
     case 'not-mine':
       return 'not-corrected';
     case 'already-closed':
-      return toCorrection(account.status === 'closed');
+      return toCorrection(isClosedAccount(account));
     case 'paid-on-time':
       return toCorrection(
         !listLateMonths(account).some((month) => item.lateMonths.includes(month)),
@@ -46,7 +47,7 @@ function checkAccount(
       if (item.duplicateIds.length === 0) return 'unclear';
       return toCorrection(!accounts.some(({ id }) => item.duplicateIds.includes(id)));
     case 'wrong-balance': {
-      const wasClosedWithBalance = item.status === 'closed' && (item.balance ?? 0) > 0;
+      const wasClosedWithBalance = isClosedAccount(item) && (item.balance ?? 0) > 0;
       if (wasClosedWithBalance) return toCorrection((account.balance ?? 0) <= 0);
       return compareFields(item, account, ['balance', 'overdueAmount']);
     }

@@ -1,3 +1,4 @@
+import { isClosedAccount } from '../obligations.ts';
 import type { ReportItem } from './items.ts';
 
 export const DISPUTE_REASONS = [
@@ -23,7 +24,7 @@ export function listDisputeReasons(item: ReportItem): DisputeReason[] {
     case 'account':
       return [
         'not-mine',
-        ...(item.status === 'closed' ? [] : ['already-closed' as const]),
+        ...(isClosedAccount(item) ? [] : ['already-closed' as const]),
         'wrong-balance',
         ...(item.lateMonths.length === 0 ? [] : ['paid-on-time' as const]),
         'duplicate',

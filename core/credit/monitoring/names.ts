@@ -10,6 +10,33 @@ const MOHAMMED_SPELLING = /^(MD|MOHD|M[OU]HAMM?[AE]D)$/;
 const RELATIVE_SUFFIX = /\s[SDWC]\s?\/\s?O\b.*$/i;
 const MAX_JOINED_INITIAL_COUNT = 4;
 
+/** Latin spellings of one sound in Indian names. They apply in this order. */
+const TRANSLITERATION_RULES: [variant: RegExp, replacement: string][] = [
+  [/X/g, 'KS'], // LAXMI, LAKSHMI
+  [/PH/g, 'F'], // PHATIMA, FATIMA
+  [/Z/g, 'J'], // ZAKIR, JAKIR
+  [/Q/g, 'K'], // QURESHI, KURESHI
+  [/EE|Y$/g, 'I'], // SANDEEP, SANDIP
+  [/OO/g, 'U'], // POOJA, PUJA
+  [/O[UW]/g, 'AU'], // GOWRI, GAURI
+  [/W/g, 'V'], // TIWARI, TIVARI
+  [/([^AEIOU])H/g, '$1'], // ANITHA, ANITA
+  [/ER(?=[^AEIOU])/g, 'AR'], // VERMA, VARMA
+  [/(.)\1/g, '$1'], // AGGARWAL, AGARWAL
+  [/\BA\B/g, ''], // AGARWAL, AGRAWAL
+];
+
+function normalizeSpelling(word: string): string {
+  return TRANSLITERATION_RULES.reduce(
+    (spelling, [variant, replacement]) => spelling.replace(variant, replacement),
+    word,
+  );
+}
+
+function includesWord(words: string[], word: string): boolean {
+  return words.map(normalizeSpelling).includes(normalizeSpelling(word));
+}
+
 function splitName(name: string): string[] {
   const words = splitWords(name.replace(RELATIVE_SUFFIX, ''))
     .filter((word) => /^[A-Z]+$/.test(word))
@@ -23,7 +50,7 @@ function joinCompoundWords(words: string[], otherWords: string[]): string[] {
   const joinedWords: string[] = [];
   for (const word of words) {
     const compound = `${joinedWords.at(-1) ?? ''}${word}`;
-    if (otherWords.includes(compound)) joinedWords.splice(-1, 1, compound);
+    if (includesWord(otherWords, compound)) joinedWords.splice(-1, 1, compound);
     else joinedWords.push(word);
   }
   return joinedWords;
@@ -42,7 +69,7 @@ function hasUnsharedWord(words: string[], otherWords: string[]): boolean {
   const otherInitials = otherWords.filter((word) => isInitials(word, words)).join('');
   return words.some(
     (word) =>
-      !otherWords.includes(word) &&
+      !includesWord(otherWords, word) &&
       !isInitials(word, otherWords) &&
       !otherInitials.includes(word.charAt(0)),
   );

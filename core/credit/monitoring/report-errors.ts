@@ -1,4 +1,5 @@
 import type { Day } from '../../calendar.ts';
+import { isClosedAccount } from '../obligations.ts';
 import type { ReportAccount, ReportIdentity } from '../report.ts';
 import { groupDuplicates, listDuplicateIds } from './duplicates.ts';
 import type { Finding } from './findings.ts';
@@ -21,7 +22,7 @@ export function findAccountErrors(accounts: ReportAccount[], pulledOn: Day): Acc
       errors.push({ cause: 'duplicate-account', item: toAccountItem(account, { duplicateIds }) });
       continue;
     }
-    if (account.status === 'closed' && (account.balance ?? 0) > 0) {
+    if (isClosedAccount(account) && (account.balance ?? 0) > 0) {
       errors.push({ cause: 'closed-with-balance', item: toAccountItem(account) });
     }
     if ((account.dpd ?? 0) > 0 && account.openedOn !== null && account.openedOn > pulledOn) {

@@ -10,7 +10,7 @@ import { getScoreBand } from '../score-bands.ts';
 import { findConcerns, type MonitoringState } from './concerns.ts';
 import { draftDisputeSteps } from './dispute-steps.ts';
 import { draftHabitSteps } from './habit-steps.ts';
-import { draftPaymentSteps } from './payment-steps.ts';
+import { draftPaymentSteps, draftSuitSteps } from './payment-steps.ts';
 import { STEP_KINDS, STEP_RULES, type Impact, type PlanStep, type StepDraft } from './step.ts';
 
 /** Further steps of a kind appear as reports confirm the first ones. */
@@ -95,6 +95,7 @@ export function buildPlan({ report, pulledOn, monthlyIncome, monitoring }: PlanI
   const drafts = [
     ...draftDisputeSteps(facts),
     ...draftPaymentSteps(facts),
+    ...draftSuitSteps(facts),
     ...draftHabitSteps(facts),
   ];
   const steps = STEP_KINDS.flatMap((kind) =>

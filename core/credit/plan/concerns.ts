@@ -48,6 +48,13 @@ function isDisputePending({ status, correction }: DisputeState): boolean {
   return status !== 'rejected' && (correction === null || correction === 'not-corrected');
 }
 
+/** Reports check only the newest dispute of an item and reason, so an older one's result is stale. */
+function listCurrentDisputes(disputes: DisputeState[]): DisputeState[] {
+  const getKey = ({ itemId, reason }: DisputeState): string => `${itemId}:${reason}`;
+  const newestByKey = new Map(disputes.map((dispute) => [getKey(dispute), dispute]));
+  return disputes.filter((dispute) => newestByKey.get(getKey(dispute)) === dispute);
+}
+
 /** Returns one concern per item id. A dispute replaces a claim, and a claim replaces an alert. */
 export function findConcerns(state: MonitoringState): Map<string, Concern> {
   const concerns = new Map<string, Concern>();
@@ -62,7 +69,7 @@ export function findConcerns(state: MonitoringState): Map<string, Concern> {
   for (const accountId of state.claimedAccountIds) {
     concerns.set(accountId, { kind: 'dispute-closure', reason: 'already-closed' });
   }
-  for (const dispute of state.disputes) {
+  for (const dispute of listCurrentDisputes(state.disputes)) {
     const { itemId, reason } = dispute;
     // A claim that outlives its rejected dispute leads to that dispute, not to a second one.
     const isClaimed = reason === 'already-closed' && concerns.get(itemId)?.reason === reason;

@@ -80,8 +80,11 @@ function draftPauseStep(facts: PlanFacts): StepDraft[] {
 function draftFirstScoreSteps(facts: PlanFacts): StepDraft[] {
   const { report, pulledOn, uncontestedAccounts } = facts;
   if (report.score !== null || facts.affordability.isInArrears) return [];
+  if (listOwnOpenAccounts(report.accounts).length === 0) {
+    return [{ kind: 'start-history' }, { kind: 'apply-sparingly' }];
+  }
   const [account] = listOwnOpenAccounts(uncontestedAccounts);
-  if (!account) return [{ kind: 'start-history' }, { kind: 'apply-sparingly' }];
+  if (!account) return [{ kind: 'apply-sparingly' }];
   const historyMonths = measureHistoryMonths(uncontestedAccounts, pulledOn);
   const monthCount = Math.max(1, MONTHS_TO_FIRST_SCORE - historyMonths);
   return [

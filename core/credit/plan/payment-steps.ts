@@ -1,4 +1,4 @@
-// Steps that repay a debt.
+// Steps that resolve a debt.
 import { getArrears, hasArrears } from '../model/account-changes.ts';
 import {
   computeBillSharePaid,
@@ -63,6 +63,13 @@ function draftCardStep(card: ReportAccount): PaymentDraft[] {
 
 function draftSettledStep(account: ReportAccount): PaymentDraft {
   return { kind: 'close-settled', account, scenario: { closedAccountIds: [account.id] } };
+}
+
+/** Only the lender or a court can end a suit, so the step has no amount and no estimate. */
+export function draftSuitSteps({ uncontestedAccounts }: PlanFacts): StepDraft[] {
+  return uncontestedAccounts
+    .filter((account) => isLiableFor(account) && account.suit !== null)
+    .map((account) => ({ kind: 'ask-about-suit', account }));
 }
 
 /** Within each kind, the most overdue account or the most used card comes first. */

@@ -3,7 +3,7 @@ import type { Day } from '../../calendar.ts';
 import { hasArrears } from '../model/account-changes.ts';
 import { listOwnOpenAccounts } from '../model/borrowing.ts';
 import { findAccountErrors } from '../monitoring/report-errors.ts';
-import { isOpenAccount } from '../obligations.ts';
+import { isClosedAccount, isOpenAccount } from '../obligations.ts';
 import type { CreditReport, ReportAccount } from '../report.ts';
 import { computeDebtAboveTarget, MIN_CARD_PAYMENT } from './payment-steps.ts';
 import type { PlanStep, StepKind, StepStatus } from './step.ts';
@@ -17,11 +17,11 @@ interface Evidence {
 
 /** A balance that falls to 0 through a settlement or a write-off was not repaid. */
 function isInGoodStanding(account: ReportAccount): boolean {
-  return (isOpenAccount(account) || account.status === 'closed') && !hasArrears(account);
+  return (isOpenAccount(account) || isClosedAccount(account)) && !hasArrears(account);
 }
 
 const isUpToDate = ({ account }: Evidence): boolean => !!account && isInGoodStanding(account);
-const isClosed = ({ account }: Evidence): boolean => account?.status === 'closed';
+const isClosed = ({ account }: Evidence): boolean => !!account && isClosedAccount(account);
 const isCardPaidDown = ({ account }: Evidence): boolean =>
   !!account && isInGoodStanding(account) && computeDebtAboveTarget(account) < MIN_CARD_PAYMENT;
 const isErrorCorrected = ({ account, erroneousAccountIds }: Evidence): boolean =>
@@ -31,6 +31,7 @@ const CHECK_BY_KIND: Partial<Record<StepKind, (evidence: Evidence) => boolean>> 
   'clear-overdue': isUpToDate,
   'ask-overdue-amount': isUpToDate,
   'contact-guaranteed-borrower': isUpToDate,
+  'ask-about-suit': ({ account }) => account?.suit === null,
   'repay-written-off': ({ account }) =>
     !!account && account.status !== 'settled' && !hasArrears(account),
   'close-settled': isClosed,
@@ -61,7 +62,10 @@ export function verifySteps(
 ): PlanStep[] {
   const accountsById = new Map(accounts.map((account) => [account.id, account]));
   const errors = findAccountErrors(accounts, pulledOn);
-  const erroneousAccountIds = new Set(errors.map(({ item }) => item.id));
+  // The bureau's order decides which entry of a pair is flagged, so both count as erroneous.
+  const erroneousAccountIds = new Set(
+    errors.flatMap(({ item }) => [item.id, ...item.duplicateIds]),
+  );
   return steps
     .filter(({ verification }) => verification !== 'confirmed')
     .map((step) => {

@@ -4,7 +4,7 @@ import { accountReferenceSchema } from '../report-changes.ts';
 import type { ReportAccount } from '../report.ts';
 
 /** In ascending order. */
-export const IMPACTS = ['low', 'medium', 'high'] as const;
+const IMPACTS = ['low', 'medium', 'high'] as const;
 export type Impact = (typeof IMPACTS)[number];
 
 interface StepRule {
@@ -31,6 +31,7 @@ export const STEP_RULES = {
   'check-identity': { minImpact: 'medium', monthsToShow: null },
   'follow-other-disputes': { minImpact: 'low', monthsToShow: NEXT_REPORTS },
   'contact-guaranteed-borrower': { minImpact: 'high', monthsToShow: NEXT_REPORTS },
+  'ask-about-suit': { minImpact: 'high', monthsToShow: null },
   'repay-written-off': { minImpact: 'high', monthsToShow: AFTER_LENDER_REVIEW },
   'pay-down-card': { minImpact: 'low', monthsToShow: NEXT_REPORTS },
   'pay-off-card': { minImpact: 'low', monthsToShow: NEXT_REPORTS },

@@ -3,7 +3,7 @@ import type { ChallengeKind } from './challenges.ts';
 /** `slow`, `hanging` and `malformed` process the request first, so only its reply is affected. */
 export const BUREAU_MODES = ['normal', 'slow', 'down', 'hanging', 'malformed'] as const;
 
-export const FAILURE_CODES = [
+const FAILURE_CODES = [
   'NO_HIT',
   'THIN_FILE',
   'CUSTOMER_NOT_FOUND',

@@ -39,7 +39,7 @@ export const PERSONAS = {
     },
   },
   stretched: {
-    description: 'High card use, one late payment and several recent enquiries',
+    description: 'High card use, one late payment and enquiries that fade month by month',
     mobile: '+919000000002',
     profile: {
       ...SALARIED_RESIDENT,

@@ -1,3 +1,4 @@
+import { isClosedAccount } from '@app/core/credit/obligations.ts';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,7 @@ export function AccountScreen(): ReactNode {
             <AccountOverview account={account} />
             <ItemActions
               item={{ kind: 'account', id: account.id }}
-              canClaimClosed={account.status !== 'closed'}
+              canClaimClosed={!isClosedAccount(account)}
             />
             <Section title={t('account.details')}>
               <AccountFacts account={account} />

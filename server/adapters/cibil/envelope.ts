@@ -33,7 +33,7 @@ function toFailure(operation: Operation, code: string): BureauFailure {
 }
 
 /** A failure that CIBIL reported. `code` is its FailureEnum. */
-export class CibilFailure extends BureauError {
+class CibilFailure extends BureauError {
   readonly code: string;
 
   constructor(operation: Operation, code: string) {

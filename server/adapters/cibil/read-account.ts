@@ -9,6 +9,7 @@ import {
   codeValue,
   createListSchema,
   dayValue,
+  identifierValue,
   numberValue,
   symbolValue,
   textValue,
@@ -49,7 +50,10 @@ const PAYMENTS_PER_YEAR_BY_FREQUENCY_CODE: Record<string, number> = {
   '08': 1,
 };
 
-const payStatusSchema = z.object({ date: dayValue.pipe(z.string()), status: codeValue });
+/** Only an unreported month may lack its date, because dropping any other could hide lateness. */
+const payStatusSchema = z
+  .object({ date: dayValue, status: codeValue.transform((code) => code ?? UNREPORTED_STATUS) })
+  .refine(({ date, status }) => date !== null || status === UNREPORTED_STATUS);
 
 const grantedTradeSchema = z.object({
   AccountType: symbolValue,
@@ -70,7 +74,7 @@ const ABSENT_GRANTED_TRADE = grantedTradeSchema.parse({});
 export const tradelineSchema = z
   .object({
     creditorName: textValue,
-    accountNumber: textValue,
+    accountNumber: identifierValue,
     AccountDesignator: symbolValue,
     AccountCondition: createListSchema(z.object({ symbol: codeValue, abbreviation: textValue })),
     dateOpened: dayValue,
@@ -119,10 +123,11 @@ function readStatus(
 
 function readHistory({ PayStatusHistory }: GrantedTrade): PaymentMonth[] {
   return (PayStatusHistory?.MonthlyPayStatus ?? [])
-    .map(({ date, status }): PaymentMonth => {
-      const code = status ?? UNREPORTED_STATUS;
-      return { month: toMonth(date), status: /^\d+$/.test(code) ? Number(code) : code };
-    })
+    .flatMap(({ date, status }): PaymentMonth[] =>
+      date === null
+        ? []
+        : [{ month: toMonth(date), status: /^\d+$/.test(status) ? Number(status) : status }],
+    )
     .sort((first, second) => second.month.localeCompare(first.month))
     .filter(({ month }, index, history) => month !== history[index - 1]?.month)
     .slice(0, HISTORY_MONTH_COUNT);

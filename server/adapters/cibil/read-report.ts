@@ -9,6 +9,7 @@ import {
   codeValue,
   createListSchema,
   dayValue,
+  identifierValue,
   numberValue,
   parseReply,
   symbolValue,
@@ -34,7 +35,7 @@ const identifierSchema = z.object({ IdentifierName: textValue, Id: textValue });
 const addressSchema = z.object({
   StreetAddress: textValue,
   City: textValue,
-  PostalCode: textValue,
+  PostalCode: identifierValue,
 });
 
 const borrowerSchema = z.object({
@@ -46,7 +47,7 @@ const borrowerSchema = z.object({
   ),
   BorrowerAddress: createListSchema(z.object({ CreditAddress: allowAbsent(addressSchema) })),
   BorrowerTelephone: createListSchema(
-    z.object({ PhoneNumber: allowAbsent(z.object({ Number: textValue })) }),
+    z.object({ PhoneNumber: allowAbsent(z.object({ Number: identifierValue })) }),
   ),
   EmailAddress: createListSchema(z.object({ Email: textValue })),
 });
@@ -58,19 +59,22 @@ const inquirySchema = z
     inquiryDate: dayValue,
     inquiryType: symbolValue,
     amount: numberValue,
-    enqControlNum: textValue,
+    enqControlNum: identifierValue,
   })
   .refine((inquiry) => (inquiry.subscriberName ?? inquiry.inquiryDate) !== null);
 
+/** A partition may be empty, but one that names an account type has lost its account. */
+const tradelinePartitionSchema = z
+  .object({ accountTypeSymbol: codeValue, Tradeline: createListSchema(tradelineSchema) })
+  .refine(({ accountTypeSymbol, Tradeline }) => accountTypeSymbol === null || Tradeline.length > 0);
+
 const reportSchema = z.object({
-  ReferenceKey: textValue,
+  ReferenceKey: identifierValue,
   Borrower: borrowerSchema.refine((borrower) =>
     Object.values(borrower).some((list) => list.length > 0),
   ),
-  TradeLinePartition: createListSchema(
-    z.object({ accountTypeSymbol: codeValue, Tradeline: createListSchema(tradelineSchema, 1) }),
-  ),
-  InquiryPartition: createListSchema(z.object({ Inquiry: createListSchema(inquirySchema, 1) })),
+  TradeLinePartition: createListSchema(tradelinePartitionSchema),
+  InquiryPartition: createListSchema(z.object({ Inquiry: createListSchema(inquirySchema) })),
 });
 
 const assetSchema = z.object({

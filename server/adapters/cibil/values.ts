@@ -52,8 +52,15 @@ export const textValue = createScalarSchema(normalizeText, z.string());
 
 export const requiredTextValue = textValue.pipe(z.string());
 
+/** Text that can be all digits, such as an account number, and then can end in ".0". */
+export const identifierValue = createScalarSchema(
+  (text) => normalizeText(text).replace(/^(\d+)\.0$/, '$1'),
+  z.string(),
+);
+
+/** Zero padding can precede the sign, as in "00-500". */
 export const numberValue = createScalarSchema(
-  (text) => text.replaceAll(',', ''),
+  (text) => text.replaceAll(',', '').replace(/^0+-/, '-'),
   z.string().regex(NUMBER_TEXT).transform(Number),
 );
 

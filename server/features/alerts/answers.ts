@@ -12,7 +12,13 @@ import {
 } from '@app/core/credit/monitoring/findings.ts';
 import { getLateMonths } from '@app/core/credit/monitoring/items.ts';
 import type { Context } from '../../context.ts';
-import { cancelDispute, getItemId, listOpenDisputes, raiseDispute } from '../disputes/service.ts';
+import {
+  cancelDispute,
+  getDispute,
+  getItemId,
+  listOpenDisputes,
+  raiseDispute,
+} from '../disputes/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { findLatestSnapshot } from '../report/service.ts';
 import { decryptItem, getAlert, ITEM_BASE64 } from './queries.ts';
@@ -108,6 +114,22 @@ export async function cancelItemDispute(
   await cancelDispute(context, userId, disputeId);
 }
 
+/** A denial covers every other reason, so it replaces the item's dispute if nothing is lost. */
+async function cancelDisputeForDenial(
+  context: Context,
+  userId: string,
+  itemId: string,
+): Promise<void> {
+  const openDisputes = await listOpenDisputes(context, userId);
+  const disputeId = openDisputes.find((dispute) => dispute.itemId === itemId)?.id;
+  if (disputeId === undefined) return;
+  const { status, note, proofs } = await getDispute(context, userId, disputeId);
+  if (status !== 'raised' || note !== null || proofs.length > 0) {
+    throw new ApiError('denial-blocked-by-dispute');
+  }
+  await cancelItemDispute(context, userId, disputeId);
+}
+
 export async function answerAlert(
   context: Context,
   userId: string,
@@ -121,7 +143,9 @@ export async function answerAlert(
   const { cause, item, dispute } = alert;
   if (dispute && isDisputeOpen(dispute)) await cancelItemDispute(context, userId, dispute.id);
   if (OWNERSHIP_CAUSES.includes(cause)) {
-    await saveMark(context, userId, getItemId(context, item), status === 'confirmed');
+    const itemId = getItemId(context, item);
+    await saveMark(context, userId, itemId, status === 'confirmed');
+    if (status === 'disputed') await cancelDisputeForDenial(context, userId, itemId);
   }
   const input = { item, reason: CAUSE_RULES[cause].disputeReason, lateMonths: getLateMonths(item) };
   const disputeId = status === 'disputed' ? await disputeItem(context, userId, input) : null;

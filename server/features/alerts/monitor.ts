@@ -87,7 +87,7 @@ async function inviteBaselineReview(
  * claim, no dispute and no change, it runs one statement.
  */
 export async function monitorSnapshot(context: Context, event: SnapshotEvent): Promise<void> {
-  const { userId, profile, current: snapshot } = event;
+  const { userId, profile, current: snapshot, previous } = event;
   let state = await loadMonitoringState(context, userId);
   if (snapshot.isBaseline && state.knownItems !== null) {
     // A second baseline follows a change of PAN, so the stored rows describe another report.
@@ -99,7 +99,9 @@ export async function monitorSnapshot(context: Context, event: SnapshotEvent): P
   if (!snapshot.hasBureauRecord) return;
 
   if (state.hasDisputes) await checkDisputedItems(context, event);
-  const knownItems = state.knownItems ?? NO_KNOWN_ITEMS;
+  // A PAN that was changed and then restored has its earlier snapshot back, but no known items.
+  const knownItems =
+    state.knownItems ?? (previous ? extendKnownItems(NO_KNOWN_ITEMS, previous) : NO_KNOWN_ITEMS);
   const findings = [
     ...detectFindings({
       snapshot,

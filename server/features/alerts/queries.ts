@@ -107,7 +107,7 @@ const queryAlerts = prepareQuery((context, { userId }: BorrowerPlaceholders) => 
     .orderBy(NEEDS_ANSWER, 'desc')
     .orderBy('createdAt', 'desc')
     .orderBy('findingIndex')
-    .limit(MAX_LISTED_ALERTS);
+    .limit((eb) => eb(selectOpenCount(context, userId), '+', MAX_LISTED_ALERTS));
   const reportQuery = selectSnapshots(context, userId).select(['pulledOn', 'isBaseline']).limit(1);
   return context.db.selectNoFrom([
     jsonArrayFrom(alertsQuery).as('rows'),

@@ -48,7 +48,13 @@ const queryDisputes = prepareQuery(
       .where((eb) => eb('id', '=', disputeId).or(disputeId, 'is', null))
       .orderBy((eb) => eb('closedOn', 'is not', null))
       .orderBy('raisedAt', 'desc')
-      .limit(MAX_LISTED_DISPUTES),
+      .limit(
+        db
+          .selectFrom('disputes')
+          .select((eb) => eb(eb.fn.countAll<number>(), '+', MAX_LISTED_DISPUTES).as('maxCount'))
+          .where('userId', '=', userId)
+          .where('closedOn', 'is', null),
+      ),
 );
 
 /** Open disputes come first. With `disputeId`, the list holds that dispute or nothing. */

@@ -124,6 +124,37 @@ test('a dispute about something else leaves the alert open', async () => {
   expect(await borrower.getOnlyAlert()).toMatchObject({ status: 'open' });
 });
 
+test('"Not me" replaces an unfiled dispute that has no note or proof', async () => {
+  const { borrower, alert } = await raiseNewAccountAlert();
+  await borrower.disputeLoan('duplicate');
+
+  await borrower.answerAlert(alert, 'disputed');
+
+  expect(await borrower.listDisputes()).toMatchObject([{ status: 'raised', reason: 'not-mine' }]);
+});
+
+test('"Not me" does not discard the note of another dispute', async () => {
+  const { borrower, alert } = await raiseNewAccountAlert();
+  await borrower.disputeLoan('other', 'The interest rate is wrong.');
+
+  await expect(borrower.answerAlert(alert, 'disputed')).rejects.toThrow(
+    'denial-blocked-by-dispute',
+  );
+});
+
+test('"Not me" does not discard the clock of a filed dispute', async () => {
+  const { borrower, alert } = await raiseNewAccountAlert();
+  const { id: disputeId } = await borrower.disputeLoan('duplicate');
+  await borrower.call(disputesApi.recordOwnFiling, {
+    params: { disputeId },
+    body: { receivedOn: '2027-02-12' },
+  });
+
+  await expect(borrower.answerAlert(alert, 'disputed')).rejects.toThrow(
+    'denial-blocked-by-dispute',
+  );
+});
+
 test('a late payment on a denied account joins its dispute', async () => {
   const { borrower } = await raiseNewAccountAlert();
   const { id } = await borrower.disputeLoan('not-mine');

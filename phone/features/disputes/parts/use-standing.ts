@@ -43,7 +43,10 @@ function describeStatus(t: TFunction<'disputes'>, dispute: Dispute): Statement |
   return null;
 }
 
-function describeClock(t: TFunction<'disputes'>, { clock, closedBy }: Dispute): Statement | null {
+function describeClock(
+  t: TFunction<'disputes'>,
+  { clock, filedBy, closedBy }: Dispute,
+): Statement | null {
   if (clock === null) return null;
   const { daysLeft, daysOverdue, compensation: amount } = clock;
   const terms = { deadlineOn: clock.deadlineOn, dailyAmount: COMPENSATION_PER_DAY };
@@ -55,9 +58,11 @@ function describeClock(t: TFunction<'disputes'>, { clock, closedBy }: Dispute): 
     };
   }
   if (daysOverdue > 0) {
+    // CIBIL answers whoever filed, so a self-filed dispute may be settled without our knowledge.
+    const isAnswerUnknown = filedBy === 'borrower' && closedBy === null;
     return {
       tone: 'warning',
-      title: t('standing.owed', { amount }),
+      title: t(isAnswerUnknown ? 'standing.owedIfUnanswered' : 'standing.owed', { amount }),
       message: t('standing.overdue', { ...terms, count: daysOverdue }),
     };
   }

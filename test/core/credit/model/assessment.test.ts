@@ -38,6 +38,14 @@ describe('assessRecord', () => {
       [createLoan({ status: 'written-off' })],
       { writtenOffCount: 1, settledCount: 0, restructuredCount: 0, suitCount: 0 },
     ],
+    [
+      'defaults',
+      'poor',
+      ['13', '14'].map((facilityCode) =>
+        createLoan({ status: 'closed', closedOn: '2026-11-05', balance: 0, facilityCode }),
+      ),
+      { writtenOffCount: 1, settledCount: 0, restructuredCount: 1, suitCount: 0 },
+    ],
     ['age', 'good', [createCard()], { years: 4 }],
     [
       'mix',

@@ -34,6 +34,11 @@ test.each([
   },
 );
 
+test('a restructured loan with a closing date verifies its claim', () => {
+  const account = { ...ACCOUNT, status: 'restructured', closedOn: '2027-01-01' } as const;
+  expect(checkClaim(CLAIM, [account], '2027-03-01').verdict).toBe('ok');
+});
+
 test('a verified claim stays verified when its account leaves the report', () => {
   expect(
     checkClaim({ ...CLAIM, verdict: 'ok', pendingReason: null }, [], '2034-01-01').verdict,

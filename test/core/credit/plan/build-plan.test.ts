@@ -46,6 +46,13 @@ describe('steps', () => {
       createCard({ creditLimit: null, lastPaymentAmount: 11_000 }),
       [],
     ],
+    ['a loan with a suit and no arrears', createLoan({ suit: 'suit-filed' }), ['ask-about-suit']],
+    ['an overpaid card', createCard({ balance: -2500 }), []],
+    [
+      'a card that was late and is now paid off',
+      createCard({ ...OVERDUE, overdueAmount: null, balance: 0 }),
+      ['pay-on-time'],
+    ],
     ['an EMI above 40% of income', createLoan({ monthlyEmi: 25_000 }), ['avoid-new-emis']],
   ])('for %s', (_, account, expected) => {
     expect(listKinds(createReport([account]))).toEqual(expected);
@@ -69,6 +76,15 @@ describe('steps', () => {
   test('a short history is built on the existing account, not a new one', () => {
     const report = createReport([createCard({ openedOn: '2026-11-02' })], { score: null });
     expect(listKinds(report)).toEqual(['build-history', 'apply-sparingly']);
+  });
+
+  test('a first card that awaits confirmation does not lead to a second one', () => {
+    const card = createCard({ openedOn: '2026-12-02' });
+    const alerts = [{ itemId: card.id, cause: 'new-account', status: 'open' } as const];
+    expect(listKinds(createReport([card], { score: null }), { alerts })).toEqual([
+      'check-account',
+      'apply-sparingly',
+    ]);
   });
 
   test('300 overdue loans give ten payment steps, the most overdue first', () => {
@@ -142,6 +158,15 @@ describe('an overdue account in doubt', () => {
 
   test.each<[string, Partial<MonitoringState>]>([
     ['its dispute is rejected', { disputes: [{ ...dispute, status: 'rejected' }] }],
+    [
+      'a second dispute corrects what the first did not',
+      {
+        disputes: [
+          { ...dispute, reason: 'paid-on-time', status: 'resolved', correction: 'not-corrected' },
+          { ...dispute, reason: 'paid-on-time', status: 'resolved', correction: 'corrected' },
+        ],
+      },
+    ],
     [
       'the borrower confirms it',
       { alerts: [{ ...alert, cause: 'duplicate-account', status: 'confirmed' }] },

@@ -2,7 +2,7 @@ import { carryOverProgress, setStepStatus, verifySteps } from '@app/core/credit/
 import type { PlanStep, StepStatus } from '@app/core/credit/plan/step.ts';
 import type { ReportAccount } from '@app/core/credit/report.ts';
 import { expect, test } from 'vitest';
-import { createCard, createReport, TODAY } from '../model/records.ts';
+import { createCard, createLoan, createReport, TODAY } from '../model/records.ts';
 import { createPlan } from './plans.ts';
 
 const card = createCard({ balance: 36_000 });
@@ -46,4 +46,15 @@ test('a settlement does not confirm a payment step', () => {
 test('a confirmed step cannot be unmarked', () => {
   const steps = applyNextReport(createMarkedSteps('done'), { balance: 0 });
   expect(steps.map((step) => setStepStatus(step, 'todo').status)).toEqual(['done']);
+});
+
+test('a duplicate that changes places with its original is not confirmed as corrected', () => {
+  const [original, duplicate] = [createLoan(), createLoan()];
+  const alerts = [{ itemId: duplicate.id, cause: 'duplicate-account', status: 'open' } as const];
+  const steps = createPlan(createReport([original, duplicate]), { alerts }).steps.map((step) =>
+    setStepStatus(step, 'done'),
+  );
+  expect(verifySteps(steps, createReport([duplicate, original]), TODAY)).toMatchObject([
+    { kind: 'dispute-duplicate', verification: 'not-shown-yet' },
+  ]);
 });

@@ -73,6 +73,18 @@ describe('EMI', () => {
     expect(readAccount({}).monthlyEmi).toBe(3418);
   });
 
+  test.each(['12', '36', '38', '71'])(
+    'of credit line type %s is estimated from its balance',
+    (typeCode) => {
+      const tradeline = { highBalance: '1000000', currentBalance: '100000' };
+      expect(readAccount({ typeCode, tradeline }).monthlyEmi).toBe(3418);
+    },
+  );
+
+  test('is never estimated above the balance', () => {
+    expect(readAccount({ tradeline: { currentBalance: '500' } }).monthlyEmi).toBe(500);
+  });
+
   test.each([{ typeCode: '10' }, { tradeline: { currentBalance: '0' } }])(
     'is not estimated for %j',
     (options) => {
@@ -96,6 +108,45 @@ test.each([
   }));
   expect(readAccount({ trade: { PayStatusHistory: { MonthlyPayStatus } } }).dpd).toBe(dpd);
 });
+
+test.each(['00-500', '-00500', '-500.0'])(
+  'a balance of %j is a credit of ₹500',
+  (currentBalance) => {
+    expect(readAccount({ tradeline: { currentBalance } }).balance).toBe(-500);
+  },
+);
+
+test.each([77000932, '77000932.0', '7700-09 32'])(
+  'account number %j ends in 0932',
+  (accountNumber) => {
+    expect(readAccount({ tradeline: { accountNumber } }).last4).toBe('0932');
+  },
+);
+
+test('a control number, a phone number and a PIN code lose a trailing ".0"', () => {
+  const Borrower = {
+    BorrowerTelephone: { PhoneNumber: { Number: '9000000099.0' } },
+    BorrowerAddress: { CreditAddress: { City: 'PUNE', PostalCode: '411038.0' } },
+  };
+  const reply = buildReply({ report: { ReferenceKey: '5000000007.0', Borrower } });
+  expect(readCibilReport(reply)).toMatchObject({
+    controlNumber: '5000000007',
+    identity: { phones: ['9000000099'], addresses: ['PUNE, 411038'] },
+  });
+});
+
+test('a history entry with neither date nor status is left out', () => {
+  const PayStatusHistory = { MonthlyPayStatus: { date: '', status: '-1' } };
+  expect(readAccount({ trade: { PayStatusHistory } })).toMatchObject({ history: [], dpd: null });
+});
+
+test.each([undefined, null, '', []].map((list) => ({ list })))(
+  'a partition whose list is $list is empty',
+  ({ list }) => {
+    const report = { TradeLinePartition: { Tradeline: list }, InquiryPartition: { Inquiry: list } };
+    expect(readCibilReport(buildReply({ report }))).toMatchObject({ accounts: [], enquiries: [] });
+  },
+);
 
 test("a card's highBalance is not its limit", () => {
   expect(readAccount({ typeCode: '10' })).toMatchObject({ highCredit: 100_000, creditLimit: null });
@@ -133,7 +184,14 @@ test.each([
   ['an empty report', wrapAssets({ TrueLinkCreditReport: {} })],
   ['an empty borrower', wrapAssets({ TrueLinkCreditReport: { Borrower: {} } })],
   ['a score out of range', buildReply({ riskScore: '950' })],
-  ['an account with no tradeline', buildReply({ report: { TradeLinePartition: [{}] } })],
+  [
+    'an account with no tradeline',
+    buildReply({ report: { TradeLinePartition: [{ accountTypeSymbol: '05' }] } }),
+  ],
+  [
+    'a late month with no date',
+    buildReply({ trade: { PayStatusHistory: { MonthlyPayStatus: { status: '30' } } } }),
+  ],
   ['an impossible date', buildReply({ tradeline: { dateOpened: '2026-02-30+05:30' } })],
 ])('a reply of %s is unreadable', (_description, reply) => {
   expect(() => readCibilReport(reply)).toThrow(
