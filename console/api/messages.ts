@@ -10,7 +10,6 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   'not-found': 'This record does not exist, or has been deleted.',
   'edit-conflict':
     'Someone changed this record after you opened it, so nothing was saved. Copy anything you typed, then reload to see their change.',
-  'body-too-large': 'This is too much to save at once. Use fewer or shorter PIN code prefixes.',
   'rate-limited': 'Too many requests. Wait a minute and try again.',
   'staff-sign-in-failed': 'The sign-in was cancelled or took too long. Try again.',
   'staff-email-unverified': 'Your work account has not verified your e-mail address.',

@@ -17,6 +17,8 @@ export interface Endpoint {
   query?: z.ZodObject;
   /** A JSON request body. */
   body?: z.ZodType;
+  /** Replaces the default size limit of `body`. */
+  maxBodyBytes?: number;
   /** A request body that the handler reads as bytes: an upload or a signed webhook. */
   rawBody?: { maxBytes: number };
   response: z.ZodType;

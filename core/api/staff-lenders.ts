@@ -11,6 +11,9 @@ import { daySchema } from './fields.ts';
 import { trialProfileSchema } from './lenders.ts';
 import { versionedEditSchema } from './staff.ts';
 
+/** Fits a full list of PIN codes for the lender and for each of its tiers. */
+const MAX_SETTINGS_BYTES = 10 * 1024 * 1024;
+
 export const newLenderSchema = catalogueLenderSchema.omit({ secret: true });
 export type NewLender = z.infer<typeof newLenderSchema>;
 
@@ -61,6 +64,7 @@ export const staffLendersApi = {
     summary: 'Add a lender and get its signing secret',
     access: 'admin',
     body: newLenderSchema,
+    maxBodyBytes: MAX_SETTINGS_BYTES,
     response: lenderCredentialsSchema,
   }),
   editLender: defineEndpoint({
@@ -69,6 +73,7 @@ export const staffLendersApi = {
     path: '/v1/staff/lenders/{lenderId}',
     summary: "Replace a lender's details, rules and tiers",
     body: versionedEditSchema.extend({ settings: lenderSettingsSchema }),
+    maxBodyBytes: MAX_SETTINGS_BYTES,
     response: emptyResponseSchema,
   }),
   setLenderActive: defineEndpoint({

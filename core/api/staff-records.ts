@@ -59,6 +59,8 @@ const openedLenderEventSchema = applicationSummarySchema
     ...openedRecordShape,
     id: idSchema,
     ratePa: z.number(),
+    netDisbursed: z.number(),
+    disbursedAmount: z.number().nullable(),
     problem: eventProblemSchema,
     /** The event as the lender sent it. */
     payload: z.record(z.string(), z.unknown()),

@@ -39,7 +39,7 @@ export function repaymentSchedule(terms: LoanTerms): ScheduleRow[] {
 }
 
 /** Counts from `firstDueOn`, so a short month does not shift later dates: 31 Jan, 28 Feb, 31 Mar. */
-export function getDueDate(firstDueOn: Day, instalmentNumber: number): Day {
+function getDueDate(firstDueOn: Day, instalmentNumber: number): Day {
   return addMonths(firstDueOn, instalmentNumber - 1);
 }
 

@@ -4,7 +4,7 @@ import { employmentTypeSchema } from '../api/profile.ts';
 import { MAX_SCORE, MIN_SCORE } from '../credit/score-bands.ts';
 import { LOAN_LIMITS, OFFER_LIMITS } from '../loan/limits.ts';
 
-export const MAX_LENDER_COUNT = 200;
+const MAX_LENDER_COUNT = 200;
 
 const { amount, tenureMonths, feePct } = LOAN_LIMITS;
 const { ratePa } = OFFER_LIMITS;
@@ -42,7 +42,7 @@ function requireUnique<Key extends string>(key: Key) {
 }
 
 /** An omitted rule admits everyone. */
-export const lendingRulesSchema = z
+const lendingRulesSchema = z
   .strictObject({
     minMonthlyIncome: z.int().min(0).max(100_000_000),
     employmentTypes: z.array(employmentTypeSchema).min(1).max(2),
@@ -93,7 +93,7 @@ export const tierSchema = z.strictObject({
 });
 export type Tier = z.infer<typeof tierSchema>;
 
-export const grievanceOfficerSchema = z.strictObject({
+const grievanceOfficerSchema = z.strictObject({
   name: createLineField(100),
   phone: createLineField(24).regex(/^\+?\d[\d ()-]{3,}$/, 'must be a telephone number'),
   email: z.email().max(254),

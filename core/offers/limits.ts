@@ -4,14 +4,18 @@ import { priceOffer, sumUpfrontCharges } from './pricing.ts';
 import type { OfferTerms } from './terms.ts';
 
 /** RBI's minimum validity of a Key Facts Statement. */
-export const MIN_VALID_WORKING_DAYS = 3;
+const MIN_VALID_WORKING_DAYS = 3;
+
+/** The first instalment carries a month's interest, so an earlier one would understate the APR. */
+const MIN_DAYS_TO_FIRST_INSTALMENT = 28;
 
 const WEEKEND_DAYS = [0, 6];
 
-export type BrokenLimit = 'amount' | 'tenure' | 'rate' | 'quoted-apr' | 'all-in-apr' | 'validity';
+export type BrokenLimit =
+  'amount' | 'tenure' | 'rate' | 'quoted-apr' | 'all-in-apr' | 'first-instalment' | 'validity';
 
 /** Counts Monday to Friday. Public holidays differ by state and are left to the lender. */
-export function addWorkingDays(day: Day, workingDayCount: number): Day {
+function addWorkingDays(day: Day, workingDayCount: number): Day {
   let result = day;
   let remainingCount = workingDayCount;
   while (remainingCount > 0) {
@@ -29,6 +33,7 @@ export function findBrokenLimit(terms: OfferTerms, issuedOn: Day): BrokenLimit |
   if (!isInRange(terms.quotedApr ?? 0, OFFER_LIMITS.apr)) return 'quoted-apr';
   if (sumUpfrontCharges(terms.charges) >= terms.amount) return 'all-in-apr';
   if (!isInRange(priceOffer(terms).allInApr, OFFER_LIMITS.apr)) return 'all-in-apr';
+  if (terms.firstInstalmentAfterDays < MIN_DAYS_TO_FIRST_INSTALMENT) return 'first-instalment';
   if (terms.validUntil < addWorkingDays(issuedOn, MIN_VALID_WORKING_DAYS)) return 'validity';
   return null;
 }

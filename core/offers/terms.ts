@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createLineField, createParagraphField, daySchema } from '../api/fields.ts';
 import type { Language } from '../text/define-text.ts';
 
-export const MAX_AGREEMENT_LENGTH = 100_000;
+const MAX_AGREEMENT_LENGTH = 100_000;
 
 // These bounds only keep the arithmetic finite. limits.ts decides which terms may be shown.
 const rupeesSchema = z.int().min(0).max(100_000_000);

@@ -62,6 +62,22 @@ export const applicationNotificationsText = defineText({
       title: 'We stopped sending your message',
       body: 'We could not get it to {{lenderName}}. The application has the lender’s contact details.',
     },
+    'delivery-retried': {
+      title: 'We are trying your lender again',
+      body: 'Our staff are sending {{lenderName}} what did not reach it. You need not do anything.',
+    },
+    'event-reviewed': {
+      title: 'We checked an update from your lender',
+      body: '{{lenderName}} sent an update that we could not accept in full. Your application stays as shown. If the lender tells you something else, ask it to explain.',
+    },
+    'disbursal-reviewed': {
+      title: 'We checked the amount your lender paid out',
+      body: '{{lenderName}} says it paid {{disbursedAmount, rupees}}, and your Key Facts Statement says {{netDisbursed, rupees}}. If it has not explained the difference, complain in Help.',
+    },
+    'disbursal-corrected': {
+      title: 'Your lender corrected the amount it paid out',
+      body: '{{lenderName}} now says it paid {{disbursedAmount, rupees}}. Check this against your bank statement.',
+    },
   },
   hi: {
     'under-review': {
@@ -123,6 +139,22 @@ export const applicationNotificationsText = defineText({
     'message-cancelled': {
       title: 'हमने आपका संदेश भेजना रोक दिया',
       body: 'हम इसे {{lenderName}} तक नहीं पहुँचा पाए। लेंडर से संपर्क की जानकारी आवेदन में है।',
+    },
+    'delivery-retried': {
+      title: 'हम लेंडर से फिर संपर्क कर रहे हैं',
+      body: 'जो {{lenderName}} तक नहीं पहुँचा था, हमारी टीम उसे फिर भेज रही है। आपको कुछ नहीं करना है।',
+    },
+    'event-reviewed': {
+      title: 'हमने लेंडर के एक अपडेट की जाँच की',
+      body: '{{lenderName}} का एक अपडेट हम पूरा स्वीकार नहीं कर सके। आपका आवेदन जैसा दिख रहा है वैसा ही रहेगा। लेंडर कुछ और बताए तो उससे वजह पूछें।',
+    },
+    'disbursal-reviewed': {
+      title: 'हमने लेंडर की भेजी रकम की जाँच की',
+      body: '{{lenderName}} के मुताबिक उसने {{disbursedAmount, rupees}} भेजे हैं, जबकि मुख्य तथ्य विवरण में {{netDisbursed, rupees}} लिखे हैं। उसने फ़र्क की वजह नहीं बताई है तो मदद में शिकायत करें।',
+    },
+    'disbursal-corrected': {
+      title: 'लेंडर ने भेजी गई रकम का आँकड़ा सुधारा',
+      body: '{{lenderName}} अब बता रहा है कि उसने {{disbursedAmount, rupees}} भेजे हैं। इसे अपने बैंक स्टेटमेंट से मिला लें।',
     },
   },
 });

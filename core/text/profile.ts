@@ -59,6 +59,14 @@ export const profileText = defineText({
         title: 'Your PAN was verified on another account',
         body: 'Score updates have stopped on this account. If that was not you, check your score again to take it back, and tell us in Help.',
       },
+      mobileChanged: {
+        title: 'Your mobile number was changed',
+        body: 'You now sign in with the new number. If that was not you, sign out your other devices and tell us in Help.',
+      },
+      mobileDetached: {
+        title: 'Your account no longer has a mobile number',
+        body: 'Another account now uses your number, so score updates are paused. Add a number in Settings before you sign out, or you cannot sign in again.',
+      },
       identityUnlocked: {
         title: 'You can now correct your profile',
         body: 'Our staff unlocked your name, date of birth and PAN. CIBIL will check who you are again.',
@@ -122,6 +130,14 @@ export const profileText = defineText({
       panMoved: {
         title: 'आपके पैन की पुष्टि किसी दूसरे खाते पर हुई है',
         body: 'इस खाते पर स्कोर अपडेट रुक गए हैं। अगर यह आपने नहीं किया, तो पैन वापस लेने के लिए फिर से स्कोर देखें और मदद में हमें बताएँ।',
+      },
+      mobileChanged: {
+        title: 'आपका मोबाइल नंबर बदला गया',
+        body: 'अब आप नए नंबर से साइन इन करेंगे। अगर यह आपने नहीं किया, तो अपने बाकी डिवाइस साइन आउट करें और मदद में हमें बताएँ।',
+      },
+      mobileDetached: {
+        title: 'आपके खाते में अब कोई मोबाइल नंबर नहीं है',
+        body: 'आपका नंबर अब किसी दूसरे खाते में है, इसलिए स्कोर अपडेट रुके हैं। साइन आउट करने से पहले सेटिंग में नंबर जोड़ें, वरना आप फिर साइन इन नहीं कर पाएँगे।',
       },
       identityUnlocked: {
         title: 'अब आप अपनी प्रोफ़ाइल सुधार सकते हैं',

@@ -18,7 +18,7 @@ function parseReply<Reply>(
   schema: z.ZodType<Reply>,
 ): { outcome: 'parsed'; reply: Reply } | LenderFailure {
   if (result.outcome === 'failed') return result;
-  if (result.statusCode >= 300) return createFailure('error-status', `HTTP ${result.statusCode}`);
+  if (result.statusCode !== 200) return createFailure('error-status', `HTTP ${result.statusCode}`);
   const parsed = jsonTextSchema.pipe(schema).safeParse(result.text);
   if (parsed.success) return { outcome: 'parsed', reply: parsed.data };
   const problems = parsed.error.issues

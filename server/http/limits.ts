@@ -8,7 +8,7 @@ import type { Settings } from '../settings.ts';
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 
 export function limitBodySize(endpoint: Endpoint): MiddlewareHandler {
-  const maxBytes = endpoint.rawBody?.maxBytes ?? MAX_JSON_BODY_BYTES;
+  const maxBytes = endpoint.rawBody?.maxBytes ?? endpoint.maxBodyBytes ?? MAX_JSON_BODY_BYTES;
   return bodyLimit({
     maxSize: maxBytes,
     onError() {

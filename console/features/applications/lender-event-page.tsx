@@ -1,5 +1,5 @@
 import { staffRecordsApi, type OpenedLenderEvent } from '@app/core/api/staff-records.ts';
-import { formatPercent } from '@app/core/money.ts';
+import { formatPercent, formatRupees } from '@app/core/money.ts';
 import { Code, Group } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import type { ReactNode } from 'react';
@@ -37,6 +37,9 @@ function ApplicationCard({ event }: { event: OpenedLenderEvent }): ReactNode {
           Lender: event.lenderName,
           'Agreed loan': formatLoan(event),
           'Agreed rate': `${formatPercent(event.ratePa)} a year`,
+          'Agreed payout': formatRupees(event.netDisbursed),
+          'Payout on record':
+            event.disbursedAmount === null ? null : formatRupees(event.disbursedAmount),
           'Event closed': formatDate(event.closedAt),
         }}
       />
@@ -45,13 +48,13 @@ function ApplicationCard({ event }: { event: OpenedLenderEvent }): ReactNode {
           <ConfirmButton
             label="Retry event"
             variant="filled"
-            consequence="The event is applied again, which helps once its cause is fixed. If the application changes, the borrower is told."
+            consequence="The event is applied again, which helps once its cause is fixed. A payout in it replaces the amount on record. If the application changes, the borrower is told."
             nextPath="/lender-events"
             onConfirm={() => retryEvent(event)}
           />
           <ConfirmButton
             label="Close event"
-            consequence="The event leaves the queue and the application stays as it is. Settle the difference with the lender first."
+            consequence="The event leaves the queue, and the borrower is told that the application stays as it is. Settle the difference with the lender first."
             successMessage="Event closed."
             nextPath="/lender-events"
             onConfirm={() => callApi(staffRecordsApi.closeLenderEvent, buildChangeInput(event, {}))}

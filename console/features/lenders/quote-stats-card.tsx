@@ -13,6 +13,9 @@ const BROKEN_LIMIT_NAMES: Record<string, string> = {
   rate: 'Rate outside our limits',
   'quoted-apr': 'Quoted APR too high',
   'all-in-apr': 'All-in APR too high',
+  'first-instalment': 'First instalment too early',
+  validity: 'Valid for too few days',
+  'different-loan': 'Not the requested amount or tenure',
 };
 
 export function QuoteStatsCard(params: { lenderId: string }): ReactNode {

@@ -14,8 +14,6 @@ import {
   buildWithdrawal,
 } from './test-requests.ts';
 
-const SMALL_DOCUMENT_BYTES = 1024;
-
 function describeMissingTerms(result: Exclude<QuoteResult, { outcome: 'quoted' }>): string {
   return result.outcome === 'failed' ? describeFailure(result) : 'expected terms, got null';
 }
@@ -33,6 +31,16 @@ export function listProtocolChecks(connection: LenderConnection): ProtocolCheck[
     }
     const brokenLimit = findBrokenLimit(result.terms, toDay(new Date()));
     return brokenLimit && `the terms break the "${brokenLimit}" limit`;
+  }
+
+  async function checkProposalNumbers(): Promise<string | null> {
+    const first = await gateway.requestQuote(connection, buildQuoteRequest());
+    const second = await gateway.requestQuote(connection, buildQuoteRequest());
+    if (first.outcome !== 'quoted') return describeMissingTerms(first);
+    if (second.outcome !== 'quoted') return describeMissingTerms(second);
+    return first.terms.proposalNumber === second.terms.proposalNumber
+      ? 'two quotes have the same proposalNumber'
+      : null;
   }
 
   async function checkDecline(): Promise<string | null> {
@@ -56,7 +64,7 @@ export function listProtocolChecks(connection: LenderConnection): ProtocolCheck[
   /** Applies for a fresh quote, sends what `listFollowUps` returns, and withdraws. */
   async function checkApplication(
     listFollowUps: (submission: DeliveryRequest) => DeliveryRequest[],
-    documentSizeBytes = SMALL_DOCUMENT_BYTES,
+    documentSizeBytes?: number,
   ): Promise<string | null> {
     const request = buildQuoteRequest();
     const result = await gateway.requestQuote(connection, request);
@@ -72,6 +80,7 @@ export function listProtocolChecks(connection: LenderConnection): ProtocolCheck[
 
   return [
     { name: 'quotes valid terms in time', findProblem: checkQuote },
+    { name: 'gives each quote its own proposal number', findProblem: checkProposalNumbers },
     { name: 'declines an unknown tier', findProblem: checkDecline },
     ...listSignatureChecks(connection),
     {

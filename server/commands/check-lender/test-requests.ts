@@ -10,6 +10,8 @@ import {
 } from '@app/core/api/lender-protocol.ts';
 import sharp from 'sharp';
 
+const SMALL_DOCUMENT_BYTES = 1024;
+
 export function buildQuoteRequest(tierCode = PROTOCOL_CHECK_TIER_CODE): QuoteRequest {
   return { reference: randomUUID(), tierCode, amount: 100_000, tenureMonths: 12 };
 }
@@ -22,7 +24,7 @@ async function createBlankImage(sizeBytes: number): Promise<Buffer> {
 
 export async function buildSubmission(
   offer: ApplicationSubmission['offer'],
-  documentSizeBytes: number,
+  documentSizeBytes = SMALL_DOCUMENT_BYTES,
 ): Promise<DeliveryRequest> {
   const applicationId = randomUUID();
   const contentBase64 = (await createBlankImage(documentSizeBytes)).toString('base64');

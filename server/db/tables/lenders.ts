@@ -23,6 +23,7 @@ export interface LendersTables {
     tiers: Json<Tier[]>;
     endpoint: string;
     secretEncrypted: Buffer;
+    /** Several, separated by spaces, when rotations overlap. */
     previousSecretEncrypted: Buffer | null;
     /** Real time, like the signatures that the secret verifies. */
     previousSecretExpiresAt: Timestamp | null;

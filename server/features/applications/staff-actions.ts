@@ -1,6 +1,8 @@
 // What operations can do about an undelivered item or a lender's event that was kept.
 import { ApiError } from '@app/core/api/errors.ts';
-import type { LenderEvent } from '@app/core/api/lender-protocol.ts';
+import type { DisbursalEvent, LenderEvent } from '@app/core/api/lender-protocol.ts';
+import { isAgreedDisbursal } from '@app/core/applications/disbursal.ts';
+import { roundRupees } from '@app/core/money.ts';
 import { getNow, type Context } from '../../context.ts';
 import { stopSharing } from './closure.ts';
 import type { OutboxItem } from './delivery-requests.ts';
@@ -52,7 +54,9 @@ export function retryDelivery(context: Context, target: RowVersion): Promise<str
     'lender_deliveries',
     target.id,
     async (context, application) => {
-      await requeueDeliveries(context, await requireUndeliveredItem(context, target));
+      const item = await requireUndeliveredItem(context, target);
+      await requeueDeliveries(context, item);
+      if (item.kind !== 'expiry') await notifyBorrower(context, application, 'delivery-retried');
       return application.userId;
     },
   );
@@ -102,6 +106,25 @@ async function markEventClosed(context: Context, eventId: string): Promise<void>
     .execute();
 }
 
+/** Only staff can replace a disbursed amount, because webhooks arrive in any order. */
+async function correctDisbursedAmount(
+  context: Context,
+  application: LockedApplication,
+  event: DisbursalEvent,
+): Promise<LockedApplication> {
+  const disbursedAmount = roundRupees(event.disbursedAmount);
+  if (application.status !== 'disbursed' || application.disbursedAmount === disbursedAmount) {
+    return application;
+  }
+  await context.db
+    .updateTable('applications')
+    .set({ disbursedAmount, updatedAt: getNow(context) })
+    .where('id', '=', application.id)
+    .execute();
+  await notifyBorrower(context, application, 'disbursal-corrected', { disbursedAmount });
+  return { ...application, disbursedAmount };
+}
+
 /** Applies the event again, as after correcting the lender's website. Closes it if no problem remains. */
 export function retryLenderEvent(
   context: Context,
@@ -112,15 +135,28 @@ export function retryLenderEvent(
     'lender_events',
     target.id,
     async (context, application) => {
-      const result = await applyLenderEvent(
-        context,
-        application,
-        await claimOpenEvent(context, target),
-      );
+      const event = await claimOpenEvent(context, target);
+      const currentApplication =
+        event.status === 'disbursed'
+          ? await correctDisbursedAmount(context, application, event)
+          : application;
+      const result = await applyLenderEvent(context, currentApplication, event);
       if (!result.problem) await markEventClosed(context, target.id);
       return { ...result, userId: application.userId };
     },
   );
+}
+
+function notifyOfReview(context: Context, application: LockedApplication): Promise<void> {
+  const { amount, disbursedAmount } = application;
+  const { netDisbursed } = application.price;
+  if (disbursedAmount === null || isAgreedDisbursal(disbursedAmount, { amount, netDisbursed })) {
+    return notifyBorrower(context, application, 'event-reviewed');
+  }
+  return notifyBorrower(context, application, 'disbursal-reviewed', {
+    disbursedAmount,
+    netDisbursed,
+  });
 }
 
 /** Leaves the application as it is. Returns the borrower's id. */
@@ -132,6 +168,7 @@ export function closeLenderEvent(context: Context, target: RowVersion): Promise<
     async (context, application) => {
       await claimOpenEvent(context, target);
       await markEventClosed(context, target.id);
+      await notifyOfReview(context, application);
       return application.userId;
     },
   );

@@ -8,17 +8,18 @@ export async function getKeptLenderEvent(
   { db }: Context,
   eventId: string,
 ): Promise<Omit<OpenedLenderEvent, 'borrower'> & { userId: string }> {
-  const { terms, ...event } = await db
+  const { terms, price, ...event } = await db
     .selectFrom('lender_events as event')
     .innerJoin('applications as application', 'application.id', 'event.applicationId')
     .innerJoin('offers', 'offers.id', 'application.offerId')
     .innerJoin('lenders', 'lenders.id', 'application.lenderId')
     .select(['event.id', 'problem', 'payload', 'receivedAt', 'closedAt', 'event.version'])
     .select(['application.userId', 'application.reference', 'application.status'])
-    .select(['offers.terms', 'lenders.name as lenderName'])
+    .select(['disbursedAmount', 'offers.terms', 'offers.price', 'lenders.name as lenderName'])
     .where('event.id', '=', eventId)
     .where('problem', 'is not', null)
     .$narrowType<{ problem: NotNull; payload: NotNull }>()
     .executeTakeFirstOrThrow(() => new ApiError('not-found'));
-  return { ...event, amount: terms.amount, tenureMonths: terms.tenureMonths, ratePa: terms.ratePa };
+  const { amount, tenureMonths, ratePa } = terms;
+  return { ...event, amount, tenureMonths, ratePa, netDisbursed: price.netDisbursed };
 }

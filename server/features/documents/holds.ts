@@ -1,5 +1,6 @@
 // An active application holds the documents as they were at Apply, even if they are replaced.
-import type { DocumentKind } from '@app/core/api/documents.ts';
+import { findMissingDocumentKinds, type DocumentKind } from '@app/core/api/documents.ts';
+import { ApiError } from '@app/core/api/errors.ts';
 import { getNow, type Context } from '../../context.ts';
 
 export interface HeldDocument {
@@ -7,23 +8,25 @@ export interface HeldDocument {
   fileId: string;
 }
 
-/** Holds each current document that is not rejected. */
+/** Holds each current document that is not rejected. Call it in a transaction. */
 export async function holdDocuments(
-  { db }: Context,
+  context: Context,
   userId: string,
   applicationId: string,
 ): Promise<void> {
-  const documentsQuery = db
-    .selectFrom('documents')
-    .select((eb) => [eb.cast<string>(eb.val(applicationId), 'uuid').as('applicationId'), 'id'])
+  // A review and the retention sweep take no borrower lock, so this update serialises with them.
+  const documents = await context.db
+    .updateTable('documents')
+    .set({ lastUsedAt: getNow(context) })
     .where('userId', '=', userId)
     .where('isCurrent', '=', true)
     .where('status', '!=', 'rejected')
-    .forShare();
-  await db
+    .returning(['id', 'kind', 'status'])
+    .execute();
+  if (findMissingDocumentKinds(documents).length > 0) throw new ApiError('documents-required');
+  await context.db
     .insertInto('document_holds')
-    .columns(['applicationId', 'documentId'])
-    .expression(documentsQuery)
+    .values(documents.map(({ id }) => ({ applicationId, documentId: id })))
     .execute();
 }
 

@@ -11,7 +11,7 @@ function createCatalogueError(path: string, problems: string[]): SettingsError {
   return new SettingsError([`Invalid LENDER_CATALOGUE_FILE ${path}:`, ...lines].join('\n'));
 }
 
-export async function readCatalogueFile(path: string): Promise<CatalogueLender[]> {
+async function readCatalogueFile(path: string): Promise<CatalogueLender[]> {
   const bytes = await readFile(path).catch((error: Error) => {
     throw createCatalogueError(path, [error.message]);
   });

@@ -28,13 +28,18 @@ export interface QuotingLender extends LenderPolicy {
 
 function decryptConnection({ keyring }: Context, row: ConnectionRow): LenderConnection {
   const { id, previousSecretEncrypted, previousSecretExpiresAt } = row;
-  const secrets = [keyring.decrypt('lenders.secretEncrypted', id, row.secretEncrypted)];
+  const secretLists = [keyring.decrypt('lenders.secretEncrypted', id, row.secretEncrypted)];
   const isPreviousValid =
     previousSecretExpiresAt !== null && Date.parse(previousSecretExpiresAt) > Date.now();
   if (previousSecretEncrypted && isPreviousValid) {
-    secrets.push(keyring.decrypt('lenders.previousSecretEncrypted', id, previousSecretEncrypted));
+    secretLists.push(
+      keyring.decrypt('lenders.previousSecretEncrypted', id, previousSecretEncrypted),
+    );
   }
-  return { endpointUrl: row.endpoint, secrets: secrets.map(String) };
+  return {
+    endpointUrl: row.endpoint,
+    secrets: secretLists.flatMap((list) => list.toString().split(' ')),
+  };
 }
 
 /** Works for a paused lender too. Returns null for an unknown id. */

@@ -7,6 +7,7 @@ import { matchLender, type Match } from '@app/core/offers/matching.ts';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { LendersTables } from '../../db/tables/lenders.ts';
+import { getLenderConnection } from './connections.ts';
 import { isKnownLender } from './directory.ts';
 import { DETAIL_COLUMNS, insertMissingLenders, toSettingsColumns } from './rows.ts';
 
@@ -23,15 +24,6 @@ type StoredLender = Omit<CatalogueLender, 'secret'> & { version: number };
 
 export function generateLenderSecret(): string {
   return `whsec_${randomBytes(32).toString('base64')}`;
-}
-
-async function readSecret({ db, keyring }: Context, lenderId: string): Promise<Buffer> {
-  const { secretEncrypted } = await db
-    .selectFrom('lenders')
-    .select('secretEncrypted')
-    .where('id', '=', lenderId)
-    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
-  return keyring.decrypt('lenders.secretEncrypted', lenderId, secretEncrypted);
 }
 
 async function updateLender(
@@ -85,7 +77,10 @@ export function setLenderActive(
   return updateLender(context, target, { isActive });
 }
 
-/** Returns the new secret. A leaked secret (`isCompromised`) stops working at once. */
+/**
+ * Returns the new secret. Every secret still in force stays valid, because the lender may not have
+ * installed the last one. With `isCompromised`, they all stop working at once.
+ */
 export async function rotateLenderSecret(
   context: Context,
   target: LenderVersion,
@@ -93,7 +88,8 @@ export async function rotateLenderSecret(
 ): Promise<string> {
   const { keyring } = context;
   const { lenderId } = target;
-  const previousSecret = await readSecret(context, lenderId);
+  const connection = await getLenderConnection(context, lenderId);
+  if (!connection) throw new ApiError('not-found');
   const validityMs = isCompromised ? 0 : PREVIOUS_SECRET_VALIDITY_MS;
   const secret = generateLenderSecret();
   await updateLender(context, target, {
@@ -101,7 +97,7 @@ export async function rotateLenderSecret(
     previousSecretEncrypted: keyring.encrypt(
       'lenders.previousSecretEncrypted',
       lenderId,
-      previousSecret,
+      connection.secrets.join(' '),
     ),
     previousSecretExpiresAt: new Date(Date.now() + validityMs).toISOString(),
   });

@@ -1,6 +1,5 @@
 import { ApiError } from '@app/core/api/errors.ts';
 import type { Offer } from '@app/core/api/offers.ts';
-import type { Day } from '@app/core/calendar.ts';
 import { findBrokenLimit } from '@app/core/offers/limits.ts';
 import type { LenderTerms } from '@app/core/offers/terms.ts';
 import { getNow, getToday, runInTransaction, type Context } from '../../context.ts';
@@ -8,36 +7,29 @@ import { selectLenderDetails } from '../lenders/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { assertGatesPassed, selectGateFacts } from './gates.ts';
 import { getOffer } from './queries.ts';
-import { insertOffers, type Quote } from './store.ts';
+import { insertOffers } from './store.ts';
 
 export { getAgreement, renderAgreementFile, renderKfsFile } from './files.ts';
 export { getOffer, getOffersOverview } from './queries.ts';
 export { searchOffers } from './search.ts';
 export { deleteExpiredOffers, deleteOfferSearch } from './store.ts';
 
-export type ClaimedOffer = Offer & Pick<Quote, 'quoteReference' | 'tierCode'>;
-
 /**
  * Marks an open offer as applied for, once the borrower passes today's gates. It joins the
  * transaction that creates the application, and holds the borrower's lock until that ends.
  */
-export function claimOffer(
-  context: Context,
-  userId: string,
-  offerId: string,
-): Promise<ClaimedOffer> {
+export function claimOffer(context: Context, userId: string, offerId: string): Promise<Offer> {
   return runInTransaction(context, async (context) => {
     await lockBorrower(context, userId);
     const offer = await getOffer(context, userId, offerId);
     if (offer.status !== 'open') throw new ApiError(`offer-${offer.status}`);
     assertGatesPassed(context, await selectGateFacts(context, userId).executeTakeFirst());
-    const source = await context.db
+    await context.db
       .updateTable('offers')
       .set({ appliedAt: getNow(context) })
       .where('id', '=', offerId)
-      .returning(['quoteReference', 'tierCode'])
-      .executeTakeFirstOrThrow();
-    return { ...offer, ...source, status: 'applied' };
+      .execute();
+    return { ...offer, status: 'applied' };
   });
 }
 
@@ -49,8 +41,8 @@ export async function createCounterOffer(
   context: Context,
   originalOfferId: string,
   terms: LenderTerms,
-  issuedOn: Day = getToday(context),
 ): Promise<string | null> {
+  const issuedOn = getToday(context);
   if (findBrokenLimit(terms, issuedOn)) return null;
   const { userId, profileVersion, ...source } = await context.db
     .selectFrom('offers')

@@ -47,10 +47,7 @@ export async function findProfile(context: Context, userId: string): Promise<Pro
   return row ? { ...row, eligibilityGaps: findEligibilityGaps(row, getToday(context)) } : null;
 }
 
-export async function findFullProfile(
-  context: Context,
-  userId: string,
-): Promise<FullProfile | null> {
+async function findFullProfile(context: Context, userId: string): Promise<FullProfile | null> {
   const row = await context.db
     .selectFrom('profiles')
     .select([...PROFILE_COLUMNS, 'panEncrypted', 'version', 'identityVersion'])

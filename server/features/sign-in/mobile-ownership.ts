@@ -5,6 +5,8 @@ import { DAY_MS } from '@app/core/calendar.ts';
 import { sql } from 'kysely';
 import { getNow, runInTransaction, type Context } from '../../context.ts';
 import type { RateLimit } from '../../db/rate-limiter.ts';
+import { sendNotification } from '../notifications/service.ts';
+import { deletePanCheckSessions } from './sessions.ts';
 
 const MOBILE_REASSIGNMENT_MS = 90 * DAY_MS;
 
@@ -51,13 +53,13 @@ export async function markMobileVerified(context: Context, userId: string): Prom
 }
 
 /** The account's own devices stay signed in, so that its owner can attach another number. */
-export async function detachMobile({ db }: Context, userId: string): Promise<void> {
-  await db.updateTable('users').set({ mobile: null }).where('id', '=', userId).execute();
-  await db
-    .deleteFrom('sessions')
-    .where('userId', '=', userId)
-    .where('needsPanCheck', 'is', true)
-    .execute();
+export async function detachMobile(context: Context, userId: string): Promise<void> {
+  await context.db.updateTable('users').set({ mobile: null }).where('id', '=', userId).execute();
+  await deletePanCheckSessions(context, userId);
+  await sendNotification(context, userId, {
+    template: 'profile:notifications.mobileDetached',
+    subject: { kind: 'profile' },
+  });
 }
 
 export async function verifyPan(
@@ -82,11 +84,15 @@ export function changeMobile(context: Context, userId: string, mobile: string): 
       if (!holder.isIdle) throw new ApiError('mobile-in-use');
       await detachMobile(context, holder.userId);
     }
-    await detachMobile(context, userId);
+    await deletePanCheckSessions(context, userId);
     await context.db
       .updateTable('users')
       .set({ mobile, mobileVerifiedAt: getNow(context) })
       .where('id', '=', userId)
       .execute();
+    await sendNotification(context, userId, {
+      template: 'profile:notifications.mobileChanged',
+      subject: { kind: 'privacy' },
+    });
   });
 }

@@ -6,7 +6,7 @@ import type { BorrowerCaller } from '../../http/route.ts';
 import { grantConsent } from '../consents/service.ts';
 import { getAccount } from './accounts.ts';
 import { detachMobile, lockMobile, markMobileVerified, verifyPan } from './mobile-ownership.ts';
-import { createSession, deleteExcessSessions } from './sessions.ts';
+import { createSession, deleteExcessSessions, deletePanCheckSessions } from './sessions.ts';
 
 export { ACCOUNT_COLUMNS, deleteAccount, getAccount, updateAccount } from './accounts.ts';
 export { sendOneTimeCode, verifyOneTimeCode } from './one-time-codes.ts';
@@ -88,11 +88,7 @@ export async function passPanCheck(
       .executeTakeFirst();
     if (numUpdatedRows === 0n) return;
     // Another pending session could otherwise still detach the number that was just confirmed.
-    await context.db
-      .deleteFrom('sessions')
-      .where('userId', '=', userId)
-      .where('needsPanCheck', 'is', true)
-      .execute();
+    await deletePanCheckSessions(context, userId);
     await confirmOwnership(context, userId);
   });
 }

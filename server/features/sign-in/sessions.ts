@@ -124,6 +124,15 @@ export async function deleteOtherSessions(
     .execute();
 }
 
+/** Deletes the sessions that have not passed their PAN check. */
+export async function deletePanCheckSessions({ db }: Context, userId: string): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('needsPanCheck', 'is', true)
+    .execute();
+}
+
 export async function deleteIdleSessions({ db }: Context): Promise<void> {
   const cutoff = new Date(Date.now() - SESSION_IDLE_TIMEOUT_MS).toISOString();
   await db.deleteFrom('sessions').where('refreshedAt', '<', cutoff).execute();

@@ -54,6 +54,7 @@ describe('findBrokenLimit', () => {
     { ratePa: 10.99 },
     { ratePa: 24 },
     { quotedApr: 36 },
+    { firstInstalmentAfterDays: 28 },
     { validUntil: '2027-01-15' },
   ])('accepts %j', (overrides) => {
     expect(findBrokenLimit(buildTerms(overrides), '2027-01-12')).toBeNull();
@@ -69,6 +70,7 @@ describe('findBrokenLimit', () => {
     ['quoted-apr', { quotedApr: 36.01 }],
     ['all-in-apr', { quotedApr: 20, charges: [buildCharge(12_000)] }],
     ['all-in-apr', { charges: [buildCharge(100_000)] }],
+    ['first-instalment', { firstInstalmentAfterDays: 27 }],
     ['validity', { validUntil: '2027-01-14' }],
   ])('reports %s (case %#)', (limit, overrides) => {
     expect(findBrokenLimit(buildTerms(overrides), '2027-01-12')).toBe(limit);

@@ -4,7 +4,7 @@ import {
   closeLenderEvent,
   retryDelivery,
   retryLenderEvent,
-} from '@app/server/features/applications/service.ts';
+} from '@app/server/features/applications/staff-actions.ts';
 import { describe, expect, test } from 'vitest';
 import {
   createApplication,

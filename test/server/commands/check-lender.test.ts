@@ -42,7 +42,7 @@ function runCheck(...commandArguments) {
 test('passes an endpoint that follows the protocol', async () => {
   const lender = await startSampleLender();
   const { exitCode, stdout } = await runCheck(lender.endpointUrl, lender.getSecret());
-  expect(stdout).toContain('14 of 14 checks passed');
+  expect(stdout).toContain('21 of 21 checks passed');
   expect(exitCode).toBe(0);
 });
 
@@ -60,7 +60,7 @@ test('fails an endpoint that does not verify signatures', async () => {
   });
   const { exitCode, stdout } = await runCheck(url, generateLenderSecret());
   expect(stdout).toContain('FAIL refuses an unsigned request: expected HTTP 401, got 200');
-  expect(stdout).toContain('8 of 14 checks passed');
+  expect(stdout).toContain('12 of 21 checks passed');
   expect(exitCode).toBe(1);
 });
 
@@ -77,7 +77,7 @@ test('fails an endpoint that quotes above the APR limit', async () => {
 test('passes no check on an endpoint that only answers 500', async () => {
   const url = await startServer(() => new Response(null, { status: 500 }));
   const { exitCode, stdout } = await runCheck(url, generateLenderSecret());
-  expect(stdout).toMatch(/^0 of 14 checks passed$/m);
+  expect(stdout).toMatch(/^0 of 21 checks passed$/m);
   expect(exitCode).toBe(1);
 });
 

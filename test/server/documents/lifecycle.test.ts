@@ -36,6 +36,13 @@ async function isStoredAfterDays(dayCount) {
 }
 
 describe('retention', () => {
+  async function createHold() {
+    const applicationId = randomUUID();
+    await uploadDocument(borrower, 'address');
+    await holdDocuments(environment.context, borrower.userId, applicationId);
+    return applicationId;
+  }
+
   test('a document is deleted 90 days after its upload', async () => {
     expect(await isStoredAfterDays(89)).toBe(true);
     expect(await isStoredAfterDays(1)).toBe(false);
@@ -47,17 +54,16 @@ describe('retention', () => {
   });
 
   test('an application keeps the document that was replaced after Apply', async () => {
-    const applicationId = randomUUID();
-    await holdDocuments(environment.context, borrower.userId, applicationId);
+    const applicationId = await createHold();
     await uploadDocument(borrower, 'pan');
     await environment.runDueWork();
-    const [held] = await listHeldDocuments(environment.context, applicationId);
+    const heldDocuments = await listHeldDocuments(environment.context, applicationId);
+    const held = heldDocuments.find(({ kind }) => kind === 'pan');
     expect((await readFile(environment.context, held.fileId)).bytes).toEqual(originalPdf);
   });
 
   test('the 90 days restart when the last application ends', async () => {
-    const applicationId = randomUUID();
-    await holdDocuments(environment.context, borrower.userId, applicationId);
+    const applicationId = await createHold();
     expect(await isStoredAfterDays(100)).toBe(true);
     await releaseHeldDocuments(environment.context, applicationId);
     expect(await isStoredAfterDays(89)).toBe(true);

@@ -1,3 +1,4 @@
+import { notificationsApi } from '@app/core/api/notifications.ts';
 import { profileApi } from '@app/core/api/profile.ts';
 import { signInApi } from '@app/core/api/sign-in.ts';
 import {
@@ -20,6 +21,11 @@ async function signInAfterDays(dayCount, mobile = owner.mobile) {
   environment.clock.advanceDays(dayCount);
   await environment.resetRateLimits();
   return signIn(environment, mobile);
+}
+
+async function listNotificationTemplates(session) {
+  const { notifications } = await session.call(notificationsApi.listNotifications);
+  return notifications.map(({ template }) => template);
 }
 
 const submitPan = (session, pan) => session.call(signInApi.passPanCheck, { body: { pan } });
@@ -67,6 +73,13 @@ describe('a number that may have a new owner', () => {
     });
   });
 
+  test('the owner is notified when a fresh account takes the number', async () => {
+    await startFreshAccount(await signInAfterDays(91));
+    expect(await listNotificationTemplates(owner)).toEqual([
+      'profile:notifications.mobileDetached',
+    ]);
+  });
+
   test('a session that owes no PAN check cannot start a fresh account', async () => {
     await expect(startFreshAccount(owner)).rejects.toThrow('pan-check-not-required');
   });
@@ -90,6 +103,11 @@ describe('changing the number', () => {
   test('the new number opens the same account', async () => {
     const { mobile } = await changeMobile(generateMobile());
     expect((await signIn(environment, mobile)).userId).toBe(owner.userId);
+  });
+
+  test('the borrower is notified', async () => {
+    await changeMobile(generateMobile());
+    expect(await listNotificationTemplates(owner)).toEqual(['profile:notifications.mobileChanged']);
   });
 
   test('it needs the PAN', async () => {

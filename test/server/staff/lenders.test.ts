@@ -74,3 +74,32 @@ test("a lender's failed quote is in its statistics", async () => {
     days: [{ day: '2027-01-12', requestCount: 1, failureCount: 1, lastProblem: 'error-status' }],
   });
 });
+
+test('a lender can be saved with as many PIN codes as its rules allow', async () => {
+  const pincodePrefixes = Array.from({ length: 20_000 }, (_value, index) => `${110_000 + index}`);
+  const rules = { pincodePrefixes };
+  await addLender(admin, 'nationwide', { rules });
+  await admin.call(staffLendersApi.editLender, {
+    params: { lenderId: 'nationwide' },
+    body: { expectedVersion: 1, settings: { ...buildSettings(), rules } },
+  });
+  const { lenders } = await admin.call(staffLendersApi.listLenders);
+  expect(lenders.find(({ id }) => id === 'nationwide').rules).toEqual(rules);
+});
+
+test.each([
+  ['keeps the secret that the lender still uses', false, true],
+  ['for a leak ends every earlier secret', true, false],
+])('a second rotation %s', async (_name, isCompromised, expectsOffer) => {
+  const params = { lenderId: isCompromised ? 'marigold' : 'teal-river' };
+  await admin.call(staffLendersApi.rotateLenderSecret, {
+    params,
+    body: { expectedVersion: 1, isCompromised: false },
+  });
+  await admin.call(staffLendersApi.rotateLenderSecret, {
+    params,
+    body: { expectedVersion: 2, isCompromised },
+  });
+  const { offers } = await searchOffers(await createReadyBorrower(environment));
+  expect(offers.some(({ lenderId }) => lenderId === params.lenderId)).toBe(expectsOffer);
+});

@@ -118,10 +118,10 @@ const CHANGES = [
   ['resolveDispute', createFiledDispute, { closedOn: TODAY }, 'dispute-resolved', ['resolved']],
   ['rejectDispute', createDispute, { closedOn: TODAY, rejectReason: 'Yours' }, 'dispute-rejected', ['rejected']],
   ['replyToComplaint', createComplaint, { reply: 'Sorry.' }, 'complaint-answered', ['answered']],
-  ['retryDelivery', createDelivery, {}, 'delivery-retried', []],
+  ['retryDelivery', createDelivery, {}, 'delivery-retried', ['delivery-retried']],
   ['closeDelivery', createDelivery, {}, 'delivery-closed', ['application-cancelled']],
   ['retryLenderEvent', createEvent, {}, 'lender-event-retried', []],
-  ['closeLenderEvent', createEvent, {}, 'lender-event-closed', []],
+  ['closeLenderEvent', createEvent, {}, 'lender-event-closed', ['event-reviewed']],
 ];
 
 describe.each(CHANGES)(
