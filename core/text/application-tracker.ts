@@ -76,8 +76,8 @@ export const applicationTrackerText = defineText({
       safety: 'Never pay anyone to release a loan.',
     },
     counterOffer: {
-      title: 'It offers different terms',
-      change: '{{after}} (was {{before}})',
+      title: 'The lender offers different terms',
+      previousValue: 'was {{before}}',
       detail:
         'Valid until {{day, day}}. You do not have to take it. Read its new Key Facts Statement first, as other terms can differ too.',
       expired: 'This offer expired on {{day, day}}.',
@@ -86,7 +86,7 @@ export const applicationTrackerText = defineText({
     },
     figures: {
       amount: 'Loan amount',
-      tenureMonths: 'Months',
+      tenureMonths: 'Tenure (months)',
       ratePa: 'Yearly interest rate',
       emi: 'EMI',
       apr: 'APR',
@@ -120,7 +120,7 @@ export const applicationTrackerText = defineText({
     },
     contact: {
       title: 'Contact the lender',
-      officer: 'Its grievance officer',
+      officer: 'Grievance officer',
     },
     withdraw: {
       action: 'Withdraw',
@@ -134,7 +134,7 @@ export const applicationTrackerText = defineText({
   },
   hi: {
     title: 'आवेदन',
-    reference: 'संदर्भ {{reference}}',
+    reference: 'रेफ़रेंस {{reference}}',
     states: {
       'delivery-pending': {
         title: 'आपका आवेदन भेजा जा रहा है',
@@ -180,22 +180,22 @@ export const applicationTrackerText = defineText({
       },
     },
     expiry: '{{day, day}} तक कोई अपडेट न आया तो आवेदन बंद हो जाएगा।',
-    openPlan: 'अपनी सुधार योजना देखें',
+    openPlan: 'अपना सुधार प्लान देखें',
     appliedFor: 'आपके आवेदन की शर्तें',
     sendAgain: 'फिर भेजें',
     nextStep: {
       kyc: { title: 'अब केवाईसी पूरी करें', detail: 'लेंडर को आपकी पहचान पक्की करनी है।' },
       mandate: { title: 'अब ऑटो-पे चालू करें', detail: 'इससे लेंडर हर किस्त आपके बैंक खाते से ले सकेगा।' },
       'e-sign': {
-        title: 'अब समझौते पर साइन करें',
+        title: 'अब एग्रीमेंट पर साइन करें',
         detail: 'साइन करने से पहले इसे अपने मुख्य तथ्य विवरण से मिला लें।',
       },
       open: '{{host}} पर आगे बढ़ें',
       safety: 'लोन जारी करवाने के लिए कभी किसी को पैसे न दें।',
     },
     counterOffer: {
-      title: 'उसने अलग शर्तों पर ऑफ़र दिया है',
-      change: '{{after}} (पहले {{before}})',
+      title: 'लेंडर ने अलग शर्तें रखी हैं',
+      previousValue: 'पहले {{before}}',
       detail:
         '{{day, day}} तक मान्य। इसे लेना ज़रूरी नहीं है। पहले इसका नया मुख्य तथ्य विवरण पढ़ें, क्योंकि बाकी शर्तें भी अलग हो सकती हैं।',
       expired: 'यह ऑफ़र {{day, day}} को खत्म हो गया।',
@@ -203,8 +203,8 @@ export const applicationTrackerText = defineText({
       open: 'नया ऑफ़र देखें',
     },
     figures: {
-      amount: 'लोन की राशि',
-      tenureMonths: 'महीने',
+      amount: 'लोन की रकम',
+      tenureMonths: 'अवधि (महीने)',
       ratePa: 'सालाना ब्याज दर',
       emi: 'किस्त',
       apr: 'एपीआर',
@@ -223,7 +223,7 @@ export const applicationTrackerText = defineText({
       coolingOffOpen: 'आप {{day, shortday}} तक फ़ैसला बदल सकते हैं',
       coolingOffLastDay: 'फ़ैसला बदलने का आज आखिरी दिन है',
       coolingOffSteps:
-        'संदर्भ {{reference}} के साथ नीचे दिए लेंडर के शिकायत अधिकारी को बताएँ कि आप कूलिंग-ऑफ़ अवधि में लोन छोड़ रहे हैं। आपको ज़्यादा से ज़्यादा {{amount, rupees}} और उतने दिनों का खर्च लौटाना होगा, कोई जुर्माना नहीं लगेगा। लेंडर प्रोसेसिंग शुल्क रख सकता है।',
+        'रेफ़रेंस {{reference}} के साथ नीचे दिए लेंडर के शिकायत अधिकारी को बताएँ कि आप कूलिंग-ऑफ़ अवधि में लोन छोड़ रहे हैं। आपको ज़्यादा से ज़्यादा {{amount, rupees}} और उतने दिनों का खर्च लौटाना होगा, कोई जुर्माना नहीं लगेगा। लेंडर प्रोसेसिंग शुल्क रख सकता है।',
       coolingOffEnded: 'कूलिंग-ऑफ़ अवधि {{day, day}} को खत्म हो गई।',
       schedule: 'किस्तों की सूची',
       scheduleNote:
@@ -231,13 +231,13 @@ export const applicationTrackerText = defineText({
     },
     links: {
       kfs: 'मुख्य तथ्य विवरण',
-      agreement: 'लोन समझौता',
+      agreement: 'लोन एग्रीमेंट',
       asAgreed: 'जिस पर आपने {{day, day}} को सहमति दी',
       complain: 'इस लेंडर की शिकायत करें',
     },
     contact: {
       title: 'लेंडर से संपर्क करें',
-      officer: 'उसके शिकायत अधिकारी',
+      officer: 'शिकायत अधिकारी',
     },
     withdraw: {
       action: 'आवेदन वापस लें',

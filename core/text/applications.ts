@@ -102,7 +102,7 @@ export const applicationsText = defineText({
       withdrawn: 'वापस लिया',
       expired: 'समय खत्म',
     },
-    loan: '{{tenureMonths}} महीनों के लिए {{amount, rupees}}',
+    loan: '{{tenureMonths}} महीने के लिए {{amount, rupees}}',
     unread_one: '{{count}} नया संदेश',
     unread_other: '{{count}} नए संदेश',
     card: {
@@ -125,7 +125,7 @@ export const applicationsText = defineText({
         pan: 'पैन',
         pincode: 'पिन कोड',
         employment: 'काम का प्रकार, कंपनी या कारोबार का नाम',
-        income: 'मासिक आय',
+        income: 'महीने की आमदनी',
       },
       documents: {
         pan: 'पैन कार्ड',

@@ -95,7 +95,7 @@ export const closedLoansText = defineText({
       last4: 'खाता नंबर के आखिरी 4 अंक या अक्षर',
       last4Hint: 'ये आपके नो-ड्यूज़ पत्र या स्टेटमेंट पर मिलेंगे।',
       closedOn: 'बंद करने की तारीख',
-      submit: 'सहेजें और जाँचें',
+      submit: 'सेव करें और जाँचें',
     },
     errors: {
       'claim-exists': 'यह लोन पहले से आपके बंद लोन में है।',

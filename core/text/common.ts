@@ -91,7 +91,7 @@ export const commonText = defineText({
     back: 'वापस',
     close: 'बंद करें',
     cancel: 'रहने दें',
-    save: 'सहेजें',
+    save: 'सेव करें',
     continue: 'आगे बढ़ें',
     change: 'बदलें',
     remove: 'हटाएँ',
@@ -114,7 +114,7 @@ export const commonText = defineText({
     offline: {
       title: 'आप ऑफ़लाइन हैं',
       message: 'आवेदन, अपलोड और संदेश अभी रुके हैं।',
-      nothingSaved: 'यह अभी आपके फ़ोन में सहेजा नहीं गया है। इंटरनेट आते ही यह अपने आप खुल जाएगा।',
+      nothingSaved: 'यह अभी आपके फ़ोन में सेव नहीं हुआ है। इंटरनेट आते ही यह अपने आप खुल जाएगा।',
     },
     refreshFailed: { title: 'नई जानकारी नहीं आ सकी', message: 'फिर कोशिश करने के लिए नीचे खींचें।' },
     dataAge: {
@@ -127,7 +127,7 @@ export const commonText = defineText({
       days_other: '{{count}} दिन पहले अपडेट हुआ।',
     },
     discard: {
-      title: 'बिना सहेजे जाएँ?',
+      title: 'बिना सेव किए जाएँ?',
       message: 'आपने यहाँ जो भरा है, वह मिट जाएगा।',
       confirm: 'मिटा दें',
       cancel: 'भरते रहें',
@@ -166,7 +166,7 @@ export const commonText = defineText({
       'date-short-year': 'साल के चारों अंक लिखें।',
       'date-does-not-exist': 'ऐसी कोई तारीख नहीं है। दिन और महीना जाँचें।',
       'code-format': 'कोड के 6 अंक लिखें।',
-      'email-format': 'ई-मेल पता लिखें, जैसे name@example.com।',
+      'email-format': 'ईमेल पता लिखें, जैसे name@example.com।',
     },
   },
 });

@@ -42,7 +42,7 @@ export const complaintsText = defineText({
         'It is free. Complain by {{lastDay, day}}, name the lender concerned, and quote complaint {{referenceNumber}}.',
       expired:
         'The usual time limit ended on {{lastDay, day}}. RBI’s helpline can tell you what is still possible.',
-      open: 'Open {{host}}',
+      open: 'Complain at {{host}}',
       call: 'Call {{phone}}',
     },
     status: { open: 'Waiting for a reply', overdue: 'Overdue', answered: 'Answered' },
@@ -69,7 +69,7 @@ export const complaintsText = defineText({
       file: 'शिकायत करें',
       yourComplaints: 'आपकी शिकायतें',
       ourOfficer: 'हमारे शिकायत अधिकारी',
-      partners: 'हमारे साझेदार लेंडर',
+      partners: 'हमारे पार्टनर लेंडर',
       noPartners: 'अभी कोई लेंडर हमसे नहीं जुड़ा है।',
       notALender: 'हम लेंडर नहीं हैं और आपसे कभी पैसे नहीं माँगते। भुगतान सिर्फ़ अपने लेंडर को करें।',
     },
@@ -78,7 +78,7 @@ export const complaintsText = defineText({
       subject: 'शिकायत किसके बारे में है?',
       description: 'क्या हुआ?',
       descriptionHint:
-        'तारीख़ें और रकम लिखें, और बताएँ कि आप क्या समाधान चाहते हैं। ओटीपी या पासवर्ड कभी न लिखें।',
+        'तारीखें और रकम लिखें, और बताएँ कि आप क्या समाधान चाहते हैं। ओटीपी या पासवर्ड कभी न लिखें।',
       submit: 'शिकायत भेजें',
     },
     detail: {
@@ -99,16 +99,16 @@ export const complaintsText = defineText({
       overdue: 'अब आप RBI लोकपाल के पास जा सकते हैं',
       answered: 'संतुष्ट नहीं हैं? आप RBI लोकपाल के पास जा सकते हैं',
       deadline:
-        'यह मुफ़्त है। {{lastDay, day}} तक शिकायत करें, संबंधित लेंडर का नाम और शिकायत संख्या {{referenceNumber}} बताएँ।',
+        'यह मुफ़्त है। {{lastDay, day}} तक शिकायत करें, संबंधित लेंडर का नाम और शिकायत नंबर {{referenceNumber}} बताएँ।',
       expired:
         'सामान्य समय-सीमा {{lastDay, day}} को खत्म हो गई। अब क्या हो सकता है, यह RBI की हेल्पलाइन बता सकती है।',
-      open: '{{host}} खोलें',
-      call: '{{phone}} पर कॉल करें',
+      open: '{{host}} पर शिकायत करें',
+      call: '{{phone}} पर फ़ोन करें',
     },
     status: { open: 'जवाब का इंतज़ार', overdue: 'समय निकल गया', answered: 'जवाब मिला' },
     errors: {
       'too-many-complaints':
-        'आपकी {{maxCount}} शिकायतों पर जवाब आना बाकी है। कृपया हमारे शिकायत अधिकारी को कॉल या ई-मेल करें।',
+        'आपकी {{maxCount}} शिकायतों पर जवाब आना बाकी है। कृपया हमारे शिकायत अधिकारी को फ़ोन या ईमेल करें।',
     },
     notifications: {
       answered: {

@@ -75,8 +75,6 @@ export const disputeProgressText = defineText({
       description:
         'It is RBI’s free service for complaints about a credit bureau or lender. Complain by {{day, day}}.',
       expired: 'The time to take this to the RBI Ombudsman ended on {{day, day}}.',
-      website: 'Complain at cms.rbi.org.in',
-      helpline: 'Call 14448',
     },
     notifications: {
       filed: {
@@ -177,8 +175,6 @@ export const disputeProgressText = defineText({
       description:
         'यह क्रेडिट ब्यूरो या लेंडर की शिकायत के लिए RBI की मुफ़्त सेवा है। {{day, day}} तक शिकायत करें।',
       expired: 'इसे RBI लोकपाल के पास ले जाने का समय {{day, day}} को खत्म हो गया।',
-      website: 'cms.rbi.org.in पर शिकायत करें',
-      helpline: '14448 पर फ़ोन करें',
     },
     notifications: {
       filed: {

@@ -146,7 +146,7 @@ export const disputesText = defineText({
       last4: 'खाता नंबर के आखिरी अंक',
       status: 'स्थिति',
       balance: 'बकाया',
-      overdueAmount: 'समय पर न चुकाई रकम',
+      overdueAmount: 'पिछला बकाया',
       openedOn: 'खुलने की तारीख',
       closedOn: 'बंद होने की तारीख',
       lateMonths: 'लेट बताए गए महीने',

@@ -3,8 +3,8 @@ import { defineText } from './define-text.ts';
 export const documentsText = defineText({
   en: {
     title: 'Documents',
-    missing_one: '{{count}} more document to see offers',
-    missing_other: '{{count}} documents to see offers',
+    missing_one: 'Upload {{count}} more document to see offers',
+    missing_other: 'Upload {{count}} documents to see offers',
     complete: 'Your documents are ready',
     progress: 'Required documents uploaded',
     formats: 'PDF, JPG or PNG, up to {{maxSize}} each.',
@@ -65,12 +65,12 @@ export const documentsText = defineText({
   },
   hi: {
     title: 'दस्तावेज़',
-    missing_one: 'ऑफ़र देखने के लिए {{count}} दस्तावेज़ और',
+    missing_one: 'ऑफ़र देखने के लिए {{count}} दस्तावेज़ और चाहिए',
     missing_other: 'ऑफ़र देखने के लिए {{count}} दस्तावेज़ चाहिए',
     complete: 'आपके दस्तावेज़ तैयार हैं',
     progress: 'अपलोड हुए ज़रूरी दस्तावेज़',
     formats: 'PDF, JPG या PNG, हर फ़ाइल {{maxSize}} तक।',
-    privacy: 'एन्क्रिप्ट करके रखे जाते हैं। लेंडर को तभी मिलते हैं जब आप उसे आवेदन करें।',
+    privacy: 'एन्क्रिप्ट करके रखे जाते हैं। लेंडर को तभी मिलते हैं जब आप उसके यहाँ आवेदन करें।',
     seeOffers: 'ऑफ़र देखें',
     slots: {
       pan: { title: 'पैन कार्ड', hint: 'कार्ड का सामने का हिस्सा या ई-पैन, जिसमें हर लाइन साफ़ पढ़ी जा सके।' },
@@ -112,7 +112,8 @@ export const documentsText = defineText({
     errors: {
       'file-empty': 'यह फ़ाइल खाली है। इसे फिर डाउनलोड करें, या दूसरी चुनें।',
       'file-damaged': 'यह फ़ाइल खुल नहीं रही। इसे फिर डाउनलोड करें, या नई फ़ोटो लें।',
-      'file-type-unsupported': 'यह PDF, JPG या PNG नहीं है। इसे इनमें से किसी रूप में सहेजें, या इसकी फ़ोटो लें।',
+      'file-type-unsupported':
+        'यह PDF, JPG या PNG नहीं है। इसे इनमें से किसी रूप में सेव करें, या इसकी फ़ोटो लें।',
       'file-is-heic': 'यह फ़ोटो HEIC फ़ॉर्मैट में है। इसका स्क्रीनशॉट लेकर अपलोड करें।',
       'file-password-protected': 'इस PDF पर पासवर्ड है। इसे खोलें और स्क्रीनशॉट लेकर अपलोड करें।',
       'image-too-many-pixels': 'इस फ़ोटो का रेज़ोल्यूशन बहुत ज़्यादा है। कैमरे के सामान्य मोड में फिर से फ़ोटो लें।',

@@ -50,7 +50,7 @@ export const offerDetailText = defineText({
     detail: {
       title: 'ऑफ़र',
       receive: 'आपको मिलेंगे',
-      amount: 'लोन की राशि',
+      amount: 'लोन की रकम',
       fee: 'प्रोसेसिंग शुल्क',
       otherCharges: 'बीमा और अन्य शुल्क',
       gst: 'जीएसटी',
@@ -59,7 +59,7 @@ export const offerDetailText = defineText({
       totalInterest: 'कुल ब्याज',
       repay: 'आप चुकाएँगे',
       quotedApr: 'लेंडर का बताया एपीआर',
-      payout: 'पैसा आम तौर पर',
+      payout: 'पैसा आम तौर पर मिलता है',
       afterApproval: 'मंज़ूरी के {{period}} बाद',
       coolingOff: 'कूलिंग-ऑफ़ अवधि',
       latePayment: 'देर से भुगतान',
@@ -68,10 +68,10 @@ export const offerDetailText = defineText({
       calculator: 'कैलकुलेटर में खोलें',
     },
     emiShare: {
-      title: 'आपकी सारी किस्तें आय का {{sharePct, percent}} हो जाएँगी',
+      title: 'आपकी सारी किस्तें आमदनी का {{sharePct, percent}} हो जाएँगी',
       body: 'महीने के {{monthlyIncome, rupees}} में से {{totalEmis, rupees}}।',
       existing: 'इसमें आपकी क्रेडिट रिपोर्ट की {{existingEmis, rupees}} की किस्तें और कार्ड बिल शामिल हैं।',
-      withFirstOffer: 'पहले ऑफ़र के साथ सारी किस्तें आय का {{sharePct, percent}} होंगी',
+      withFirstOffer: 'पहले ऑफ़र के साथ सारी किस्तें आमदनी का {{sharePct, percent}} होंगी',
       warning: 'यह आधे से ज़्यादा है। छोटा लोन ज़्यादा सुरक्षित रहेगा।',
     },
     counterOffer: {
@@ -86,9 +86,9 @@ export const offerDetailText = defineText({
       applications: 'अपने आवेदन देखें',
     },
     agreement: {
-      title: 'लोन समझौता',
-      save: 'कॉपी सहेजें',
-      englishOnly: 'लेंडर ने यह समझौता सिर्फ़ अंग्रेज़ी में दिया है।',
+      title: 'लोन एग्रीमेंट',
+      save: 'कॉपी सेव करें',
+      englishOnly: 'लेंडर ने यह एग्रीमेंट सिर्फ़ अंग्रेज़ी में दिया है।',
     },
   },
 });

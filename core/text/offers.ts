@@ -129,7 +129,7 @@ export const offersText = defineText({
     hours_other: '{{count}} घंटे',
     request: {
       title: 'आपको कितने पैसे चाहिए?',
-      amount: 'लोन की राशि',
+      amount: 'लोन की रकम',
       tenure: 'अवधि (महीने)',
       submit: 'ऑफ़र देखें',
       noEnquiry: 'ऑफ़र देखने से स्कोर पर असर नहीं पड़ता।',
@@ -139,7 +139,7 @@ export const offersText = defineText({
     gates: {
       profile: {
         title: 'पहले अपने बारे में बताएँ',
-        body: 'ऑफ़र आपकी उम्र, आय और काम पर निर्भर हैं।',
+        body: 'ऑफ़र आपकी उम्र, आमदनी और काम पर निर्भर हैं।',
         action: 'प्रोफ़ाइल खोलें',
       },
       consent: {
@@ -185,7 +185,7 @@ export const offersText = defineText({
       validUntil: '{{validUntil, shortday}} तक मान्य',
       quotedApr: 'लेंडर का बताया एपीआर {{quotedApr, percent}}',
       dearer: 'दर कम है, पर शुल्कों की वजह से यह {{extraCost, rupees}} महँगा है',
-      aboveHalf: 'आपकी सारी किस्तें आय का {{sharePct, percent}} हो जाएँगी, आधे से ज़्यादा',
+      aboveHalf: 'आपकी सारी किस्तें आमदनी का {{sharePct, percent}} हो जाएँगी, आधे से ज़्यादा',
       open: 'मुख्य तथ्य और आवेदन',
       view: 'मुख्य तथ्य',
     },
@@ -214,9 +214,9 @@ export const offersText = defineText({
       },
       'no-match': {
         title: 'इस लोन के लिए कोई ऑफ़र नहीं',
-        body: 'हर लेंडर की वजह नीचे है। आपकी योजना बताती है कि संभावना कैसे बढ़ेगी।',
+        body: 'हर लेंडर की वजह नीचे है। आपका प्लान बताता है कि संभावना कैसे बढ़ेगी।',
       },
-      plan: 'अपनी योजना देखें',
+      plan: 'अपना प्लान देखें',
     },
     alternatives: {
       try: '{{tenureMonths}} महीने के लिए {{amount, rupees}} आज़माएँ',

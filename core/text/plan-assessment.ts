@@ -35,7 +35,7 @@ export const planAssessmentText = defineText({
     findings: {
       'no-payments': 'No payments have been reported yet.',
       'always-on-time':
-        'No late payment in the last 3 years. Payments reported: {{reportedCount}}.',
+        '{{reportedCount}} of {{reportedCount}} payments on time in the last 3 years.',
       'overdue-now': 'A payment is overdue now.',
       'late-payments':
         'Your report shows {{lateCount}} of {{reportedCount}} payments as late in the last 3 years. The worst was a {{worstDpd}}-day delay.',

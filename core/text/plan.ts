@@ -54,7 +54,7 @@ export const planText = defineText({
     step: {
       next: 'Best next step',
       markDone: 'Done: {{title}}',
-      dismiss: 'Not for me',
+      dismiss: 'Skip',
       restore: 'Put back',
       labelledAction: '{{action}}: {{title}}',
       daysLate_one: '{{count}} day late',
@@ -76,8 +76,8 @@ export const planText = defineText({
         openAlerts: 'Open alerts',
         openAccount: 'See account',
       },
-      sections: { todo: 'Your steps, in order', done: 'Done', dismissed: 'Set aside' },
-      saved: { todo: 'Step put back', done: 'Marked as done', dismissed: 'Step set aside' },
+      sections: { todo: 'Your steps, in order', done: 'Done', dismissed: 'Skipped' },
+      saved: { todo: 'Step put back', done: 'Marked as done', dismissed: 'Step skipped' },
     },
     steps: planStepsText.en,
     budget: {
@@ -107,7 +107,7 @@ export const planText = defineText({
     problems: { 'budget-too-small': 'Enter at least ₹100.' },
   },
   hi: {
-    title: 'स्कोर सुधार योजना',
+    title: 'स्कोर सुधार प्लान',
     toolsTitle: 'और समझें',
     disclaimer:
       'CIBIL अपना फ़ॉर्मूला नहीं बताता, इसलिए अंक हमारा अनुमान हैं, वादा नहीं। ज़रूरी नहीं कि कई कदमों के अंक सीधे जुड़ें।',
@@ -131,7 +131,7 @@ export const planText = defineText({
       },
       'can-improve': {
         title: 'आप सारे कदम देख चुके हैं',
-        message: 'हम अगली रिपोर्ट जाँचकर आपकी योजना अपडेट करेंगे।',
+        message: 'हम अगली रिपोर्ट जाँचकर आपका प्लान अपडेट करेंगे।',
       },
     },
     history: {
@@ -146,7 +146,7 @@ export const planText = defineText({
       saving: 'आपका लोन {{saving, rupees}} सस्ता पड़ सकता है',
       unlocked_one: '{{count}} पार्टनर लेंडर आपके आवेदन पर विचार कर सकता है',
       unlocked_other: '{{count}} पार्टनर लेंडर आपके आवेदन पर विचार कर सकते हैं',
-      loan: '{{tenureMonths}} महीनों के लिए {{amount, rupees}}, आज की दरों पर',
+      loan: '{{tenureMonths}} महीने के लिए {{amount, rupees}}, आज की दरों पर',
       matched: 'पार्टनर लेंडर जिनकी शर्तें आप पूरी करते हैं',
       matchedCount: '{{lenderCount}} में से {{matchedCount}}',
       ineligible: 'आपकी प्रोफ़ाइल अभी यहाँ लोन की बुनियादी शर्तें पूरी नहीं करती। वजह ऑफ़र में देखें।',
@@ -155,7 +155,7 @@ export const planText = defineText({
     step: {
       next: 'सबसे ज़रूरी अगला कदम',
       markDone: 'हो गया: {{title}}',
-      dismiss: 'रहने दें',
+      dismiss: 'छोड़ें',
       restore: 'वापस लाएँ',
       labelledAction: '{{action}}: {{title}}',
       daysLate_one: '{{count}} दिन की देरी',
@@ -182,7 +182,7 @@ export const planText = defineText({
     },
     steps: planStepsText.hi,
     budget: {
-      title: 'महीनेवार भुगतान योजना',
+      title: 'हर महीने का भुगतान प्लान',
       link: 'बताएँ कितना बचा सकते हैं, और देखें कहाँ कितना चुकाना है',
       field: 'हर महीने इतना बच सकता है',
       hint: 'घर के खर्च, चालू किस्तों और कार्ड के न्यूनतम भुगतान के बाद।',
@@ -193,14 +193,14 @@ export const planText = defineText({
       remaining: '{{count}} महीनों के बाद भी बाकी',
       gain: 'इन भुगतानों से {{points}} बढ़ सकते हैं।',
       slowArrears:
-        'पहले महीने के बाद भी कुछ पिछला बकाया रह जाएगा। अभी लेंडर को फ़ोन करके चुकाने की योजना तय करें।',
+        'पहले महीने के बाद भी कुछ पिछला बकाया रह जाएगा। अभी लेंडर को फ़ोन करके चुकाने का प्लान तय करें।',
       arrears: '{{account}} का पिछला बकाया',
       balance: '{{account}} का बैलेंस',
       completesStep: 'इससे यह कदम पूरा होगा',
       assumptions: 'इसमें नया खर्च, ब्याज और देरी का शुल्क नहीं जुड़ा है, इसलिए हर रकम लेंडर से मिला लें।',
       empty: {
         title: 'कोई भुगतान बाकी नहीं',
-        message: 'आपकी योजना में चुकाने के लिए कोई पिछला बकाया या कार्ड का बड़ा बैलेंस नहीं बचा है।',
+        message: 'आपके प्लान में चुकाने के लिए कोई पिछला बकाया या कार्ड का बड़ा बैलेंस नहीं बचा है।',
       },
     },
     assessment: planAssessmentText.hi,

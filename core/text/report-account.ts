@@ -91,7 +91,7 @@ export const reportAccountText = defineText({
     },
     fields: {
       balance: 'बकाया',
-      overdueAmount: 'समय पर न चुकाई रकम',
+      overdueAmount: 'पिछला बकाया',
       creditLimit: 'क्रेडिट लिमिट',
       peakBalance: 'सबसे ज़्यादा बकाया',
       sanctioned: 'लोन की रकम',

@@ -4,6 +4,7 @@ import type { ButtonProps } from './button.tsx';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
+import { SPACING } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 type ActionRowProps = Pick<ButtonProps, 'label' | 'accessibilityLabel' | 'icon' | 'onPress'>;
@@ -19,7 +20,7 @@ export function ActionRow({
     <Touchable
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={{ justifyContent: 'center' }}
+      style={{ justifyContent: 'center', paddingVertical: SPACING.sm }}
     >
       <Row justify="space-between">
         <Text isBold color="action">

@@ -16,7 +16,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactNode {
   return (
-    <Stack gap="lg" style={{ paddingVertical: SPACING.xl, paddingHorizontal: SPACING.sm }}>
+    <Stack gap="lg" style={{ paddingVertical: SPACING.xl }}>
       <Stack align="center">
         <IconCircle icon={icon} tone={tone} size={72} />
         <Stack gap="xs">

@@ -15,8 +15,6 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-const MAX_BADGE_COUNT = 9;
-
 export function IconButton({
   icon,
   label,
@@ -37,7 +35,7 @@ export function IconButton({
       {badgeCount > 0 && (
         <View aria-hidden style={[styles.badge, { backgroundColor: colors.action }]}>
           <Caption isBold color="onAction" allowFontScaling={false}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {badgeCount}
           </Caption>
         </View>
       )}
@@ -49,8 +47,8 @@ const styles = StyleSheet.create({
   button: { width: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   badge: {
     position: 'absolute',
-    top: 1,
-    right: 0,
+    top: 0,
+    right: -SPACING.xs,
     minWidth: 21,
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,

@@ -42,6 +42,7 @@ export * from './section.tsx';
 export * from './share-bar.tsx';
 export * from './sheet.tsx';
 export * from './skeleton.tsx';
+export * from './table.tsx';
 export * from './term.tsx';
 export * from './text.tsx';
 export * from './theme.ts';

@@ -21,8 +21,9 @@ interface TermProps extends LabelStyleProps {
 }
 
 const LINE_HEIGHT = TYPE_SCALE.body.lineHeight;
+const TARGET_PADDING = (MIN_TARGET_SIZE - LINE_HEIGHT) / 2;
 
-/** A glossary term that opens its explanation. `hitSlop` extends one line to a full target. */
+/** A glossary term that opens its explanation. */
 export function Term({ name, label, ...textProps }: TermProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useOpenState();
@@ -31,7 +32,6 @@ export function Term({ name, label, ...textProps }: TermProps): ReactNode {
     <>
       <Touchable
         aria-label={t('explainTerm', { term: visibleLabel })}
-        hitSlop={(MIN_TARGET_SIZE - LINE_HEIGHT) / 2}
         onPress={sheet.open}
         style={styles.term}
       >
@@ -66,7 +66,11 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.xs,
-    minHeight: LINE_HEIGHT,
+    minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
+    // The margin cancels the padding, so that a full target takes one line of the layout.
+    paddingVertical: TARGET_PADDING,
+    marginVertical: -TARGET_PADDING,
+    zIndex: 1,
   },
 });

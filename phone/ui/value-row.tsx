@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { Row } from './layout.tsx';
+import { Row, Stack } from './layout.tsx';
 import { TermLabel, type TermName } from './term.tsx';
-import { Text } from './text.tsx';
+import { Caption, Text } from './text.tsx';
 import { SPACING, type ColorName } from './theme.ts';
 
 interface ValueRowProps {
   label: string;
   value: string;
+  /** A caption under the value. */
+  note?: string;
   /** Makes the label explain this term on a tap. */
   term?: TermName;
   isTotal?: boolean;
@@ -17,6 +19,7 @@ interface ValueRowProps {
 export function ValueRow({
   label,
   value,
+  note,
   term,
   isTotal = false,
   valueColor,
@@ -24,9 +27,12 @@ export function ValueRow({
   return (
     <Row accessible={!term} canWrap gap="none" style={{ columnGap: SPACING.md }}>
       <TermLabel term={term} label={label} color={isTotal ? 'text' : 'muted'} isBold={isTotal} />
-      <Text isBold color={valueColor} align="right" style={{ flexGrow: 1 }}>
-        {value}
-      </Text>
+      <Stack gap="none" style={{ flexGrow: 1, maxWidth: '100%' }}>
+        <Text isBold color={valueColor} align="right">
+          {value}
+        </Text>
+        {note !== undefined && <Caption align="right">{note}</Caption>}
+      </Stack>
     </Row>
   );
 }

@@ -33,8 +33,8 @@ test("a rejection shows the lender's reason as text and links to the plan", asyn
 test('a counter-offer shows how it differs and needs a new consent', async () => {
   const { id, lender, page } = await openApplication(environment);
   await lender.rejectApplication(id, { counterOffer: { amount: 120_000 } });
-  await waitForText(page, '₹1,20,000 (was ₹2,00,000)');
-  await waitForText(page, '₹4,000 (was ₹6,667)');
+  await waitForText(page, /₹1,20,000\s*was ₹2,00,000/);
+  await waitForText(page, /₹4,000\s*was ₹6,667/);
   await getButton(page, 'See the new offer').click();
   await consentAndApply(page);
   await waitForText(page, 'The lender has your application');

@@ -54,7 +54,7 @@ test('the Key Facts Statement has both parts, the computation and the schedule',
 test("the Key Facts Statement is saved as a PDF in the borrower's language", async () => {
   const page = await openOffer({ language: 'hi' });
   await page.getByRole('button', { name: 'मुख्य तथ्य विवरण' }).click();
-  expect(await saveFile(page, 'PDF सहेजें')).toMatch(/^%PDF-.*\/Lang \(hi\)/s);
+  expect(await saveFile(page, 'PDF सेव करें')).toMatch(/^%PDF-.*\/Lang \(hi\)/s);
 });
 
 test('the agreement is shown and can be saved', async () => {

@@ -43,7 +43,7 @@ describe('the plan', () => {
 
   test('restores a dismissed step', async () => {
     const page = await openAsPersona('stretched', '/plan');
-    await page.getByRole('button', { name: `Not for me: ${CARD_STEP}` }).click();
+    await page.getByRole('button', { name: `Skip: ${CARD_STEP}` }).click();
     await page.getByRole('button', { name: `Put back: ${CARD_STEP}` }).click();
     await waitForText(page, 'You use 72% of its ₹50,000 limit');
   });

@@ -21,7 +21,7 @@ export function buildSampleAgreement(lender: SampleLender, terms: OfferTerms): T
 <p>We will tell you an agent's name before they contact you.</p>
 <h2>6. Grievances</h2>
 <p>Contact ${name} on ${phone} or at ${email}.</p>`,
-    hi: `<h1>पर्सनल लोन का समझौता</h1>
+    hi: `<h1>पर्सनल लोन एग्रीमेंट</h1>
 <p>${lender.name} काल्पनिक है और यह नमूना किसी पर लागू नहीं होता। प्रस्ताव ${terms.proposalNumber}।</p>
 <h2>1. लोन</h2>
 <p>आवेदन मंज़ूर होने पर हम आपको घटते बकाये पर सालाना ${rate} की दर से ${amount} देंगे।</p>

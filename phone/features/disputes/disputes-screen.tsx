@@ -3,16 +3,7 @@ import { router } from 'expo-router';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Caption,
-  Card,
-  EmptyState,
-  getToneColor,
-  Heading,
-  ListScreen,
-} from '../../ui/index.ts';
-import { DisputeBadge } from './parts/dispute-badge.tsx';
+import { Badge, Button, Card, EmptyState, ListScreen, Text } from '../../ui/index.ts';
 import { ItemName } from './parts/item-details.tsx';
 import { openDispute } from './parts/navigation.ts';
 import { useStanding } from './parts/use-standing.ts';
@@ -22,14 +13,11 @@ function DisputeCard({ dispute }: { dispute: Dispute }): ReactNode {
   const { t } = useTranslation('disputes');
   const statements = useStanding(dispute);
   return (
-    <Card gap="xs" onPress={() => openDispute(dispute.id)}>
-      <DisputeBadge status={dispute.status} />
-      <Heading>{t(`reasons.${dispute.reason}`)}</Heading>
+    <Card onPress={() => openDispute(dispute.id)}>
       <ItemName item={dispute.item} />
+      <Text>{t(`reasons.${dispute.reason}`)}</Text>
       {statements.map(({ tone, title }) => (
-        <Caption key={title} isBold color={getToneColor(tone)}>
-          {title}
-        </Caption>
+        <Badge key={title} tone={tone} label={title} />
       ))}
     </Card>
   );
@@ -47,11 +35,7 @@ export function DisputesScreen(): ReactNode {
       renderItem={(dispute) => <DisputeCard dispute={dispute} />}
       emptyState={
         <EmptyState icon={Scale} title={t('empty.title')} message={t('empty.message')}>
-          <Button
-            variant="secondary"
-            label={t('empty.action')}
-            onPress={() => router.push('/report')}
-          />
+          <Button label={t('empty.action')} onPress={() => router.push('/report')} />
         </EmptyState>
       }
     />

@@ -35,12 +35,7 @@ export function SettingsScreen(): ReactNode {
           <LinkRow href="/applications" icon={Landmark} title={t('links.applications')} />
           <LinkRow href="/documents" icon={Files} title={t('links.documents')} />
           <LinkRow href="/disputes" icon={Scale} title={t('links.disputes')} />
-          <LinkRow
-            href="/closed-loans"
-            icon={BadgeCheck}
-            title={t('links.closedLoans')}
-            subtitle={t('links.closedLoansHint')}
-          />
+          <LinkRow href="/closed-loans" icon={BadgeCheck} title={t('links.closedLoans')} />
         </ListCard>
       </Section>
       <Section title={t('sections.app')}>

@@ -50,20 +50,22 @@ export function SliderField({
 
   return (
     <Stack gap="none">
-      <Row canWrap gap="sm">
-        <Text style={{ flex: 1, minWidth: MIN_LABEL_WIDTH * fontScale }}>{props.label}</Text>
-        <View style={{ width: INPUT_WIDTH * fontScale, maxWidth: '100%' }}>
-          <Input
-            inputMode="decimal"
-            selectTextOnFocus
-            value={value}
-            onChangeText={onChange}
-            style={{ textAlign: 'right', fontFamily: FONTS.semibold }}
-            {...props}
-          />
-        </View>
-      </Row>
-      <FieldMessage hint={props.hint} error={props.error} />
+      <Stack gap="xs">
+        <Row canWrap gap="sm">
+          <Text style={{ flex: 1, minWidth: MIN_LABEL_WIDTH * fontScale }}>{props.label}</Text>
+          <View style={{ width: INPUT_WIDTH * fontScale, maxWidth: '100%' }}>
+            <Input
+              inputMode="decimal"
+              selectTextOnFocus
+              value={value}
+              onChangeText={onChange}
+              style={{ textAlign: 'right', fontFamily: FONTS.semibold }}
+              {...props}
+            />
+          </View>
+        </Row>
+        <FieldMessage hint={props.hint} error={props.error} />
+      </Stack>
       <Slider
         aria-label={t('slider', { label: props.label })}
         aria-valuemin={0}

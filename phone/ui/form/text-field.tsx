@@ -18,7 +18,12 @@ export function TextField({ value = '', onChange, ...props }: TextFieldProps): R
 /** Keypad and autofill props for each kind of text. No `maxLength`: it would cut a pasted value. */
 export const INPUT_PRESETS = {
   name: { autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false },
-  mobile: { inputMode: 'tel', autoComplete: 'tel', prefix: '+91' },
+  mobile: {
+    inputMode: 'tel',
+    autoComplete: 'tel-national',
+    textContentType: 'telephoneNumber',
+    prefix: '+91',
+  },
   email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
   pan: { autoComplete: 'off', autoCapitalize: 'characters', autoCorrect: false },
   pincode: { inputMode: 'numeric', autoComplete: 'postal-code' },

@@ -44,7 +44,7 @@ test('the PDF is in the requested language', async () => {
 test('the saved agreement is the one that is shown', async () => {
   const { html } = await borrower.call(offersApi.getAgreement, buildInput('hi'));
   const { bytes } = await borrower.call(offersApi.downloadAgreement, buildInput('hi'));
-  expect(html).toContain('पर्सनल लोन का समझौता');
+  expect(html).toContain('पर्सनल लोन एग्रीमेंट');
   expect(Buffer.from(bytes).toString()).toBe(html);
 });
 

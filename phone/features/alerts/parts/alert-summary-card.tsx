@@ -1,9 +1,8 @@
 import type { AlertSummary } from '@app/core/api/alerts.ts';
 import { router } from 'expo-router';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Card, Icon, Row, Stack, Text } from '../../../ui/index.ts';
+import { AlertCountCard } from './alert-count-card.tsx';
 
 /** For Home. Renders nothing while no alert needs an answer. */
 export function AlertSummaryCard({ summary }: { summary: AlertSummary }): ReactNode {
@@ -13,16 +12,10 @@ export function AlertSummaryCard({ summary }: { summary: AlertSummary }): ReactN
   const datedKey = cause === 'new-enquiry' ? 'enquiryOn' : 'accountOpenedOn';
 
   return (
-    <Card tone="warning" onPress={() => router.navigate('/alerts')}>
-      <Row>
-        <Icon icon={TriangleAlert} color="warning" />
-        <Stack gap="none" flex={1}>
-          <Text isBold>{t('openCount', { count: summary.openCount })}</Text>
-          <Caption>
-            {occurredOn === null ? t(`causes.${cause}.title`) : t(datedKey, { day: occurredOn })}
-          </Caption>
-        </Stack>
-      </Row>
-    </Card>
+    <AlertCountCard
+      openCount={summary.openCount}
+      detail={occurredOn === null ? t(`causes.${cause}.title`) : t(datedKey, { day: occurredOn })}
+      onPress={() => router.navigate('/alerts')}
+    />
   );
 }

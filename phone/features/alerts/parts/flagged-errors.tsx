@@ -8,6 +8,7 @@ import { DisputeBadge } from '../../disputes/parts/dispute-badge.tsx';
 import { useItemName } from '../../disputes/parts/item-details.tsx';
 import { openDispute } from '../../disputes/parts/navigation.ts';
 import { useAlertsQuery } from '../queries.ts';
+import { AlertCountCard } from './alert-count-card.tsx';
 
 /** Dismissing an alert silences it, but the error stays flagged until it is confirmed or gone. */
 function isUnresolved({ status, isCleared }: Alert): boolean {
@@ -47,11 +48,7 @@ function FlaggedErrorList({ list: { alerts, openCount } }: { list: AlertList }):
 
   return (
     <>
-      {hasOtherOpenAlert && (
-        <Card tone="warning" onPress={openAlerts}>
-          <Text isBold>{t('openCount', { count: openCount })}</Text>
-        </Card>
-      )}
+      {hasOtherOpenAlert && <AlertCountCard openCount={openCount} onPress={openAlerts} />}
       {errors.length > 0 && (
         <Section title={t('flagged.title')}>
           {errors.map((alert) => (

@@ -13,7 +13,7 @@ import {
   ValueRow,
   type TermName,
 } from '../../../ui/index.ts';
-import { FIGURE_ROWS } from './figure-rows.ts';
+import { COST_FIGURES, LOAN_FIGURES } from './figure-rows.ts';
 
 interface CounterOfferCardProps {
   offer: OfferFigures;
@@ -32,7 +32,13 @@ function ChangeRow({ offer, counterOffer, formatValue, ...rowProps }: ChangeRowP
   const before = formatValue(offer);
   const after = formatValue(counterOffer);
   if (before === after) return null;
-  return <ValueRow {...rowProps} value={t('tracker.counterOffer.change', { before, after })} />;
+  return (
+    <ValueRow
+      {...rowProps}
+      value={after}
+      note={t('tracker.counterOffer.previousValue', { before })}
+    />
+  );
 }
 
 export function CounterOfferCard(props: CounterOfferCardProps): ReactNode {
@@ -44,7 +50,7 @@ export function CounterOfferCard(props: CounterOfferCardProps): ReactNode {
     <Card>
       <Heading>{t('counterOffer.title')}</Heading>
       <Stack gap="xs">
-        {FIGURE_ROWS.map(({ name, format, term }) => (
+        {[...LOAN_FIGURES, ...COST_FIGURES].map(({ name, format, term }) => (
           <ChangeRow
             key={name}
             {...props}

@@ -7,11 +7,14 @@ interface FigureRow {
   term?: TermName;
 }
 
-export const FIGURE_ROWS: FigureRow[] = [
+export const LOAN_FIGURES: FigureRow[] = [
   { name: 'amount', format: formatRupees },
   { name: 'netDisbursed', format: formatRupees },
   { name: 'tenureMonths', format: String },
   { name: 'ratePa', format: formatPercent },
+];
+
+export const COST_FIGURES: FigureRow[] = [
   { name: 'emi', format: formatRupees, term: 'emi' },
   { name: 'apr', format: formatPercent, term: 'apr' },
   { name: 'totalCost', format: formatRupees, term: 'totalCost' },

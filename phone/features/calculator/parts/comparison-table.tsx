@@ -12,12 +12,12 @@ import {
   Row,
   SPACING,
   Stack,
+  Table,
   Text,
   useTheme,
 } from '../../../ui/index.ts';
 import { openWithScenario } from './route-params.ts';
 import type { SavedScenario } from '../use-saved-scenarios.ts';
-import { ScrollingTable } from './scrolling-table.tsx';
 
 interface ComparisonTableProps {
   savedScenarios: SavedScenario[];
@@ -49,7 +49,7 @@ export function ComparisonTable({ savedScenarios, onRemove }: ComparisonTablePro
   };
 
   return (
-    <ScrollingTable label={t('scenarios.title')}>
+    <Table label={t('scenarios.title')}>
       <Row role="row" gap="xs" align="stretch" style={styles.row}>
         {columns.map(({ id, name }, index) => {
           const isCheapest = lowestIndexes.totalCost?.includes(index);
@@ -110,7 +110,7 @@ export function ComparisonTable({ savedScenarios, onRemove }: ComparisonTablePro
           </Row>
         ))}
       </Row>
-    </ScrollingTable>
+    </Table>
   );
 }
 

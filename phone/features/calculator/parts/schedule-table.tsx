@@ -5,22 +5,29 @@ import { groupDigits } from '@app/core/money.ts';
 import { formatShortDay } from '@app/core/text/format.ts';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../../api/use-language.ts';
-import { Caption, Card, Row, SPACING, Text, useTheme } from '../../../ui/index.ts';
-import { ScrollingTable } from './scrolling-table.tsx';
+import { Caption, Card, Row, SPACING, Table, TableRow, Text, useTheme } from '../../../ui/index.ts';
 
 interface ScheduleTableProps {
   terms: LoanTerms;
   firstDueOn: Day;
 }
 
-const COLUMNS = ['instalmentNumber', 'dueOn', 'principal', 'interest', 'closing'] as const;
+const COLUMNS = [
+  { name: 'instalmentNumber', weight: 9, align: 'left' },
+  { name: 'dueOn', weight: 27, align: 'left' },
+  { name: 'principal', weight: 20, align: 'right' },
+  { name: 'interest', weight: 20, align: 'right' },
+  { name: 'closing', weight: 24, align: 'right' },
+] as const;
 
 function YearRow({ year }: { year: number }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Row role="row" style={[styles.yearRow, { borderBottomColor: colors.line }]}>
+    <Row
+      role="row"
+      style={{ paddingTop: SPACING.sm, borderBottomWidth: 1, borderBottomColor: colors.line }}
+    >
       <Text role="rowheader" isBold>
         {year}
       </Text>
@@ -31,33 +38,14 @@ function YearRow({ year }: { year: number }): ReactNode {
 function InstalmentRow({ row }: { row: DatedScheduleRow }): ReactNode {
   const { t } = useTranslation('calculator');
   const { language } = useLanguage();
-  const cells = {
-    instalmentNumber: row.instalmentNumber,
-    dueOn: formatShortDay(row.dueOn, language),
-    principal: groupDigits(row.principal),
-    interest: groupDigits(row.interest),
-    closing: groupDigits(row.closing),
-  };
-  return (
-    <Row
-      accessible
-      role="row"
-      aria-label={t('schedule.row', { ...row })}
-      gap="none"
-      style={styles.instalmentRow}
-    >
-      {COLUMNS.map((column) => (
-        <Caption
-          key={column}
-          role="cell"
-          color={column === 'instalmentNumber' ? 'muted' : 'text'}
-          style={styles[column]}
-        >
-          {cells[column]}
-        </Caption>
-      ))}
-    </Row>
-  );
+  const cells = [
+    String(row.instalmentNumber),
+    formatShortDay(row.dueOn, language),
+    groupDigits(row.principal),
+    groupDigits(row.interest),
+    groupDigits(row.closing),
+  ];
+  return <TableRow columns={COLUMNS} cells={cells} label={t('schedule.row', { ...row })} />;
 }
 
 /** A card with one row per instalment, grouped by year. */
@@ -66,14 +54,12 @@ export function ScheduleTable({ terms, firstDueOn }: ScheduleTableProps): ReactN
   return (
     <Card>
       <Text isBold>{t('schedule.eachInstalment', { instalment: computeExactEmi(terms) })}</Text>
-      <ScrollingTable label={t('schedule.title')}>
-        <Row role="row" gap="none">
-          {COLUMNS.map((column) => (
-            <Caption key={column} role="columnheader" style={styles[column]}>
-              {t(`schedule.columns.${column}`)}
-            </Caption>
-          ))}
-        </Row>
+      <Table label={t('schedule.title')}>
+        <TableRow
+          isHeader
+          columns={COLUMNS}
+          cells={COLUMNS.map(({ name }) => t(`schedule.columns.${name}`))}
+        />
         {buildDatedSchedule(terms, firstDueOn).map((row) => {
           const { year, month } = splitDay(row.dueOn);
           return (
@@ -83,18 +69,8 @@ export function ScheduleTable({ terms, firstDueOn }: ScheduleTableProps): ReactN
             </Fragment>
           );
         })}
-      </ScrollingTable>
+      </Table>
       <Caption>{t('schedule.rounding')}</Caption>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  yearRow: { paddingTop: SPACING.sm, borderBottomWidth: 1 },
-  instalmentRow: { paddingVertical: SPACING.xs },
-  instalmentNumber: { flex: 9 },
-  dueOn: { flex: 27 },
-  principal: { flex: 20, textAlign: 'right' },
-  interest: { flex: 20, textAlign: 'right' },
-  closing: { flex: 24, textAlign: 'right' },
-});

@@ -1,5 +1,4 @@
 import type { Dispute } from '@app/core/api/disputes.ts';
-import { RBI_OMBUDSMAN } from '@app/core/complaints.ts';
 import { findDefraudedLender } from '@app/core/credit/monitoring/dispute-reasons.ts';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Phone from 'lucide-react-native/icons/phone';
@@ -7,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Card, Heading, Stack } from '../../../ui/index.ts';
 import { ExternalLinkRow } from '../../complaints/parts/external-link-row.tsx';
+import { OmbudsmanLinks } from '../../complaints/parts/ombudsman-links.tsx';
 import { LetterButton } from './letter-button.tsx';
 
 export function FraudCard({ dispute: { id, reason, item } }: { dispute: Dispute }): ReactNode {
@@ -40,18 +40,7 @@ export function OmbudsmanCard({ dispute: { ombudsman } }: { dispute: Dispute }):
     <Card>
       <Heading>{t('ombudsman.title')}</Heading>
       <Caption>{t('ombudsman.description', { day })}</Caption>
-      <Stack gap="none">
-        <ExternalLinkRow
-          icon={ExternalLink}
-          label={t('ombudsman.website')}
-          url={`https://${RBI_OMBUDSMAN.host}`}
-        />
-        <ExternalLinkRow
-          icon={Phone}
-          label={t('ombudsman.helpline')}
-          url={`tel:${RBI_OMBUDSMAN.phone}`}
-        />
-      </Stack>
+      <OmbudsmanLinks />
     </Card>
   );
 }

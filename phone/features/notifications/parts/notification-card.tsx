@@ -52,7 +52,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
   const { title, body } = useNotificationText()(notification);
   const { subject, createdAt, isRead } = notification;
   return (
-    <Card onPress={onPress}>
+    <Card hasChevron={false} onPress={onPress}>
       <Row align="flex-start">
         <IconCircle icon={SUBJECT_ICONS[subject.kind]} tone={isRead ? 'neutral' : 'action'} />
         <Stack gap="xs" flex={1}>

@@ -13,7 +13,7 @@ export function ConditionsCard({ offer: { lender, terms } }: { offer: Offer }): 
   const { language } = useLanguage();
   const period = usePayoutPeriod(lender);
   return (
-    <Card gap="xs">
+    <Card gap="md">
       <ValueRow label={t('detail.payout')} value={t('detail.afterApproval', { period })} />
       <ValueRow
         term="coolingOff"

@@ -5,54 +5,37 @@ import {
   Card,
   Divider,
   ListCard,
-  Row,
   Section,
   SPACING,
   Stack,
+  Table,
+  TableRow,
   Text,
+  type TableColumn,
 } from '../../../ui/index.ts';
-import { ScrollingTable } from '../../calculator/parts/scrolling-table.tsx';
 
 const LETTER_TO_DIGIT_WIDTH = 0.8;
 
-interface TableRowProps {
-  cells: string[];
-  columnWeights: number[];
-  isHeader?: boolean;
-}
-
-function TableRow({ cells, columnWeights, isHeader = false }: TableRowProps): ReactNode {
-  return (
-    <Row role="row" gap="none" style={{ paddingVertical: SPACING.xs }}>
-      {cells.map((cell, index) => (
-        <Caption
-          key={index}
-          role={isHeader ? 'columnheader' : 'cell'}
-          color={isHeader ? 'muted' : 'text'}
-          align={index === 0 ? 'left' : 'right'}
-          style={{ flex: columnWeights[index] }}
-        >
-          {cell}
-        </Caption>
-      ))}
-    </Row>
-  );
-}
-
-function Table({ header, rows }: { header: string[]; rows: string[][] }): ReactNode {
+function TableCard({ header, rows }: { header: string[]; rows: string[][] }): ReactNode {
   // A column is as wide as its longest text needs.
-  const columnWeights = header.map((title, index) =>
-    Math.max(title.length * LETTER_TO_DIGIT_WIDTH, ...rows.map((row) => row[index]?.length ?? 0)),
-  );
+  const columns = header.map((title, index): TableColumn => ({
+    weight: Math.max(
+      title.length * LETTER_TO_DIGIT_WIDTH,
+      ...rows.map((row) => row[index]?.length ?? 0),
+    ),
+    align: index === 0 ? 'left' : 'right',
+  }));
+  const describeRow = (cells: string[]): string =>
+    cells.map((cell, index) => `${header[index]} ${cell}`).join(', ');
   return (
     <Card>
-      <ScrollingTable label={header.join(', ')}>
-        <TableRow isHeader cells={header} columnWeights={columnWeights} />
+      <Table label={header.join(', ')}>
+        <TableRow isHeader columns={columns} cells={header} />
         <Divider />
         {rows.map((cells, index) => (
-          <TableRow key={index} cells={cells} columnWeights={columnWeights} />
+          <TableRow key={index} columns={columns} cells={cells} label={describeRow(cells)} />
         ))}
-      </ScrollingTable>
+      </Table>
     </Card>
   );
 }
@@ -79,6 +62,6 @@ export function DocumentBlockView({ block }: { block: DocumentBlock }): ReactNod
         </ListCard>
       );
     case 'table':
-      return <Table {...block} />;
+      return <TableCard {...block} />;
   }
 }

@@ -17,7 +17,7 @@ import {
   Row,
   SPACING,
   Stack,
-  Term,
+  TermLabel,
 } from '../../../ui/index.ts';
 import { usePayoutPeriod } from './use-payout-period.ts';
 
@@ -42,11 +42,12 @@ function OfferHeader({ offer: { lender, terms, status } }: { offer: Offer }): Re
           <Heading level={3} style={{ flex: 1 }}>
             {lender.name}
           </Heading>
-          {lender.type === 'nbfc' ? (
-            <Term name="nbfc" variant="caption" />
-          ) : (
-            <Badge label={t('lenders:type.bank')} />
-          )}
+          <TermLabel
+            term={lender.type === 'nbfc' ? 'nbfc' : undefined}
+            label={t(`lenders:type.${lender.type}`)}
+            variant="caption"
+            color="muted"
+          />
         </Row>
         <Caption>{summaryParts.join(' · ')}</Caption>
       </Stack>

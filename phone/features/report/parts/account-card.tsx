@@ -16,8 +16,10 @@ export const AccountCard = memo(function AccountCard({
   return (
     <Card onPress={() => router.push(`/report/accounts/${account.id}`)}>
       <Stack gap="none">
-        <Row justify="space-between" gap="xs" canWrap>
-          <Text isBold>{account.lender}</Text>
+        <Row justify="space-between" align="flex-start" gap="xs" canWrap>
+          <Text isBold style={{ flex: 1, minWidth: '60%' }}>
+            {account.lender}
+          </Text>
           {account.balance !== null && <Text isBold>{formatRupees(account.balance)}</Text>}
         </Row>
         <Caption>{getAccountName(account)}</Caption>

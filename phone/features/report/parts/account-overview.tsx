@@ -1,3 +1,4 @@
+import { TARGET_CARD_USE } from '@app/core/credit/model/cards.ts';
 import { summarizeAccounts } from '@app/core/credit/report-summary.ts';
 import type { ReportAccount } from '@app/core/credit/report.ts';
 import { formatPercent, formatRupees } from '@app/core/money.ts';
@@ -65,7 +66,11 @@ export function AccountOverview({ account }: { account: ReportAccount }): ReactN
               term="utilisation"
               value={formatPercent(cardUsePercent)}
             />
-            <ProgressBar label={t('summary.cardUse')} fraction={cardUsePercent / 100} />
+            <ProgressBar
+              label={t('summary.cardUse')}
+              fraction={cardUsePercent / 100}
+              tone={cardUsePercent / 100 > TARGET_CARD_USE ? 'warning' : 'good'}
+            />
           </>
         )}
       </Card>

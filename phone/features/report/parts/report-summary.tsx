@@ -6,6 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Caption, Card, Divider, Figure, Row, ValueRow } from '../../../ui/index.ts';
 import { NoScoreWelcome } from './no-score-welcome.tsx';
+import { BAND_STYLES } from './score-gauge.tsx';
+
+function BandBadge({ score }: { score: number }): ReactNode {
+  const { t } = useTranslation('report');
+  const { name } = getScoreBand(score);
+  return <Badge tone={BAND_STYLES[name].tone} label={t(`score.bands.${name}`)} />;
+}
 
 export function ReportSummary({
   snapshot: { report, pulledOn },
@@ -22,7 +29,7 @@ export function ReportSummary({
       ) : (
         <Row justify="space-between">
           <Figure label={t('summary.score')} term="cibil" value={String(score)} variant="figure" />
-          <Badge label={t(`score.bands.${getScoreBand(score).name}`)} />
+          <BandBadge score={score} />
         </Row>
       )}
       {accounts.length > 0 && (

@@ -20,7 +20,7 @@ const MARKER_RADIUS = 11;
 /** In score points, on each side of a band. */
 const BAND_GAP = 1.5;
 
-const BAND_STYLES: Record<ScoreBandName, { tone: Tone; opacity: number }> = {
+export const BAND_STYLES: Record<ScoreBandName, { tone: Tone; opacity: number }> = {
   poor: { tone: 'bad', opacity: 1 },
   fair: { tone: 'warning', opacity: 1 },
   good: { tone: 'good', opacity: 0.55 },

@@ -11,9 +11,11 @@ export function ProfileCard(): ReactNode {
   return (
     <Card onPress={() => router.push('/profile')}>
       <Row>
-        <IconCircle icon={UserRound} size={48} />
+        <IconCircle icon={UserRound} />
         <Stack gap="none" flex={1}>
-          <Text variant="heading">{fullName ?? t('profile:editTitle')}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.5}>
+            {fullName ?? t('profile:editTitle')}
+          </Text>
           <Caption>{t('editProfile')}</Caption>
         </Stack>
       </Row>
