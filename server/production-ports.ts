@@ -9,6 +9,9 @@ import { createSmtpMailer } from './adapters/smtp-mailer.ts';
 import type { Ports } from './ports.ts';
 import type { ProductionSettings } from './production-settings.ts';
 
+/** A write for each line would cost more than formatting it. pino also flushes on exit. */
+const LOG_BUFFERING = { sync: false, minLength: 8192, periodicFlush: 200 };
+
 export async function createProductionPorts(settings: ProductionSettings): Promise<Ports> {
   return {
     clock: { now: () => new Date() },
@@ -20,6 +23,6 @@ export async function createProductionPorts(settings: ProductionSettings): Promi
     bureauClient: createCibilClient(settings),
     lenderGateway: createLenderGateway(),
     identityProvider: createOidcIdentityProvider(settings),
-    logDestination: destination({ sync: false }),
+    logDestination: destination(LOG_BUFFERING),
   };
 }

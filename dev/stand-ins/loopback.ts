@@ -11,7 +11,10 @@ export function serveOnLoopback(
   return startListener(handleRequest, { host: LOOPBACK_HOST, port, drainTimeoutMs: 0 });
 }
 
-/** Below the ephemeral range, where no outgoing connection can take the port before it is used. */
+/**
+ * Below the ephemeral range, where no outgoing connection can take the port before it is used, and
+ * above 10080, the last port that `fetch` refuses.
+ */
 export function findFreePort(): Promise<number> {
-  return getPort({ host: LOOPBACK_HOST, port: portNumbers(randomInt(10_000, 32_000), 32_767) });
+  return getPort({ host: LOOPBACK_HOST, port: portNumbers(randomInt(11_000, 32_000), 32_767) });
 }

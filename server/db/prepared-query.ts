@@ -1,6 +1,5 @@
 // Building a large query costs kysely more than running it, and planning it costs PostgreSQL more
 // still. A prepared query is built once for each process and planned once for each connection.
-import { ApiError } from '@app/core/api/errors.ts';
 import type { Day } from '@app/core/calendar.ts';
 import {
   PostgresQueryCompiler,
@@ -17,7 +16,7 @@ import { registerNamedStatement } from './named-statements.ts';
 export type Operand<Value> = Value | Expression<Value>;
 
 /** Has no clock, settings or keys, so that nothing which can change is compiled into the SQL. */
-interface BuildContext {
+export interface BuildContext {
   db: Database;
   today: Expression<Day>;
 }
@@ -26,8 +25,6 @@ interface BuildContext {
 export type QueryContext = Context | BuildContext;
 
 export type Placeholders<Params> = { [Name in keyof Params]: Expression<Params[Name]> };
-export type BorrowerPlaceholders = Placeholders<{ userId: string }>;
-export type RecordPlaceholders = Placeholders<{ id: string; userId: string }>;
 
 export type PreparedQuery<Params, Row> = (
   context: Context,
@@ -91,10 +88,4 @@ export function prepareQuery<Params extends object, Row>(
     const { rows } = await context.db.executeQuery<Row>({ ...compiledQuery, parameters });
     return rows;
   };
-}
-
-/** Returns the row of a query that yields at most one. No row means no such record. */
-export function requireRow<Row>([row]: Row[]): Row {
-  if (row === undefined) throw new ApiError('not-found');
-  return row;
 }

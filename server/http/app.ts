@@ -5,6 +5,7 @@ import type { Context } from '../context.ts';
 import { createValidationError, sendError } from './errors.ts';
 import { serveHealthChecks } from './health.ts';
 import { identifyClient } from './identify-client.ts';
+import { JsonText } from './json-text.ts';
 import { limitBodySize, selectRateLimit } from './limits.ts';
 import { observeRequests } from './observe-requests.ts';
 import { describeEndpoint, serveOpenApiDocument } from './openapi.ts';
@@ -48,6 +49,11 @@ function sendFile(
   });
 }
 
+function sendJson(http: HttpContext, result: unknown): Response {
+  const text = result instanceof JsonText ? result.text : JSON.stringify(result);
+  return http.body(text, 200, { 'Content-Type': 'application/json' });
+}
+
 function mountRoute(
   app: App,
   context: Context,
@@ -71,7 +77,7 @@ function mountRoute(
     });
     return endpoint.response === fileDownloadSchema
       ? sendFile(http, result as FileDownload | FileStream)
-      : http.json(result);
+      : sendJson(http, result);
   });
 }
 

@@ -8,6 +8,7 @@ import type {
 import type { HttpBindings } from '@hono/node-server';
 import type { Context as HonoContext, MiddlewareHandler } from 'hono';
 import type { Context } from '../context.ts';
+import type { JsonText } from './json-text.ts';
 
 export interface BorrowerCaller {
   userId: string;
@@ -50,7 +51,8 @@ export interface FileStream extends Omit<FileDownload, 'bytes'> {
   bytes: ReadableStream<Uint8Array>;
 }
 
-type RouteResponse<Response> = Response | (Response extends FileDownload ? FileStream : never);
+type RouteResponse<Response> =
+  Response | JsonText<Response> | (Response extends FileDownload ? FileStream : never);
 
 export interface Route {
   endpoint: Endpoint;

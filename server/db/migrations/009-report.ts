@@ -34,6 +34,7 @@ export const reportMigration = `
     report json not null,
     "absentItems" json not null,
     "identityEncrypted" bytea not null,
+    "comparisonEncrypted" bytea,
     unique ("userId", month)
   );
 `;

@@ -48,5 +48,7 @@ export interface ReportTables {
     absentItems: Json<ReportItems>;
     /** ReportIdentity as JSON. */
     identityEncrypted: Buffer;
+    /** ReportComparison with the previous snapshot, as JSON. Null for the baseline. */
+    comparisonEncrypted: Buffer | null;
   };
 }

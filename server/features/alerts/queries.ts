@@ -12,13 +12,8 @@ import { orderTips } from '@app/core/credit/monitoring/tips.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
-import {
-  prepareQuery,
-  requireRow,
-  type BorrowerPlaceholders,
-  type Operand,
-  type QueryContext,
-} from '../../db/prepared-query.ts';
+import { prepareRead, requireRow, type BorrowerPlaceholders } from '../../db/batched-read.ts';
+import type { Operand, QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import { selectSnapshots } from '../report/service.ts';
 
@@ -102,7 +97,7 @@ export function selectAlertSummary(
   });
 }
 
-const queryAlerts = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
+const queryAlerts = prepareRead((context, { userId }: BorrowerPlaceholders) => {
   const alertsQuery = selectAlertRows(context, userId)
     .orderBy(NEEDS_ANSWER, 'desc')
     .orderBy('createdAt', 'desc')
@@ -128,7 +123,7 @@ export async function getAlert(context: Context, userId: string, alertId: string
   return toAlert(context, row);
 }
 
-const queryItemStates = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) => {
+const queryItemStates = prepareRead(({ db }, { userId }: BorrowerPlaceholders) => {
   const ownItemsQuery = db
     .selectFrom('own_report_items')
     .select('itemId')

@@ -2,7 +2,7 @@ import type { AlertCause, AlertStatus } from '@app/core/credit/monitoring/findin
 import type { KnownItems } from '@app/core/credit/monitoring/known-items.ts';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
-import { prepareQuery, requireRow, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
+import { prepareRead, requireRow, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import { ITEM_BASE64, type EncryptedItem } from './queries.ts';
 
 const KNOWN_ITEMS_COLUMN = 'known_report_items.itemsEncrypted';
@@ -24,7 +24,7 @@ interface MonitoringState {
   hasDisputes: boolean;
 }
 
-const queryMonitoringState = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) => {
+const queryMonitoringState = prepareRead(({ db }, { userId }: BorrowerPlaceholders) => {
   const alertsQuery = db
     .selectFrom('alerts')
     .select(['id', 'cause', 'itemId', 'occurrence', 'status', 'isCleared', ITEM_BASE64])

@@ -18,13 +18,8 @@ import { selectDisplayedAprs } from '@app/core/offers/pricing.ts';
 import type { RawBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
-import {
-  prepareQuery,
-  requireRow,
-  type Operand,
-  type QueryContext,
-  type RecordPlaceholders,
-} from '../../db/prepared-query.ts';
+import { prepareRead, requireRow, type RecordPlaceholders } from '../../db/batched-read.ts';
+import type { Operand, QueryContext } from '../../db/prepared-query.ts';
 import { DELIVERY_COLUMNS } from './outbox.ts';
 import type { BorrowerApplicationKey } from './store.ts';
 import { selectSummaries } from './summaries.ts';
@@ -48,7 +43,7 @@ function selectDelivery(
   );
 }
 
-const queryApplication = prepareQuery((context, { id, userId }: RecordPlaceholders) => {
+const queryApplication = prepareRead((context, { id, userId }: RecordPlaceholders) => {
   const historyQuery = context.db
     .selectFrom('application_history')
     .select(['status', 'recordedAt'])
@@ -109,7 +104,7 @@ export async function getApplication(
   };
 }
 
-const queryPreview = prepareQuery(({ db }, { id: offerId, userId }: RecordPlaceholders) => {
+const queryPreview = prepareRead(({ db }, { id: offerId, userId }: RecordPlaceholders) => {
   const documentsQuery = db
     .selectFrom('documents')
     .select('kind')

@@ -8,7 +8,7 @@ import { ApiError } from '@app/core/api/errors.ts';
 import { isThreadOpen } from '@app/core/applications/sharing.ts';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getNow, type Context } from '../../context.ts';
-import { prepareQuery, requireRow, type RecordPlaceholders } from '../../db/prepared-query.ts';
+import { prepareRead, requireRow, type RecordPlaceholders } from '../../db/batched-read.ts';
 import { hasConsent, requireConsent, selectHasConsent } from '../consents/service.ts';
 import { DELIVERY_COLUMNS, enqueueDelivery } from './outbox.ts';
 import type { EventResult } from './status-events.ts';
@@ -33,7 +33,7 @@ async function isAtMessageLimit(
   return messageCount >= MAX_MESSAGE_COUNT;
 }
 
-const queryThread = prepareQuery((context, { id, userId }: RecordPlaceholders) => {
+const queryThread = prepareRead((context, { id, userId }: RecordPlaceholders) => {
   const messagesQuery = context.db
     .selectFrom('application_messages as message')
     .select((eb) => [

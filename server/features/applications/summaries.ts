@@ -3,12 +3,8 @@ import { ACTIVE_STATUSES } from '@app/core/applications/status.ts';
 import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
-import {
-  prepareQuery,
-  type Operand,
-  type Placeholders,
-  type QueryContext,
-} from '../../db/prepared-query.ts';
+import { prepareRead } from '../../db/batched-read.ts';
+import type { Operand, Placeholders, QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 
 /** The borrower's applications, newest first. */
@@ -43,7 +39,7 @@ export function selectSummaries(
     .orderBy('submittedAt', 'desc');
 }
 
-const queryApplicationPage = prepareQuery(
+const queryApplicationPage = prepareRead(
   (context, { userId, offset }: Placeholders<{ userId: string; offset: number }>) =>
     selectSummaries(context, userId)
       .offset(offset)

@@ -9,7 +9,7 @@ import { ApiError } from '@app/core/api/errors.ts';
 import { checkClaim, findClaimedAccount } from '@app/core/credit/monitoring/claims.ts';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { getNow, getToday, type Context } from '../../context.ts';
-import { prepareQuery, requireRow, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
+import { prepareRead, requireRow, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import { selectHasConsent } from '../consents/service.ts';
 import { sendNotification } from '../notifications/service.ts';
 import type { Snapshot } from '../report/service.ts';
@@ -26,7 +26,7 @@ const CLAIM_COLUMNS = [
   'reportedStatus',
 ] as const;
 
-const queryClaims = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
+const queryClaims = prepareRead((context, { userId }: BorrowerPlaceholders) => {
   const { db } = context;
   const claimsQuery = db
     .selectFrom('closed_loan_claims as claims')

@@ -3,12 +3,12 @@ import { getComplaintProgress, type ComplaintProgress } from '@app/core/complain
 import type { SelectQueryBuilder } from 'kysely';
 import { getToday, type Context } from '../../context.ts';
 import {
-  prepareQuery,
+  prepareRead,
   requireRow,
   type BorrowerPlaceholders,
-  type QueryContext,
   type RecordPlaceholders,
-} from '../../db/prepared-query.ts';
+} from '../../db/batched-read.ts';
+import type { QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 
 type ComplaintRow = Omit<Complaint, keyof ComplaintProgress>;
@@ -35,7 +35,7 @@ function addProgress<Row extends ComplaintRow>(
   return { ...row, ...getComplaintProgress(row, getToday(context)) };
 }
 
-const queryComplaint = prepareQuery((context, { id, userId }: RecordPlaceholders) =>
+const queryComplaint = prepareRead((context, { id, userId }: RecordPlaceholders) =>
   selectComplaints(context).where('id', '=', id).where('userId', '=', userId),
 );
 
@@ -48,7 +48,7 @@ export async function getComplaint(
   return addProgress(context, row);
 }
 
-const queryComplaints = prepareQuery((context, { userId }: BorrowerPlaceholders) =>
+const queryComplaints = prepareRead((context, { userId }: BorrowerPlaceholders) =>
   selectComplaints(context)
     .where('userId', '=', userId)
     .orderBy('referenceNumber', 'desc')

@@ -1,33 +1,54 @@
 import type { Disclosure } from '@app/core/api/consents.ts';
 import { DISCLOSURE_PAGE_SIZE } from '@app/core/api/privacy.ts';
 import { getNow, type Context } from '../../context.ts';
+import { prepareRead } from '../../db/batched-read.ts';
 import { prepareQuery, type Placeholders } from '../../db/prepared-query.ts';
+
+type DisclosureRow = Disclosure & { userId: string; idempotencyKey: string | null };
+
+const insertDisclosure = prepareQuery(({ db }, row: Placeholders<DisclosureRow>) =>
+  db
+    .insertInto('disclosures')
+    .values(row)
+    .onConflict((conflict) => conflict.column('idempotencyKey').doNothing()),
+);
 
 /** Call it before the data leaves. A retry with the same `idempotencyKey` adds no second row. */
 export async function recordDisclosure(
   context: Context,
   userId: string,
-  disclosure: Omit<Disclosure, 'recordedAt'> & { idempotencyKey?: string },
+  {
+    recipientKind,
+    recipientName,
+    fields,
+    idempotencyKey,
+  }: Omit<Disclosure, 'recordedAt'> & { idempotencyKey?: string },
 ): Promise<void> {
-  await context.db
-    .insertInto('disclosures')
-    .values({ ...disclosure, userId, recordedAt: getNow(context) })
-    .onConflict((conflict) => conflict.column('idempotencyKey').doNothing())
-    .execute();
+  await insertDisclosure(context, {
+    userId,
+    recipientKind,
+    recipientName,
+    fields,
+    idempotencyKey: idempotencyKey ?? null,
+    recordedAt: getNow(context),
+  });
 }
 
-const queryDisclosurePage = prepareQuery(({ db }, { userId, beforeId }: Placeholders<{ userId: string; beforeId: number }>) => db
-    .selectFrom('disclosures')
-    .select(['id', 'recipientKind', 'recipientName', 'fields', 'recordedAt'])
-    .where('userId', '=', userId)
-    .where('id', '<', beforeId)
-    .orderBy('id', 'desc')
-    .limit(DISCLOSURE_PAGE_SIZE));
+const queryDisclosurePage = prepareRead(
+  ({ db }, { userId, beforeId }: Placeholders<{ userId: string; beforeId: number }>) =>
+    db
+      .selectFrom('disclosures')
+      .select(['id', 'recipientKind', 'recipientName', 'fields', 'recordedAt'])
+      .where('userId', '=', userId)
+      .where('id', '<', beforeId)
+      .orderBy('id', 'desc')
+      .limit(DISCLOSURE_PAGE_SIZE),
+);
 
 export function listDisclosures(
   context: Context,
   userId: string,
   beforeId = Number.MAX_SAFE_INTEGER,
 ): Promise<(Disclosure & { id: number })[]> {
-return queryDisclosurePage(context, { userId, beforeId });
+  return queryDisclosurePage(context, { userId, beforeId });
 }

@@ -4,7 +4,8 @@ import { addDays } from '@app/core/calendar.ts';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getNow, getToday, runInTransaction, type Context } from '../../context.ts';
-import { prepareQuery, selectToday, type BorrowerPlaceholders, type Operand, type QueryContext } from '../../db/prepared-query.ts';
+import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
+import { selectToday, type Operand, type QueryContext } from '../../db/prepared-query.ts';
 import { saveDeadline } from './deadlines.ts';
 
 export { claimExpiredRetention, sendRenewalReminders } from './deadlines.ts';
@@ -97,7 +98,8 @@ export async function requireConsent(
     throw new ApiError(`${purpose}-consent-required`);
 }
 
-const queryLatestEvents = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) => db
+const queryLatestEvents = prepareRead(({ db }, { userId }: BorrowerPlaceholders) =>
+  db
     .selectFrom('consent_events')
     .distinctOn(['purpose', 'applicationId'])
     .select([
@@ -120,11 +122,12 @@ const queryLatestEvents = prepareQuery(({ db }, { userId }: BorrowerPlaceholders
     .where('userId', '=', userId)
     .orderBy('purpose')
     .orderBy('applicationId')
-    .orderBy('id', 'desc'));
+    .orderBy('id', 'desc'),
+);
 
 /** Returns the latest state of each consent that the borrower ever gave. */
 export async function listConsents(context: Context, userId: string): Promise<Consent[]> {
-const latestEvents = await queryLatestEvents(context, { userId });
+  const latestEvents = await queryLatestEvents(context, { userId });
   const today = getToday(context);
   return latestEvents.map(({ isGranted, ...consent }) => {
     if (!isGranted) return { ...consent, status: 'withdrawn' };

@@ -6,7 +6,8 @@ import {
 } from '@app/core/credit/monitoring/dispute-clock.ts';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
-import { prepareQuery, type Placeholders } from '../../db/prepared-query.ts';
+import { prepareRead } from '../../db/batched-read.ts';
+import type { Placeholders } from '../../db/prepared-query.ts';
 
 export function decryptDetails(
   { keyring }: Context,
@@ -16,8 +17,8 @@ export function decryptDetails(
   return JSON.parse(json.toString()) as DisputeDetails;
 }
 
-const queryDisputes = prepareQuery(
-  ({ db }, { userId, disputeId }: Placeholders<{ userId: string; disputeId: string | null }>) =>
+const queryDisputes = prepareRead(
+  ({ db }, { userId, id }: Placeholders<{ userId: string; id: string | null }>) =>
     db
       .selectFrom('disputes')
       .select((eb) => [
@@ -45,7 +46,7 @@ const queryDisputes = prepareQuery(
         ).as('proofs'),
       ])
       .where('userId', '=', userId)
-      .where((eb) => eb('id', '=', disputeId).or(disputeId, 'is', null))
+      .where((eb) => eb('id', '=', id).or(id, 'is', null))
       .orderBy((eb) => eb('closedOn', 'is not', null))
       .orderBy('raisedAt', 'desc')
       .limit(
@@ -63,7 +64,7 @@ export async function listDisputes(
   userId: string,
   disputeId: string | null = null,
 ): Promise<Dispute[]> {
-  const rows = await queryDisputes(context, { userId, disputeId });
+  const rows = await queryDisputes(context, { userId, id: disputeId });
 
   const today = getToday(context);
   return rows.map((row) => {

@@ -1,7 +1,7 @@
 import type { BorrowerDocument, DocumentKind } from '@app/core/api/documents.ts';
 import { ApiError } from '@app/core/api/errors.ts';
 import { getNow, runInTransaction, type Context } from '../../context.ts';
-import { prepareQuery, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
+import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import { sendNotification } from '../notifications/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { retainFile, storeFile } from './files.ts';
@@ -20,7 +20,7 @@ export type DocumentReview = { expectedVersion: number } & (
   { status: 'verified' } | { status: 'rejected'; reason: string }
 );
 
-const queryDocuments = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) =>
+const queryDocuments = prepareRead(({ db }, { userId }: BorrowerPlaceholders) =>
   db
     .selectFrom('documents')
     .innerJoin('files', 'files.id', 'documents.fileId')

@@ -2,7 +2,7 @@ import type { Home } from '@app/core/api/home.ts';
 import { findEligibilityGaps } from '@app/core/eligibility.ts';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
-import { prepareQuery, requireRow, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
+import { prepareRead, requireRow, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import { selectAlertSummary } from '../alerts/service.ts';
 import { selectActiveApplications } from '../applications/service.ts';
 import { selectUnreadCount } from '../notifications/service.ts';
@@ -10,7 +10,7 @@ import { selectPlanSummary } from '../plan/service.ts';
 import { selectScoreSummary, toScoreSummary } from '../report/service.ts';
 import { ACCOUNT_COLUMNS } from '../sign-in/service.ts';
 
-const queryHome = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
+const queryHome = prepareRead((context, { userId }: BorrowerPlaceholders) => {
   const profileQuery = context.db
     .selectFrom('profiles')
     .select(['birthDate', 'monthlyIncome', 'isResident', 'hasBankAccount'])

@@ -4,7 +4,8 @@ import type { LenderPolicy } from '@app/core/offers/matching.ts';
 import type { Expression, RawBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
-import { prepareQuery, type QueryContext } from '../../db/prepared-query.ts';
+import { prepareRead } from '../../db/batched-read.ts';
+import type { QueryContext } from '../../db/prepared-query.ts';
 import { DETAIL_COLUMNS } from './rows.ts';
 
 export interface NamedPolicy extends LenderPolicy {
@@ -20,7 +21,7 @@ export function getPlatformOfficer({ settings }: Context): GrievanceOfficer {
   };
 }
 
-const queryPartners = prepareQuery(({ db }) =>
+const queryPartners = prepareRead<object, Partner>(({ db }) =>
   db
     .selectFrom('lenders')
     .select(['id', 'isActive', ...DETAIL_COLUMNS])

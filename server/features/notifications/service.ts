@@ -3,9 +3,9 @@ import type { NotificationTemplate } from '@app/core/text/resources.ts';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { getNow, runInTransaction, type Context } from '../../context.ts';
+import { prepareRead, requireRow } from '../../db/batched-read.ts';
 import {
   prepareQuery,
-  requireRow,
   type Operand,
   type Placeholders,
   type QueryContext,
@@ -19,6 +19,19 @@ interface NewNotification
   template: NotificationTemplate;
 }
 
+type NotificationRow = Record<'userId' | 'params' | 'subject' | 'createdAt', string> &
+  Pick<NewNotification, 'template'>;
+
+const insertNotification = prepareQuery(({ db }, row: Placeholders<NotificationRow>) =>
+  db
+    .insertInto('notifications')
+    .values(row)
+    .returning((eb) => [
+      'id',
+      eb.selectFrom('users').select('email').where('users.id', '=', row.userId).as('email'),
+    ]),
+);
+
 /** Writes the in-app notification, and queues its e-mail, in the caller's transaction. */
 export function sendNotification(
   context: Context,
@@ -26,20 +39,15 @@ export function sendNotification(
   { template, params = {}, subject }: NewNotification,
 ): Promise<void> {
   return runInTransaction(context, async (context) => {
-    const { id, email } = await context.db
-      .insertInto('notifications')
-      .values({
+    const { id, email } = requireRow(
+      await insertNotification(context, {
         userId,
         template,
         params: JSON.stringify(params),
         subject: JSON.stringify(subject),
         createdAt: getNow(context),
-      })
-      .returning((eb) => [
-        'id',
-        eb.selectFrom('users').select('email').where('users.id', '=', userId).as('email'),
-      ])
-      .executeTakeFirstOrThrow();
+      }),
+    );
     if (email !== null)
       await enqueueJob(
         context,
@@ -62,7 +70,7 @@ export function selectUnreadCount(
   return sql<number>`${countQuery}`;
 }
 
-const queryNotificationPage = prepareQuery(
+const queryNotificationPage = prepareRead(
   (context, { userId, beforeId }: Placeholders<{ userId: string; beforeId: number }>) => {
     const pageQuery = context.db
       .selectFrom('notifications')

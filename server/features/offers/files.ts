@@ -3,7 +3,7 @@ import { buildKfs } from '@app/core/offers/kfs.ts';
 import { selectTranslation } from '@app/core/offers/terms.ts';
 import type { Language } from '@app/core/text/define-text.ts';
 import type { Context } from '../../context.ts';
-import { prepareQuery, requireRow, type RecordPlaceholders } from '../../db/prepared-query.ts';
+import { prepareRead, requireRow, type RecordPlaceholders } from '../../db/batched-read.ts';
 import { renderPdf } from '../../pdf/render-pdf.ts';
 import { getTranslator } from '../../translator.ts';
 import { buildAgreementDocument } from './agreement-html.ts';
@@ -28,7 +28,7 @@ export async function renderKfsFile(
   };
 }
 
-const queryAgreement = prepareQuery(({ db }, { id, userId }: RecordPlaceholders) =>
+const queryAgreement = prepareRead(({ db }, { id, userId }: RecordPlaceholders) =>
   db.selectFrom('offers').select('agreementHtml').where('id', '=', id).where('userId', '=', userId),
 );
 

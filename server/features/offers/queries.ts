@@ -7,13 +7,12 @@ import type { SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
 import {
-  prepareQuery,
+  prepareRead,
   requireRow,
   type BorrowerPlaceholders,
-  type Operand,
-  type QueryContext,
   type RecordPlaceholders,
-} from '../../db/prepared-query.ts';
+} from '../../db/batched-read.ts';
+import type { Operand, QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import { selectGateFacts } from './gates.ts';
 
@@ -47,7 +46,7 @@ function toOffer(row: OfferRow, today: Day): Offer {
   };
 }
 
-const queryOffer = prepareQuery((context, { id, userId }: RecordPlaceholders) =>
+const queryOffer = prepareRead((context, { id, userId }: RecordPlaceholders) =>
   selectOffers(context, userId).where('offers.id', '=', id),
 );
 
@@ -56,7 +55,7 @@ export async function getOffer(context: Context, userId: string, offerId: string
   return toOffer(row, getToday(context));
 }
 
-const queryOverview = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
+const queryOverview = prepareRead((context, { userId }: BorrowerPlaceholders) => {
   const searchQuery = context.db
     .selectFrom('offer_searches as search')
     .innerJoin('profiles', 'profiles.userId', 'search.userId')

@@ -4,12 +4,8 @@ import { findEligibilityGaps } from '@app/core/eligibility.ts';
 import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
-import {
-  prepareQuery,
-  type BorrowerPlaceholders,
-  type Operand,
-  type QueryContext,
-} from '../../db/prepared-query.ts';
+import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
+import type { Operand, QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import { selectActivePolicies } from '../lenders/service.ts';
 import { selectScoreHistory, selectSnapshots } from '../report/service.ts';
@@ -33,7 +29,7 @@ export function selectPlanSummary(
   return jsonObjectFrom(selectCurrentPlan(context, userId).select(['outlook', 'nextStep']));
 }
 
-const queryPlan = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
+const queryPlan = prepareRead((context, { userId }: BorrowerPlaceholders) => {
   const latestSearch = context.db
     .selectFrom('offer_searches')
     .select(['amount', 'tenureMonths'])

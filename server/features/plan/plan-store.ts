@@ -9,9 +9,12 @@ import {
   verifySteps,
 } from '@app/core/credit/plan/progress.ts';
 import type { PlanStep, StepStatus } from '@app/core/credit/plan/step.ts';
+import type { Insertable } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { runInTransaction, type Context } from '../../context.ts';
-import { prepareQuery, requireRow, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
+import { prepareRead, requireRow, type BorrowerPlaceholders } from '../../db/batched-read.ts';
+import { prepareQuery, type Placeholders } from '../../db/prepared-query.ts';
+import type { Tables } from '../../db/tables/index.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { findLatestSnapshot, type Snapshot } from '../report/service.ts';
 import { selectCurrentPlan } from './plan-queries.ts';
@@ -26,7 +29,7 @@ interface PlanSources {
   storedPlan: StoredPlan | null;
 }
 
-const queryPlanSources = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) => {
+const queryPlanSources = prepareRead(({ db }, { userId }: BorrowerPlaceholders) => {
   const alertsQuery = db
     .selectFrom('alerts')
     .select(['itemId', 'cause', 'status'])
@@ -78,6 +81,14 @@ function toStepColumns(steps: PlanStep[]): { steps: string; nextStep: string } {
   return { steps: JSON.stringify(steps), nextStep: JSON.stringify(findNextStep(steps)) };
 }
 
+const upsertPlan = prepareQuery(
+  ({ db }, { userId, ...columns }: Placeholders<Insertable<Tables['plans']>>) =>
+    db
+      .insertInto('plans')
+      .values({ userId, ...columns })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns)),
+);
+
 async function savePlanForSnapshot(
   context: Context,
   userId: string,
@@ -88,17 +99,13 @@ async function savePlanForSnapshot(
   const steps = carryOverProgress(plan.steps, listPreviousSteps(storedPlan, snapshot));
   if (isDeepStrictEqual(storedPlan, { ...plan, steps, snapshotId: snapshot.id })) return;
 
-  const columns = {
+  await upsertPlan(context, {
+    userId,
     snapshotId: snapshot.id,
     outlook: plan.outlook,
     assessment: JSON.stringify(plan.assessment),
     ...toStepColumns(steps),
-  };
-  await context.db
-    .insertInto('plans')
-    .values({ userId, ...columns })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
-    .execute();
+  });
 }
 
 export async function deletePlan({ db }: Context, userId: string): Promise<void> {

@@ -5,7 +5,7 @@ import { isLegalMove } from '@app/core/applications/status.ts';
 import { addDays, type Day } from '@app/core/calendar.ts';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getNow, getToday, runInTransaction, type Context } from '../../context.ts';
-import { prepareQuery, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
+import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import type { BorrowerCaller } from '../../http/route.ts';
 import { withdrawAllApplications } from '../applications/service.ts';
 import { sendNotification } from '../notifications/service.ts';
@@ -23,7 +23,7 @@ function getPurgeDay(context: Context): Day {
   return addDays(getToday(context), context.settings.DELETION_DELAY_DAYS);
 }
 
-const queryDeletion = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) => {
+const queryDeletion = prepareRead(({ db }, { userId }: BorrowerPlaceholders) => {
   const requestQuery = db
     .selectFrom('deletion_requests')
     .select(['referenceNumber', 'requestedAt'])
@@ -51,9 +51,9 @@ const queryDeletion = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) =>
 });
 
 export async function getDeletion(context: Context, userId: string): Promise<Deletion> {
-const [row] = await queryDeletion(context, { userId });
-if (!row) throw new ApiError('unauthenticated');
-const { request, lenders, applications } = row;
+  const [row] = await queryDeletion(context, { userId });
+  if (!row) throw new ApiError('unauthenticated');
+  const { request, lenders, applications } = row;
 
   const purgeOn = row.purgeOn ?? getPurgeDay(context);
   const statuses = applications.map(({ status }) => status);

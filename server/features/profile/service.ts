@@ -4,7 +4,8 @@ import { computeAge } from '@app/core/calendar.ts';
 import { ADULT_AGE, findEligibilityGaps } from '@app/core/eligibility.ts';
 import { sql } from 'kysely';
 import { getNow, getToday, runInTransaction, type Context } from '../../context.ts';
-import { prepareQuery, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
+import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
+import { prepareQuery } from '../../db/prepared-query.ts';
 import { sendNotification } from '../notifications/service.ts';
 
 const PROFILE_COLUMNS = [
@@ -38,7 +39,7 @@ export async function lockBorrower(context: Context, userId: string): Promise<vo
   await lockUserRow(context, { userId });
 }
 
-const queryProfile = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) =>
+const queryProfile = prepareRead(({ db }, { userId }: BorrowerPlaceholders) =>
   db.selectFrom('profiles').select(PROFILE_COLUMNS).where('userId', '=', userId),
 );
 

@@ -2,6 +2,8 @@ import { ApiError } from '@app/core/api/errors.ts';
 import type { BureauDetails } from '@app/core/api/report.ts';
 import { addMonths } from '@app/core/calendar.ts';
 import type { Context } from '../../context.ts';
+import { prepareQuery, type Placeholders } from '../../db/prepared-query.ts';
+import type { Tables } from '../../db/tables/index.ts';
 import type { OrderStatus } from '../../db/tables/report.ts';
 import type { BureauChallenge } from '../../ports/bureau-client.ts';
 import { getValidOrder, MAX_ORDER_ATTEMPTS, type PullState } from './pull-state.ts';
@@ -36,11 +38,19 @@ export async function saveBureauDetails(
     .execute();
 }
 
+const insertOrder = prepareQuery(({ db }, row: Placeholders<Omit<Tables['bureau_orders'], 'id'>>) =>
+  db
+    .insertInto('bureau_orders')
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['userId', 'month']).doNothing())
+    .returning('id'),
+);
+
 /**
  * Records this month's order, or takes over the one in `state`. Returns null if another request
  * holds it or has changed it since `state` was read.
  */
-export async function leaseOrder({ db }: Context, state: PullState): Promise<OrderLease | null> {
+export async function leaseOrder(context: Context, state: PullState): Promise<OrderLease | null> {
   const { userId, month, order } = state;
   const validOrder = getValidOrder(state);
   const isNewAttempt = !validOrder || validOrder.status === 'challenge-failed';
@@ -58,8 +68,8 @@ export async function leaseOrder({ db }: Context, state: PullState): Promise<Ord
     challengeEncrypted: null,
     leaseExpiresAt: expiresAt,
   };
-  const query = order
-    ? db
+  const [leased] = order
+    ? await context.db
         .updateTable('bureau_orders')
         .set(row)
         .where((eb) =>
@@ -69,28 +79,36 @@ export async function leaseOrder({ db }: Context, state: PullState): Promise<Ord
           eb('leaseExpiresAt', 'is', null).or('leaseExpiresAt', '<=', new Date().toISOString()),
         )
         .returning('id')
-    : db
-        .insertInto('bureau_orders')
-        .values({ userId, month, ...row })
-        .onConflict((conflict) => conflict.columns(['userId', 'month']).doNothing())
-        .returning('id');
-  const leased = await query.executeTakeFirst();
+        .execute()
+    : await insertOrder(context, { userId, month, ...row });
   return leased ? { orderId: leased.id, expiresAt, attemptCount, status, isNewAttempt } : null;
 }
 
+interface OrderRelease extends Pick<OrderLease, 'orderId' | 'expiresAt' | 'status'> {
+  challengeEncrypted: Buffer | null;
+}
+
+const updateLeasedOrder = prepareQuery(
+  ({ db }, { orderId, expiresAt, ...changes }: Placeholders<OrderRelease>) =>
+    db
+      .updateTable('bureau_orders')
+      .set({ ...changes, leaseExpiresAt: null })
+      .where('id', '=', orderId)
+      .where('leaseExpiresAt', '=', expiresAt),
+);
+
 export async function releaseOrder(
-  { db, keyring }: Context,
+  context: Context,
   { orderId, expiresAt }: OrderLease,
   status: OrderStatus,
   challenge?: BureauChallenge,
 ): Promise<void> {
-  const challengeEncrypted =
-    challenge &&
-    keyring.encrypt('bureau_orders.challengeEncrypted', orderId, JSON.stringify(challenge));
-  await db
-    .updateTable('bureau_orders')
-    .set({ status, challengeEncrypted, leaseExpiresAt: null })
-    .where('id', '=', orderId)
-    .where('leaseExpiresAt', '=', expiresAt)
-    .execute();
+  const challengeEncrypted = challenge
+    ? context.keyring.encrypt(
+        'bureau_orders.challengeEncrypted',
+        orderId,
+        JSON.stringify(challenge),
+      )
+    : null;
+  await updateLeasedOrder(context, { orderId, expiresAt, status, challengeEncrypted });
 }

@@ -5,7 +5,7 @@ import { getNextRefreshDay } from '@app/core/credit/refresh-date.ts';
 import { sql, type Selectable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
-import { prepareQuery, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
+import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import type { BureauChallenge, BureauCustomer } from '../../ports/bureau-client.ts';
 import { selectHasConsent } from '../consents/service.ts';
@@ -44,7 +44,7 @@ export interface PullState {
   } | null;
 }
 
-const queryPullState = prepareQuery((context, { userId }: BorrowerPlaceholders) => {
+const queryPullState = prepareRead((context, { userId }: BorrowerPlaceholders) => {
   const { db } = context;
   const orderQuery = db
     .selectFrom('bureau_orders')

@@ -1,20 +1,17 @@
 import { reportApi } from '@app/core/api/report.ts';
-import { getNextRefreshDay } from '@app/core/credit/refresh-date.ts';
+import { serializeFields } from '../../http/json-text.ts';
 import { implementEndpoint, type Route } from '../../http/route.ts';
 import { requirePullState, toScoreCheck } from './pull-state.ts';
+import { serializeLatestComparison, serializeLatestSnapshot } from './report-replies.ts';
 import { confirmNoRecord, respondToChallenge, startScoreCheck } from './score-check-workflow.ts';
-import { compareLatestSnapshots, findLatestSnapshotWithIdentity } from './snapshot-queries.ts';
 
 export const reportRoutes: Route[] = [
-  implementEndpoint(reportApi.getReport, async (context, { userId }) => {
-    const snapshot = await findLatestSnapshotWithIdentity(context, userId);
-    return {
-      snapshot: snapshot && { ...snapshot, nextRefreshOn: getNextRefreshDay(snapshot.pulledOn) },
-    };
-  }),
-  implementEndpoint(reportApi.getReportChanges, async (context, { userId }) => ({
-    comparison: await compareLatestSnapshots(context, userId),
-  })),
+  implementEndpoint(reportApi.getReport, async (context, { userId }) =>
+    serializeFields({ snapshot: await serializeLatestSnapshot(context, userId) }),
+  ),
+  implementEndpoint(reportApi.getReportChanges, async (context, { userId }) =>
+    serializeFields({ comparison: await serializeLatestComparison(context, userId) }),
+  ),
   implementEndpoint(reportApi.getScoreCheck, async (context, { userId }) =>
     toScoreCheck(await requirePullState(context, userId)),
   ),

@@ -1,30 +1,23 @@
 import { ApiError } from '@app/core/api/errors.ts';
-import type { ReportComparison, ReportSnapshot, ScoreHistoryEntry } from '@app/core/api/report.ts';
+import type { ReportSnapshot, ScoreHistoryEntry } from '@app/core/api/report.ts';
 import type { Month } from '@app/core/calendar.ts';
-import { listReportChanges } from '@app/core/credit/report-changes.ts';
 import type { ReportIdentity } from '@app/core/credit/report.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
-import {
-  prepareQuery,
-  selectToday,
-  type Operand,
-  type Placeholders,
-  type QueryContext,
-} from '../../db/prepared-query.ts';
+import { selectToday, type Operand, type QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 
 const SCORE_HISTORY_MONTHS = 36;
 
-export const SNAPSHOT_COLUMNS = [
+export const SNAPSHOT_FACT_COLUMNS = [
   'id',
   'pulledOn',
   'scoreChange',
   'hasBureauRecord',
   'isBaseline',
-  'report',
 ] as const;
+export const SNAPSHOT_COLUMNS = [...SNAPSHOT_FACT_COLUMNS, 'report'] as const;
 
 export type SnapshotWithIdentity = Omit<ReportSnapshot, 'nextRefreshOn'>;
 export type Snapshot = Omit<SnapshotWithIdentity, 'identity'>;
@@ -86,44 +79,15 @@ export async function requireLatestSnapshot(context: Context, userId: string): P
   return snapshot;
 }
 
-const querySnapshots = prepareQuery(
-  (context, { userId, maxCount }: Placeholders<{ userId: string; maxCount: number }>) =>
-    selectSnapshots(context, userId)
-      .select([...SNAPSHOT_COLUMNS, 'identityEncrypted'])
-      .limit(maxCount),
-);
-
-async function listSnapshotsWithIdentity(
-  context: Context,
-  userId: string,
-  maxCount: number,
-): Promise<SnapshotWithIdentity[]> {
-  const rows = await querySnapshots(context, { userId, maxCount });
-  return rows.map((row) => decryptIdentity(context, row));
-}
-
 export async function findLatestSnapshotWithIdentity(
   context: Context,
   userId: string,
 ): Promise<SnapshotWithIdentity | null> {
-  const [latest] = await listSnapshotsWithIdentity(context, userId, 1);
-  return latest ?? null;
-}
-
-/** Returns null until there are two snapshots. */
-export async function compareLatestSnapshots(
-  context: Context,
-  userId: string,
-): Promise<ReportComparison | null> {
-  const [current, previous] = await listSnapshotsWithIdentity(context, userId, 2);
-  if (!current || !previous) return null;
-  return {
-    previousPulledOn: previous.pulledOn,
-    pulledOn: current.pulledOn,
-    previousScore: previous.report.score,
-    score: current.report.score,
-    changes: listReportChanges(previous, current),
-  };
+  const row = await selectSnapshots(context, userId)
+    .select([...SNAPSHOT_COLUMNS, 'identityEncrypted'])
+    .limit(1)
+    .executeTakeFirst();
+  return row ? decryptIdentity(context, row) : null;
 }
 
 /** An SQL expression for the latest 36 pulls, oldest first. */

@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { toMonth } from '@app/core/calendar.ts';
+import type { ReportComparison } from '@app/core/api/report.ts';
+import { toMonth, type Day } from '@app/core/calendar.ts';
 import { getNextRefreshDay } from '@app/core/credit/refresh-date.ts';
+import { listReportChanges } from '@app/core/credit/report-changes.ts';
 import { assignReportIds } from '@app/core/credit/report-ids.ts';
 import type { BureauReport, ReportIdentity, ReportItems } from '@app/core/credit/report.ts';
+import type { Insertable } from 'kysely';
 import { getToday, runInTransaction, type Context } from '../../context.ts';
+import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
+import { prepareQuery, type Placeholders } from '../../db/prepared-query.ts';
+import type { Tables } from '../../db/tables/index.ts';
 import type { FullProfile } from '../profile/service.ts';
 import {
   decryptIdentity,
@@ -31,17 +37,45 @@ export interface SnapshotEvent {
   newItems: ReportItems;
 }
 
+type SnapshotRow = Required<Insertable<Tables['snapshots']>> & { refreshDueOn: Day | null };
+
+const queryPreviousSnapshot = prepareRead((context, { userId }: BorrowerPlaceholders) =>
+  selectSnapshots(context, userId)
+    .select([...SNAPSHOT_COLUMNS, 'identityEncrypted', 'absentItems'])
+    .limit(1),
+);
+
+const upsertSnapshot = prepareQuery(({ db }, { refreshDueOn, ...row }: Placeholders<SnapshotRow>) =>
+  db
+    .with('rescheduled', (db) =>
+      db.updateTable('bureau_customers').set({ refreshDueOn }).where('userId', '=', row.userId),
+    )
+    .insertInto('snapshots')
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['userId', 'month']).doUpdateSet(row)),
+);
+
+function compareSnapshots(
+  previous: SnapshotWithIdentity,
+  current: SnapshotWithIdentity,
+): ReportComparison {
+  return {
+    previousPulledOn: previous.pulledOn,
+    pulledOn: current.pulledOn,
+    previousScore: previous.report.score,
+    score: current.report.score,
+    changes: listReportChanges(previous, current),
+  };
+}
+
 /** The caller holds the borrower's lock. Replaces this month's snapshot of an earlier identity. */
 export async function insertSnapshot(
   context: Context,
   input: SnapshotInput,
 ): Promise<SnapshotEvent> {
-  const { db, keyring } = context;
+  const { keyring } = context;
   const { userId, profile, hasBureauRecord, identity } = input;
-  const previousRow = await selectSnapshots(context, userId)
-    .select([...SNAPSHOT_COLUMNS, 'identityEncrypted', 'absentItems'])
-    .limit(1)
-    .executeTakeFirst();
+  const [previousRow] = await queryPreviousSnapshot(context, { userId });
   const previous = previousRow ? decryptIdentity(context, previousRow) : null;
   const { report, newItems, absentItems } = assignReportIds(input.report, previous, randomUUID);
 
@@ -54,7 +88,8 @@ export async function insertSnapshot(
     scoreChange:
       report.score === null || previousScore === null ? null : report.score - previousScore,
   };
-  const row = {
+  const current = { ...facts, report, identity };
+  await upsertSnapshot(context, {
     ...facts,
     userId,
     month: toMonth(facts.pulledOn),
@@ -69,30 +104,20 @@ export async function insertSnapshot(
       facts.id,
       JSON.stringify(identity),
     ),
-  };
-  const columns = Object.keys(row) as (keyof typeof row)[];
-  await db
-    .with('rescheduled', (db) =>
-      db
-        .updateTable('bureau_customers')
-        .set({ refreshDueOn: hasBureauRecord ? getNextRefreshDay(facts.pulledOn) : null })
-        .where('userId', '=', userId),
-    )
-    .insertInto('snapshots')
-    .values(row)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'month'])
-        .doUpdateSet((eb) =>
-          Object.fromEntries(columns.map((column) => [column, eb.ref(`excluded.${column}`)])),
-        ),
-    )
-    .execute();
+    comparisonEncrypted:
+      previous &&
+      keyring.encrypt(
+        'snapshots.comparisonEncrypted',
+        facts.id,
+        JSON.stringify(compareSnapshots(previous, current)),
+      ),
+    refreshDueOn: hasBureauRecord ? getNextRefreshDay(facts.pulledOn) : null,
+  });
 
   return {
     userId,
     profile: { fullName: profile.fullName, birthDate: profile.birthDate },
-    current: { ...facts, report, identity },
+    current,
     previous,
     newItems: previous ? newItems : { accounts: [], enquiries: [] },
   };

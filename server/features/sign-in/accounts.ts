@@ -1,7 +1,8 @@
 import { ApiError } from '@app/core/api/errors.ts';
 import type { Account, Preferences } from '@app/core/api/sign-in.ts';
 import type { Context } from '../../context.ts';
-import { prepareQuery, type Placeholders } from '../../db/prepared-query.ts';
+import { prepareRead } from '../../db/batched-read.ts';
+import type { Placeholders } from '../../db/prepared-query.ts';
 import type { BorrowerCaller } from '../../http/route.ts';
 
 export const ACCOUNT_COLUMNS = [
@@ -21,7 +22,7 @@ export function getRestriction(
   return session.purgeOn === null ? null : 'deletion-pending';
 }
 
-const queryAccount = prepareQuery(({ db }, { sessionId }: Placeholders<{ sessionId: string }>) =>
+const queryAccount = prepareRead(({ db }, { id: sessionId }: Placeholders<{ id: string }>) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -35,7 +36,7 @@ export async function getAccount(
   context: Context,
   { sessionId }: Pick<BorrowerCaller, 'sessionId'>,
 ): Promise<Account> {
-  const [row] = await queryAccount(context, { sessionId });
+  const [row] = await queryAccount(context, { id: sessionId });
   if (!row) throw new ApiError('unauthenticated');
   const { needsPanCheck, ...account } = row;
   const restriction = getRestriction({ needsPanCheck, purgeOn: account.purgeOn });

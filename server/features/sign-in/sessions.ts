@@ -2,7 +2,7 @@ import { ApiError } from '@app/core/api/errors.ts';
 import type { Device, Tokens } from '@app/core/api/sign-in.ts';
 import { DAY_MS } from '@app/core/calendar.ts';
 import type { Context } from '../../context.ts';
-import { prepareQuery, type BorrowerPlaceholders } from '../../db/prepared-query.ts';
+import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import type { BorrowerCaller } from '../../http/route.ts';
 import { issueTokens, verifyRefreshToken, type SessionGeneration } from './tokens.ts';
 
@@ -84,7 +84,7 @@ export async function markGenerationReceived(
     .execute();
 }
 
-const queryDevices = prepareQuery(({ db }, { userId }: BorrowerPlaceholders) =>
+const queryDevices = prepareRead(({ db }, { userId }: BorrowerPlaceholders) =>
   db
     .selectFrom('sessions')
     .select(['id', 'deviceName as name', 'createdAt as signedInAt', 'refreshedAt as lastActiveAt'])

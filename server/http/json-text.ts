@@ -1,0 +1,24 @@
+/** A `Value` that is already serialised, so that a large stored one is sent without being parsed. */
+export class JsonText<Value> {
+  /** Never set. It carries the type. */
+  declare readonly value: Value;
+  readonly text: string;
+
+  constructor(text: string) {
+    this.text = text;
+  }
+}
+
+type ParsedValue<Field> = Field extends JsonText<infer Value> ? Value : Field;
+type Parsed<Fields> = { [Name in keyof Fields]: ParsedValue<Fields[Name]> };
+
+/** Serialises an object whose own fields, but none deeper, can be JsonText. */
+export function serializeFields<Fields extends Record<string, NonNullable<unknown> | null>>(
+  fields: Fields,
+): JsonText<Parsed<Fields>> {
+  const members = Object.entries(fields).map(
+    ([name, value]) =>
+      `${JSON.stringify(name)}:${value instanceof JsonText ? value.text : JSON.stringify(value)}`,
+  );
+  return new JsonText(`{${members.join()}}`);
+}
