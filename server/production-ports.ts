@@ -18,7 +18,7 @@ export async function createProductionPorts(settings: ProductionSettings): Promi
     smsSender: await loadSmsSender(settings),
     mailer: createSmtpMailer(settings),
     fileStore: settings.S3_BUCKET
-      ? createS3FileStore(settings)
+      ? await createS3FileStore(settings)
       : createPostgresFileStore(settings.DATABASE_URL),
     bureauClient: createCibilClient(settings),
     lenderGateway: createLenderGateway(),

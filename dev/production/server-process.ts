@@ -5,6 +5,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { buildConsole } from '../console-build.ts';
+import manifest from '../../package.json' with { type: 'json' };
+import { REPOSITORY_DIRECTORY } from '../expo-cli.ts';
 import { loadDevSettings, MAIL_FROM } from '../settings.ts';
 import { findFreePort, LOOPBACK_HOST } from '../stand-ins/loopback.ts';
 import type { StandIns } from '../stand-ins/stand-ins.ts';
@@ -58,8 +60,11 @@ export async function startServerProcess(
   const metricsPort = await findFreePort();
   const metricsUrl = `http://${LOOPBACK_HOST}:${metricsPort}`;
   const logDescriptor = openSync(logFile, 'a');
-  const child = spawn(process.execPath, [SERVER_ENTRY_FILE], {
-    env: { ...settings, METRICS_PORT: String(metricsPort) },
+  // The start script sets the memory options. `exec` makes the child's pid the server's.
+  const child = spawn(`exec env ${manifest.scripts.start}`, {
+    shell: true,
+    cwd: REPOSITORY_DIRECTORY,
+    env: { PATH: process.env.PATH, ...settings, METRICS_PORT: String(metricsPort) },
     stdio: ['ignore', logDescriptor, 'inherit'],
   });
   closeSync(logDescriptor);

@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { NoSuchKey, S3 } from '@aws-sdk/client-s3';
 import { z } from 'zod';
 import type { FileStore } from '../ports.ts';
 import { partnerUrlSetting } from '../settings.ts';
@@ -14,7 +13,11 @@ export const s3SettingsSchema = z.object({
   S3_ENDPOINT: partnerUrlSetting.optional(),
 });
 
-export function createS3FileStore(settings: z.infer<typeof s3SettingsSchema>): FileStore {
+export async function createS3FileStore(
+  settings: z.infer<typeof s3SettingsSchema>,
+): Promise<FileStore> {
+  // Imported here, because the SDK takes 20 MB that a process without a bucket need not pay.
+  const { NoSuchKey, S3 } = await import('@aws-sdk/client-s3');
   const { S3_BUCKET: Bucket, S3_REGION: region, S3_ENDPOINT: endpoint } = settings;
   const client = new S3({
     region,

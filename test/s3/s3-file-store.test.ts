@@ -10,7 +10,7 @@ const settings = parseSettings(s3SettingsSchema.required({ S3_ENDPOINT: true }),
   ...process.env,
   S3_BUCKET: `test-${randomUUID()}`,
 });
-const fileStore = createS3FileStore(settings);
+const fileStore = await createS3FileStore(settings);
 
 beforeAll(async () => {
   const client = new S3({

@@ -26,7 +26,7 @@ const pdfWorkers = new Piscina<Uint8Array, PdfProblem | null>({
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 30_000,
-  resourceLimits: { maxOldGenerationSizeMb: 256 },
+  resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 4 },
 });
 
 async function validatePdf(bytes: Buffer): Promise<FileContent> {
@@ -43,6 +43,8 @@ async function reencodeImage(bytes: Buffer, maxEdge: number): Promise<Buffer> {
   const reencoded = await sharp(bytes, { failOn: 'error' })
     .autoOrient()
     .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
+    // Optimised Huffman tables would need the whole image in memory.
+    .jpeg({ optimiseCoding: false, force: false })
     .toBuffer();
   if (reencoded.length <= MAX_UPLOAD_BYTES) return reencoded;
   return reencodeImage(bytes, Math.floor(maxEdge * SHRINK_FACTOR));
