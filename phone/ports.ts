@@ -49,11 +49,7 @@ export interface LocalNotifications {
 
 export interface PickedFile {
   uri: string;
-  name: string;
-  /** Null when the file's provider does not report it. */
-  sizeBytes: number | null;
-  /** As the picker reports it. The server judges a file by its content. */
-  contentType: string | null;
+  sizeBytes: number;
 }
 
 export interface UploadRequest {

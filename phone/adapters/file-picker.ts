@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import type { PickedFile } from '../ports.ts';
 
 export async function pickFile(contentTypes: readonly string[]): Promise<PickedFile | null> {
@@ -8,10 +9,6 @@ export async function pickFile(contentTypes: readonly string[]): Promise<PickedF
   });
   const asset = assets?.[0];
   if (asset === undefined) return null;
-  return {
-    uri: asset.uri,
-    name: asset.name,
-    sizeBytes: asset.size ?? null,
-    contentType: asset.mimeType ?? null,
-  };
+  // Some Android document providers report no size.
+  return { uri: asset.uri, sizeBytes: asset.size ?? new File(asset.uri).size };
 }

@@ -1,7 +1,5 @@
-// Built-ins that pass the type check and every test, but that Hermes may lack.
+// Hermes lacks this ES2023 method. `lib` in tsconfig.json keeps later built-ins out of the app.
 import 'core-js/es/array/to-sorted';
-import 'core-js/es/map/group-by';
-import 'core-js/es/object/group-by';
 import { getRandomValues } from 'expo-crypto';
 
 // The ics package generates event ids with it.

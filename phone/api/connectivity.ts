@@ -22,7 +22,8 @@ export function watchConnectivity({ apiUrl, subscribeToNetwork }: Ports): void {
     const probeTimer = setInterval(probeApi, PROBE_INTERVAL_MS);
     const unsubscribe = subscribeToNetwork((isConnected) => {
       if (isConnected) probeApi();
-      else setOnline(false);
+      // Android cuts a background app off, which must not show as offline on its return.
+      else if (focusManager.isFocused()) setOnline(false);
     });
     return () => {
       clearInterval(probeTimer);

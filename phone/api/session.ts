@@ -7,6 +7,8 @@ import type { StoredValues } from './storage.ts';
 
 export const ACCOUNT_KEY = 'account';
 const TOKENS_KEY = 'tokens';
+/** Holds a signed-out session's refresh token until `revokeSignedOutSession` has used it. */
+export const UNREVOKED_TOKEN_KEY = 'unrevokedRefreshToken';
 
 export interface StoredTokens extends Tokens {
   /** By the phone's clock, in epoch milliseconds. */
@@ -22,6 +24,8 @@ export interface Session {
   updateAccount: (account: Account) => Promise<void>;
   /** Erases all that the device holds about the borrower. Only the language stays. */
   end: () => Promise<void>;
+  /** Like `end`, and queues the session's revocation on the server. It needs no network. */
+  signOut: () => Promise<void>;
 }
 
 /** The tokens are in secure storage and the account is in the database. A session needs both. */
@@ -72,9 +76,17 @@ export async function restoreSession(
     await eraseCachedData();
   }
 
+  async function signOut(): Promise<void> {
+    try {
+      if (tokens !== null) await secureStorage.setItem(UNREVOKED_TOKEN_KEY, tokens.refreshToken);
+    } finally {
+      await end();
+    }
+  }
+
   // Tokens alone mean a first launch, since the iOS keychain outlives an uninstall. An account
   // alone means an interrupted sign-out.
-  if ((tokens === null) !== (getAccount() === null)) await end();
+  if ((tokens === null) !== (getAccount() === null)) await signOut();
 
-  return { getAccount, getTokens: () => tokens, saveTokens, start, updateAccount, end };
+  return { getAccount, getTokens: () => tokens, saveTokens, start, updateAccount, end, signOut };
 }

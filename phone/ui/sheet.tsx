@@ -29,6 +29,8 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // By default, an iPhone held sideways rotates to portrait for a modal.
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

@@ -99,12 +99,29 @@ test('a toggle that fails to save reverts with an error', async () => {
   expect(await toggle.isChecked()).toBe(true);
 });
 
+async function signOut(page) {
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await getButton(page, 'Send code').waitFor();
+}
+
 test('signing out returns to Welcome and ends the session on the server', async () => {
   const { page, fetchAccount } = await openSettings();
 
-  await getButton(page, 'Sign out').click();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await signOut(page);
 
-  await getButton(page, 'Send code').waitFor();
-  await expect(fetchAccount()).rejects.toMatchObject({ code: 'unauthenticated' });
+  await expect.poll(() => fetchAccount().catch(({ code }) => code)).toBe('unauthenticated');
+});
+
+test('signing out offline ends the session on the server on reconnect', async () => {
+  const { page, fetchAccount } = await openSettings();
+  environment.gateway.mode = 'down';
+  await signOut(page);
+  await expect.poll(() => environment.gateway.requests).toContain('GET /health/ready');
+
+  environment.gateway.mode = 'normal';
+
+  await expect
+    .poll(() => fetchAccount().catch(({ code }) => code), { interval: 500 })
+    .toBe('unauthenticated');
 });

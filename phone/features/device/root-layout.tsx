@@ -7,6 +7,7 @@ import { AppLock } from './app-lock.tsx';
 import { useDeferredDeepLink } from './deep-links.ts';
 import { ENTRY_ROUTES, selectEntryRoute } from './entry-route.ts';
 import { SCREEN_OPTIONS } from './stack-layout.tsx';
+import { useSessionRevocation } from './use-session-revocation.ts';
 
 function useNavigationTheme(): Theme {
   const { isDark, colors } = useTheme();
@@ -32,6 +33,7 @@ export function RootLayout(): ReactNode {
   // Someone who cannot or will not save a profile still has an account with their number in it.
   const canDeleteAccount = openRoute === '(signed-in)' || openRoute === 'profile-setup';
   useDeferredDeepLink(openRoute === '(signed-in)');
+  useSessionRevocation(hasSession);
 
   useEffect(() => {
     void setScreenHidden(hasSession);

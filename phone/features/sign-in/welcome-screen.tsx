@@ -3,6 +3,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useIsOnline } from '../../api/use-is-online.ts';
 import {
   Button,
@@ -38,6 +39,8 @@ export function WelcomeScreen(): ReactNode {
     schema: signInFormSchema,
     defaultValues: { mobile: '', bureauConsent: false, dataUseConsent: false },
     async onSubmit(values) {
+      // The next screen makes room only for a keyboard that opens after it has mounted.
+      Keyboard.dismiss();
       if (!isResendBlocked(pending?.sentCode, values.mobile)) await sendCode(values);
       router.push('/code');
     },

@@ -10,7 +10,8 @@ export interface TextFieldProps extends Omit<InputProps, 'onChange' | 'onChangeT
 export function TextField({ value = '', onChange, ...props }: TextFieldProps): ReactNode {
   return (
     <Field label={props.label} hint={props.hint} error={props.error}>
-      <Input value={value} onChangeText={onChange} {...props} />
+      {/* iOS moves a multiline input above the keyboard only if it does not scroll itself. */}
+      <Input value={value} onChangeText={onChange} scrollEnabled={!props.multiline} {...props} />
     </Field>
   );
 }

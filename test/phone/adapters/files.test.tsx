@@ -18,14 +18,12 @@ test('a cancelled picker gives no file', async () => {
   expect(await pickFile(['application/pdf'])).toBeNull();
 });
 
-test('a picked file may lack a size and a type', async () => {
-  const asset = { uri: 'file:///scan', name: 'scan' };
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
-  expect(await pickFile(['application/pdf'])).toEqual({
-    ...asset,
-    sizeBytes: null,
-    contentType: null,
-  });
+test('a file whose provider reports no size is measured', async () => {
+  const copy = new File(Paths.cache, 'scan');
+  copy.create();
+  await copy.write('12345');
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: copy.uri }] });
+  expect(await pickFile(['application/pdf'])).toEqual({ uri: copy.uri, sizeBytes: 5 });
 });
 
 test('an upload sends the raw file and reports progress as a fraction', async () => {

@@ -106,7 +106,7 @@ describe('replies', () => {
 });
 
 describe('uploads', () => {
-  const input = { params: { kind: 'pan' }, file: { uri: 'file:///scan.pdf', name: 'scan.pdf' } };
+  const input = { params: { kind: 'pan' }, file: { uri: 'file:///scan.pdf' } };
 
   async function uploadFile(_file, { url, method, headers }) {
     const response = await fetch(url, { method, headers, body: await createSamplePdf('PAN card') });
@@ -118,6 +118,16 @@ describe('uploads', () => {
     await expect(api.upload(documentsApi.uploadDocument, input)).resolves.toMatchObject({
       kind: 'pan',
       status: 'uploaded',
+    });
+  });
+
+  test('a refused upload carries the server’s code', async () => {
+    const body = JSON.stringify({ error: { code: 'body-too-large', params: {} } });
+    const { api } = await startSignedInServices(environment, {
+      uploadFile: async () => ({ status: 413, body }),
+    });
+    await expect(api.upload(documentsApi.uploadDocument, input)).rejects.toMatchObject({
+      code: 'body-too-large',
     });
   });
 

@@ -10,6 +10,7 @@ import {
   Select,
   SliderField,
   SubmitButton,
+  TextField,
   useSchemaForm,
 } from '@app/phone/ui/index.ts';
 import { fireEvent, render, screen } from '@testing-library/react-native';
@@ -120,4 +121,9 @@ test('Select filters a long list, ignoring case and outer spaces', async () => {
   await fireEvent.changeText(screen.getByLabelText('Search'), ' state 29 ');
 
   expect(screen.getByRole('radio')).toHaveAccessibleName('State 29');
+});
+
+test('a multiline TextField leaves scrolling to the screen', async () => {
+  await renderPart(<TextField multiline label="Note" />);
+  expect(screen.getByLabelText('Note')).toHaveProp('scrollEnabled', false);
 });

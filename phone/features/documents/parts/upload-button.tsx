@@ -39,9 +39,8 @@ function UploadError({ error, file }: { error: Error; file: PickedFile }): React
   if (!hasErrorCode(error, 'body-too-large')) return <ErrorBanner error={error} />;
 
   const limitText = t('tooLarge', { maxSize: formatFileSize(MAX_UPLOAD_BYTES) });
-  const sizeText =
-    file.sizeBytes === null ? '' : t('fileSize', { size: formatFileSize(file.sizeBytes) });
-  return <ErrorBanner error={error} message={`${sizeText} ${limitText}`.trim()} />;
+  const sizeText = t('fileSize', { size: formatFileSize(file.sizeBytes) });
+  return <ErrorBanner error={error} message={`${sizeText} ${limitText}`} />;
 }
 
 /** Opens the system picker, uploads the chosen file and shows its progress or refusal. */
@@ -57,8 +56,8 @@ export function UploadButton({
 
   const transfer = useMutation({
     async mutationFn(file: PickedFile) {
-      // Checked here too, so that no mobile data is spent on a file that the server would refuse.
-      if ((file.sizeBytes ?? 0) > MAX_UPLOAD_BYTES) throw new ApiError('body-too-large');
+      // The server's refusal arrives mid-upload, which a phone may report as a lost connection.
+      if (file.sizeBytes > MAX_UPLOAD_BYTES) throw new ApiError('body-too-large');
       setProgress(0);
       await upload({ file, onProgress: setProgress });
     },
