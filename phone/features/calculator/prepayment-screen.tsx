@@ -51,14 +51,14 @@ function PrepaymentResult({ values }: { values: PrepaymentForm }): ReactNode {
       <Divider />
       <Stack gap="xs">
         <ValueRow
-          term="prepayment"
-          label={t('prepayment.totalPrepaid')}
-          value={formatRupees(outcome.totalPrepaid)}
-        />
-        <ValueRow
           isTotal={values.reduction === 'tenure'}
           label={t('prepayment.newTenure')}
           value={t('months', { count: outcome.newTenureMonths })}
+        />
+        <ValueRow
+          term="prepayment"
+          label={t('prepayment.totalPrepaid')}
+          value={formatRupees(outcome.totalPrepaid)}
         />
         <ValueRow
           isTotal={values.reduction === 'emi'}
