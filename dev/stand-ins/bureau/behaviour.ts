@@ -3,24 +3,22 @@ import type { ChallengeKind } from './challenges.ts';
 /** `slow`, `hanging` and `malformed` process the request first, so only its reply is affected. */
 export const BUREAU_MODES = ['normal', 'slow', 'down', 'hanging', 'malformed'] as const;
 
-const FAILURE_CODES = [
-  'NO_HIT',
-  'THIN_FILE',
-  'CUSTOMER_NOT_FOUND',
-  'CUSTOMER_LOCKED',
-  'MULTIPLE_HITS',
-  'SSN_EXISTS',
-  'NAME_MISMATCH',
-  'AUTHENTICATION_REQUIRED',
-  'EXCEED_ATTEMPTS_ALLOWED',
-  'NO_QUESTIONS_REMAINING',
-  'ASSET_EXPIRED',
-  'ASSET_NOT_FOUND',
-  'SUBSEQUENT_ORDER_NOT_ALLOWED',
-  'FAILURE',
-  'FATAL',
-] as const;
-export type FailureCode = (typeof FAILURE_CODES)[number];
+export type FailureCode =
+  | 'NO_HIT'
+  | 'THIN_FILE'
+  | 'CUSTOMER_NOT_FOUND'
+  | 'CUSTOMER_LOCKED'
+  | 'MULTIPLE_HITS'
+  | 'SSN_EXISTS'
+  | 'NAME_MISMATCH'
+  | 'AUTHENTICATION_REQUIRED'
+  | 'EXCEED_ATTEMPTS_ALLOWED'
+  | 'NO_QUESTIONS_REMAINING'
+  | 'ASSET_EXPIRED'
+  | 'ASSET_NOT_FOUND'
+  | 'SUBSEQUENT_ORDER_NOT_ALLOWED'
+  | 'FAILURE'
+  | 'FATAL';
 
 export interface BureauBehaviour {
   mode: (typeof BUREAU_MODES)[number];
