@@ -112,8 +112,8 @@ export const privacyText = defineText({
     sections: { consents: 'आपकी सहमतियाँ', lenders: 'लेंडर के साथ साझा करना', data: 'आपका डेटा' },
     consent: {
       statuses: { granted: 'दी गई', withdrawn: 'वापस ली', lapsed: 'खत्म हुई' },
-      givenOn: '{{recordedAt, day}} को दी · सूचना संस्करण {{noticeVersion}}',
-      withdrawnOn: '{{recordedAt, day}} को वापस ली · सूचना संस्करण {{noticeVersion}}',
+      givenOn: '{{recordedAt, day}} को दी · सूचना का वर्ज़न {{noticeVersion}}',
+      withdrawnOn: '{{recordedAt, day}} को वापस ली · सूचना का वर्ज़न {{noticeVersion}}',
       lapsesOn: '{{lapsesOn, day}} को खत्म होगी। उससे पहले हम याद दिलाएँगे।',
       renewalDue:
         'यह {{lapsesOn, day}} को खत्म हो रही है। मासिक जाँच और धोखाधड़ी के अलर्ट चालू रखने के लिए इसे आगे बढ़ाएँ।',
@@ -137,8 +137,8 @@ export const privacyText = defineText({
       title: 'मेरा डेटा किसके पास है',
       hint: 'कब-कब भेजा या देखा गया',
       introduction:
-        'जब-जब हमने आपकी जानकारी CIBIL या किसी लेंडर को भेजी, और जब-जब हमारे स्टाफ़ ने उसे खोला।',
-      kinds: { bureau: 'क्रेडिट ब्यूरो', lender: 'लेंडर', staff: 'हमारा स्टाफ़' },
+        'जब-जब हमने आपकी जानकारी CIBIL या किसी लेंडर को भेजी, और जब-जब हमारी टीम ने उसे खोला।',
+      kinds: { bureau: 'क्रेडिट ब्यूरो', lender: 'लेंडर', staff: 'हमारी टीम' },
       sentOn: '{{recordedAt, day}} को भेजा',
       openedOn: '{{recordedAt, day}} को खोला',
       showOlder: 'पुराने दिखाएँ',
@@ -149,14 +149,14 @@ export const privacyText = defineText({
       fields: {
         name: 'नाम',
         mobile: 'मोबाइल नंबर',
-        email: 'ई-मेल',
+        email: 'ईमेल',
         'birth-date': 'जन्म तिथि',
         gender: 'लिंग',
         pan: 'पैन',
         address: 'पता',
         pincode: 'पिन कोड',
         employment: 'काम की जानकारी',
-        income: 'आय',
+        income: 'आमदनी',
         score: 'क्रेडिट स्कोर',
         documents: 'दस्तावेज़',
         messages: 'संदेश',
