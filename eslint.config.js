@@ -63,6 +63,19 @@ export default defineConfig(
   },
   { files: ['phone/**/*.tsx'], extends: [i18next.configs['flat/recommended']] },
   {
+    files: ['test/**/*.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'Await fc.assert: it returns a promise, so the test would pass without it.',
+        },
+      ],
+    },
+  },
+  {
     files: ['core/**/*.ts'],
     rules: {
       'no-restricted-globals': ['error', 'process', 'fetch', 'Buffer', 'setTimeout'],

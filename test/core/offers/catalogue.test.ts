@@ -62,12 +62,12 @@ test('gives the position of a syntax error and quotes none of the file', () => {
   });
 });
 
-test('reports any JSON value in any field without throwing', () => {
+test('reports any JSON value in any field without throwing', async () => {
   const fieldArbitrary = fc.constantFrom(...Object.keys(buildCatalogueEntry()));
   const property = fc.property(fieldArbitrary, fc.jsonValue(), (field, value) =>
     listProblems(buildCatalogueEntry({ [field]: value })).every((problem) =>
       problem.startsWith('lender '),
     ),
   );
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  await fc.assert(property, { seed: 1, numRuns: 500 });
 });

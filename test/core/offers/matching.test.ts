@@ -150,7 +150,7 @@ describe('findAlternatives', () => {
     expect(listAlternatives(rules)).toEqual([]);
   });
 
-  test('every alternative gains a lender, with no larger amount and no shorter tenure', () => {
+  test('every alternative gains a lender, with no larger amount and no shorter tenure', async () => {
     const factsArbitrary = fc.record({
       score: fc.option(fc.integer({ min: 500, max: 900 })),
       monthlyIncome: fc.integer({ min: 15_000, max: 90_000 }),
@@ -170,6 +170,6 @@ describe('findAlternatives', () => {
           tenureMonths <= 60,
       ),
     );
-    fc.assert(property, { seed: 1, numRuns: 500 });
+    await fc.assert(property, { seed: 1, numRuns: 500 });
   });
 });
