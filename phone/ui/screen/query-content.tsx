@@ -2,11 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/errors.ts';
 import { useErrorText } from '../../api/use-error-text.ts';
 import { useIsOnline } from '../../api/use-is-online.ts';
 import { Button } from '../button.tsx';
 import { EmptyState } from '../empty-state.tsx';
 import { Skeleton } from '../skeleton.tsx';
+import { navigateBack } from './frame.tsx';
 
 /** The part of a react-query result, plain or infinite, that a screen needs. */
 export interface ScreenQuery<Data> {
@@ -46,7 +48,11 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
         title={t('loadFailed')}
         message={getErrorText(query.error)}
       >
-        <Button variant="secondary" label={t('retry')} onPress={() => void query.refetch()} />
+        {hasErrorCode(query.error, 'not-found') ? (
+          <Button variant="secondary" label={t('goBack')} onPress={navigateBack} />
+        ) : (
+          <Button variant="secondary" label={t('retry')} onPress={() => void query.refetch()} />
+        )}
       </EmptyState>
     );
   }
