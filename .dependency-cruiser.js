@@ -46,12 +46,12 @@ const rules = [
     from: { path: '^(core|server|phone|console)/' },
     to: { path: '^(dev|test|bench)/' },
   },
-  { name: 'dev-does-not-import-tests', from: { path: '^dev/' }, to: { path: '^test/' } },
+  { name: 'dev-does-not-import-tests', from: { path: '^(dev|bench)/' }, to: { path: '^test/' } },
   {
     name: 'only-entry-points-pick-adapters',
     from: {
       path: '^(server|phone)/',
-      pathNot: '^(server|phone)/(main\\.tsx?$|production-settings|adapters/|commands/)',
+      pathNot: '^(server|phone)/(main\\.tsx?$|production-(settings|ports)|adapters/|commands/)',
     },
     to: { path: '^(server|phone)/adapters/' },
   },

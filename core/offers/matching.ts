@@ -144,14 +144,16 @@ export function matchLender(
   facts: BorrowerFacts,
   request: LoanRequest,
 ): Match {
+  const computeApr = (tier: Tier): number => quoteTier(tier, request).apr;
   const [nearest] = listTiersForScore(policy, facts.score)
     .map((tier) => ({
       tier,
       reasons: checkTier(policy, tier, facts, request),
-      apr: quoteTier(tier, request).apr,
     }))
     .sort(
-      (first, second) => first.reasons.length - second.reasons.length || first.apr - second.apr,
+      (first, second) =>
+        first.reasons.length - second.reasons.length ||
+        computeApr(first.tier) - computeApr(second.tier),
     );
   if (!nearest) return { isMatch: false, reasons: explainScoreMismatch(policy, facts, request) };
   const { tier, reasons } = nearest;

@@ -33,7 +33,7 @@ type ReadBuilder<Params, Row> = (
 export type BorrowerPlaceholders = Placeholders<{ userId: string }>;
 export type RecordPlaceholders = Placeholders<{ id: string; userId: string }>;
 
-/** Runs the read once for each index of the parameter arrays. */
+/** Runs the read once for each index of the parameter arrays. Each run keeps its order of rows. */
 function prepareBatchQuery<Params, Row>(
   build: ReadBuilder<Params, Row>,
 ): PreparedQuery<Record<string, unknown[]>, Row & { batchIndex: number }> {

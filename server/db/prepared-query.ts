@@ -83,7 +83,7 @@ export function prepareQuery<Params extends object, Row>(
   return async (context, params) => {
     compiledQuery ??= compileQuery(context.db, Object.keys(params));
     const parameters = (compiledQuery.parameters as Placeholder[]).map(({ resolveValue }) =>
-      resolveValue(context, params as Record<string, unknown>),
+      resolveValue(context, params),
     );
     const { rows } = await context.db.executeQuery<Row>({ ...compiledQuery, parameters });
     return rows;

@@ -3,14 +3,15 @@ import {
   createEmptyInput,
   createScenarioSchema,
   listScenarioOptions,
+  type ScenarioInput,
 } from '@app/core/credit/model/scenario-form.ts';
-import { simulateScenario } from '@app/core/credit/model/simulator.ts';
+import { simulateScenario, type Scenario } from '@app/core/credit/model/simulator.ts';
 import { router } from 'expo-router';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Caption, EmptyState, QueryScreen, Text } from '../../ui/index.ts';
-import { useLiveForm, useParsedValues } from '../calculator/parts/use-live-form.ts';
+import { useLiveForm, useParsedValues, type LiveForm } from '../calculator/parts/use-live-form.ts';
 import { useReportQuery } from '../report/queries.ts';
 import { CheckScorePrompt } from '../report/parts/check-score-prompt.tsx';
 import { ScenarioControls } from './parts/scenario-controls.tsx';
@@ -22,13 +23,22 @@ interface SimulatorProps {
   score: number;
 }
 
-function Simulator({ query, snapshot: { report, pulledOn }, score }: SimulatorProps): ReactNode {
+interface LiveEstimateProps extends Omit<SimulatorProps, 'query'> {
+  form: LiveForm<ScenarioInput, Scenario>;
+}
+
+/** It alone watches the whole form, so that a keystroke does not render every control. */
+function LiveEstimate({ form, snapshot, score }: LiveEstimateProps): ReactNode {
+  const scenario = useParsedValues(form);
+  const points = scenario && simulateScenario(snapshot.report, score, scenario, snapshot.pulledOn);
+  return <ScenarioResult score={score} points={points} />;
+}
+
+function Simulator({ query, snapshot, score }: SimulatorProps): ReactNode {
   const { t } = useTranslation(['simulator', 'plan']);
-  const options = useMemo(() => listScenarioOptions(report.accounts), [report]);
+  const options = useMemo(() => listScenarioOptions(snapshot.report.accounts), [snapshot]);
   const schema = useMemo(() => createScenarioSchema(options), [options]);
   const form = useLiveForm({ schema, defaultValues: createEmptyInput(options) });
-  const scenario = useParsedValues(form);
-  const points = scenario && simulateScenario(report, score, scenario, pulledOn);
   return (
     <QueryScreen
       title={t('title')}
@@ -36,7 +46,7 @@ function Simulator({ query, snapshot: { report, pulledOn }, score }: SimulatorPr
       headerAction={
         <Button variant="link" label={t('result.reset')} onPress={() => form.reset()} />
       }
-      renderFooter={() => <ScenarioResult score={score} points={points} />}
+      renderFooter={() => <LiveEstimate form={form} snapshot={snapshot} score={score} />}
     >
       {() => (
         <>
