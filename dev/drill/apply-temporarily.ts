@@ -16,8 +16,8 @@ export async function applyTemporarily<Target extends object>(
   using restorations = new DisposableStack();
   const initialCount = getCallCount();
   for (const target of targets) {
-    const original = { ...target };
-    restorations.defer(() => Object.assign(target, original));
+    const originalEntries = Object.entries(target).filter(([key]) => key in changes);
+    restorations.defer(() => Object.assign(target, Object.fromEntries(originalEntries)));
     Object.assign(target, changes);
   }
   await sleep(durationMs);

@@ -11,17 +11,22 @@ import { runJourney } from './journey.ts';
 import { waitUntil } from './wait-until.ts';
 import { measureResumption } from './worker-kill.ts';
 
-const JOURNEYS_PER_ROUND = 60;
+const MIN_JOURNEY_INTERVAL_MS = 200;
 
-/** How long the system has, after the last round, to finish every journey and delivery. */
-const RECOVERY_TIMEOUT_MS = 240_000;
+/** Makes a slow machine take longer, where a fixed arrival rate would overload it. */
+const MAX_CONCURRENT_JOURNEYS = 100;
+
+const BASE_TIMEOUT_MS = 300_000;
+const TIMEOUT_PER_JOURNEY_MS = 1500;
 
 export interface DrillOptions {
   seed: number;
   journeyCount: number;
   /** Keeps the processes' logs, which are otherwise deleted with the scratch storage. */
   logDirectory?: string;
-  onJourneyEnd?: () => void;
+  /** Ends the drill early, as its deadline does. */
+  stopSignal?: AbortSignal;
+  onJourneyEnd?: (endedCount: number) => void;
 }
 
 export interface DrillResult extends Observations {
@@ -48,25 +53,45 @@ async function isQueueEmpty({ db }: Cluster): Promise<boolean> {
   return rows.length === 0;
 }
 
+/** Resolves once the last journey has started. */
+async function startJourneys(
+  cluster: Cluster,
+  { seed, journeyCount, onJourneyEnd }: DrillOptions,
+  signal: AbortSignal,
+): Promise<Promise<JourneyRecord>[]> {
+  const intervalMs = Math.max(ROUND_MS / journeyCount, MIN_JOURNEY_INTERVAL_MS);
+  const journeyRuns: Promise<JourneyRecord>[] = [];
+  let endedCount = 0;
+  const countEnd = (): void => {
+    endedCount += 1;
+    onJourneyEnd?.(endedCount);
+  };
+  for (let index = 0; index < journeyCount; index++) {
+    await waitUntil(() => index - endedCount < MAX_CONCURRENT_JOURNEYS, { intervalMs: 50, signal });
+    journeyRuns.push(runJourney(cluster, { seed, index, signal }).finally(countEnd));
+    if (!signal.aborted) await sleep(intervalMs);
+  }
+  return journeyRuns;
+}
+
 export async function runDrill(options: DrillOptions): Promise<DrillResult> {
-  const { seed, journeyCount, logDirectory, onJourneyEnd } = options;
+  const { seed, journeyCount, logDirectory, stopSignal = new AbortController().signal } = options;
   await using cluster = await startCluster(logDirectory);
-  const roundCount = Math.ceil(journeyCount / JOURNEYS_PER_ROUND);
-  const signal = AbortSignal.timeout(roundCount * ROUND_MS + RECOVERY_TIMEOUT_MS);
+  const deadline = AbortSignal.timeout(BASE_TIMEOUT_MS + journeyCount * TIMEOUT_PER_JOURNEY_MS);
+  const signal = AbortSignal.any([deadline, stopSignal]);
   setMaxListeners(Infinity, signal);
 
-  const journeyRuns = Array.from({ length: journeyCount }, async (_value, index) => {
-    await sleep((index / journeyCount) * roundCount * ROUND_MS);
-    return runJourney(cluster, { seed, index, signal }).finally(onJourneyEnd);
-  });
+  let hasUnstartedJourneys = true;
   const resumptions: Promise<number>[] = [];
-  const faults = await injectFaults(cluster, {
-    seed,
-    roundCount,
-    signal,
-    onJobInterrupted: (job) => resumptions.push(measureResumption(cluster.db, job, signal)),
-  });
-  // Skips the wait, of up to an hour, that follows codes lost to a fault.
+  const [journeyRuns, faults] = await Promise.all([
+    startJourneys(cluster, options, signal).finally(() => (hasUnstartedJourneys = false)),
+    injectFaults(cluster, {
+      seed,
+      shouldStartRound: () => hasUnstartedJourneys,
+      onJobInterrupted: (job) => resumptions.push(measureResumption(cluster.db, job, signal)),
+    }),
+  ]);
+  // Skips the minute that a borrower waits for a new code after one was lost to a fault.
   await sql`delete from rate_limits`.execute(cluster.db);
 
   const records = await Promise.all(journeyRuns);

@@ -86,11 +86,13 @@ export async function collectEvidence(
   );
 
   return records.map((record) => {
-    const { userId = '', applicationId = '', pan } = record;
+    const { userId = '', pan } = record;
+    const storedApplications = applications.get(userId) ?? [];
+    const applicationId = storedApplications[0]?.id ?? '';
     return {
       record,
       storedDocumentIds: (documents.get(userId) ?? []).map(({ id }) => id),
-      storedApplications: applications.get(userId) ?? [],
+      storedApplications,
       storedMessages: messages.get(applicationId) ?? [],
       submissions: submissions.get(pan) ?? [],
       lenderApplication: lenders.all

@@ -16,29 +16,28 @@ export interface FaultTally extends Pick<Fault, 'name' | 'unit'> {
 
 interface ScheduleOptions extends Pick<FaultContext, 'onJobInterrupted'> {
   seed: number;
-  roundCount: number;
-  signal: AbortSignal;
+  shouldStartRound: () => boolean;
 }
 
 async function injectTargetFaults(
   cluster: Cluster,
   [target, faults]: [string, Fault[]],
-  { seed, roundCount, signal, onJobInterrupted }: ScheduleOptions,
+  { seed, shouldStartRound, onJobInterrupted }: ScheduleOptions,
 ): Promise<FaultTally[]> {
   const random = createRandom(seed, `faults-${target}`);
   const talliedFaults = faults.map((fault) => ({ ...fault, injectionCount: 0, affectedCount: 0 }));
-  const slots = Array.from({ length: roundCount }, () => random.shuffleItems(talliedFaults)).flat();
   const slotMs = Math.floor(ROUND_MS / faults.length);
-  const startedAtMs = performance.now();
 
-  for (const [slotIndex, fault] of slots.entries()) {
-    if (signal.aborted) break;
-    const dueAtMs = startedAtMs + slotIndex * slotMs + random.pickInteger(0, slotMs) / 2;
-    await sleep(Math.max(dueAtMs - performance.now(), 0));
-    const durationMs = random.pickInteger(MIN_FAULT_MS, MAX_FAULT_MS);
-    const affectedCount = await fault.inject({ cluster, random, durationMs, onJobInterrupted });
-    fault.injectionCount += Math.min(affectedCount, 1);
-    fault.affectedCount += affectedCount;
+  while (shouldStartRound()) {
+    for (const fault of random.shuffleItems(talliedFaults)) {
+      const slotEnd = sleep(slotMs);
+      await sleep(random.pickInteger(0, slotMs) / 2);
+      const durationMs = random.pickInteger(MIN_FAULT_MS, MAX_FAULT_MS);
+      const affectedCount = await fault.inject({ cluster, random, durationMs, onJobInterrupted });
+      fault.injectionCount += Math.min(affectedCount, 1);
+      fault.affectedCount += affectedCount;
+      await slotEnd;
+    }
   }
   return talliedFaults;
 }

@@ -54,15 +54,17 @@ function checkMessages(evidence: JourneyEvidence): void {
   );
   const { messages: receivedMessages = [], replyCount = 0 } = lenderApplication ?? {};
   const dueCount = messages.filter((message) => !wasCancelled(evidence, message)).length;
+  const bodies = messages.map(({ body }) => body);
+  // A journey that was cut short can have stored a message that was never acknowledged.
   assert.deepEqual(
-    messages.map(({ body }) => body),
+    record.failure === undefined ? bodies : bodies.slice(0, record.messages.length),
     record.messages,
     'stored messages differ from the acknowledged ones',
   );
   assert.deepEqual(
     receivedMessages,
-    record.messages.slice(0, Math.max(dueCount, receivedMessages.length)),
-    'messages at the lender differ from the acknowledged ones',
+    bodies.slice(0, Math.max(dueCount, receivedMessages.length)),
+    'messages at the lender differ from the stored ones',
   );
   assert.equal(replies.length, replyCount, `${replies.length} of ${replyCount} replies stored`);
 }
@@ -80,13 +82,15 @@ function checkStatus({ record, storedApplications, lenderApplication }: JourneyE
   }
 }
 
-function checkPulls({ record: { firstMonthOrderCount }, bureauOrderCount }: JourneyEvidence): void {
+function checkPulls({ record, bureauOrderCount }: JourneyEvidence): void {
+  const { firstMonthOrderCount, failure } = record;
+  const allowedCounts = failure === undefined ? [1] : [0, 1];
   const monthlyCounts =
     firstMonthOrderCount === undefined
       ? [bureauOrderCount]
       : [firstMonthOrderCount, bureauOrderCount - firstMonthOrderCount];
   assert.ok(
-    monthlyCounts.every((orderCount) => orderCount === 1),
+    monthlyCounts.every((orderCount) => allowedCounts.includes(orderCount)),
     `bureau orders by month: ${monthlyCounts.join(', ')}`,
   );
 }

@@ -31,15 +31,18 @@ const { journeys: journeyCount, seed, 'log-directory': logDirectory } = parsedAr
 if (logDirectory !== undefined) await mkdir(logDirectory, { recursive: true });
 
 const formatElapsedTime = (): string => `${Math.round(process.uptime())} s`;
-let endedCount = 0;
+
+// Stopping in order ends the child processes and drops the scratch database.
+const stopRequest = new AbortController();
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopRequest.abort());
 
 console.log(`Running ${journeyCount} journeys with seed ${seed}`);
 const result = await runDrill({
   seed,
   journeyCount,
   logDirectory,
-  onJourneyEnd() {
-    endedCount += 1;
+  stopSignal: stopRequest.signal,
+  onJourneyEnd(endedCount) {
     if (endedCount % PROGRESS_INTERVAL === 0) {
       console.log(`  ${endedCount} ended after ${formatElapsedTime()}`);
     }

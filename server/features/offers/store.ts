@@ -10,6 +10,7 @@ import { lockBorrower } from '../profile/service.ts';
 
 /** How long an offer that was not applied for is still shown as expired. */
 const EXPIRED_RETENTION_DAYS = 30;
+const DELETION_BATCH_SIZE = 1000;
 
 export interface OfferOwner {
   userId: string;
@@ -99,9 +100,16 @@ export async function deleteExpiredOffers(context: Context): Promise<void> {
   const { db } = context;
   const cutoffDay = addDays(getToday(context), -EXPIRED_RETENTION_DAYS);
   await db.deleteFrom('offer_searches').where('validUntil', '<', cutoffDay).execute();
-  await db
-    .deleteFrom('offers')
+  // A whole day's offers fall due together, which could outlast the statement timeout.
+  const batchQuery = db
+    .selectFrom('offers')
+    .select('id')
     .where('appliedAt', 'is', null)
     .where('validUntil', '<', cutoffDay)
-    .execute();
+    .limit(DELETION_BATCH_SIZE);
+  const deletion = db.deleteFrom('offers').where('id', 'in', batchQuery);
+  let deletedCount: bigint;
+  do {
+    deletedCount = (await deletion.executeTakeFirst()).numDeletedRows;
+  } while (deletedCount > 0n);
 }

@@ -104,6 +104,7 @@ export async function sendOneTimeCode(
       'code delivery failed',
     );
     await context.rateLimiter.refund(RESEND_LIMIT, `${purpose}:${recipient}`);
+    await context.rateLimiter.refund(SEND_LIMIT, recipient);
     throw new ApiError('code-not-sent');
   }
   return {

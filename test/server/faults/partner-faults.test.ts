@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { applyForLoan } from '@app/dev/borrowers/steps/applications.ts';
+import { generateMobile, signIn } from '@app/dev/borrowers/steps/sign-in.ts';
 import { loadSmsSender, SMS_TIMEOUT_MS } from '@app/server/adapters/sms-sender-module.ts';
 import { QUEUES_PER_LENDER } from '@app/server/features/applications/outbox.ts';
 import { JOBS } from '@app/server/job-table.ts';
@@ -41,6 +42,16 @@ test('a hanging lender leaves a worker slot for the others', async () => {
     .poll(() => lenders.getLender('kite').findApplication(id), POLL_OPTIONS)
     .toBeDefined();
   expect(lenders.getLender(LENDER_ID).listApplications()).toEqual([]);
+});
+
+test('attempts during an SMS outage do not use up the hourly limit of codes', async () => {
+  const mobile = generateMobile();
+  environment.inbox.smsMode = 'down';
+  for (let attempt = 0; attempt < 6; attempt++) {
+    await expect(signIn(environment, mobile)).rejects.toThrow('code-not-sent');
+  }
+  environment.inbox.smsMode = 'normal';
+  await expect(signIn(environment, mobile)).resolves.toHaveProperty('accessToken');
 });
 
 test('an SMS module that never answers times out', async () => {
