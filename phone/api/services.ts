@@ -17,7 +17,7 @@ export interface Services {
 }
 
 /** Restores the app's state from the device. It makes no request. */
-export async function createServices(ports: Ports): Promise<Services> {
+async function createServices(ports: Ports): Promise<Services> {
   const database = await ports.openDatabase();
   await createTables(database);
   const storedValues = await loadStoredValues(database);

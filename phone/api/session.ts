@@ -5,7 +5,7 @@ import { LANGUAGE_KEY } from './i18n.ts';
 import type { QueryCache } from './query-cache.ts';
 import type { StoredValues } from './storage.ts';
 
-export const ACCOUNT_KEY = 'account';
+const ACCOUNT_KEY = 'account';
 const TOKENS_KEY = 'tokens';
 /** Holds a signed-out session's refresh token until `revokeSignedOutSession` has used it. */
 export const UNREVOKED_TOKEN_KEY = 'unrevokedRefreshToken';
