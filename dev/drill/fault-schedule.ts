@@ -39,7 +39,7 @@ async function injectTargetFaults(
       await slotEnd;
     }
   }
-  return talliedFaults;
+  return talliedFaults.map(({ inject, ...tally }) => tally);
 }
 
 export async function injectFaults(
