@@ -20,7 +20,7 @@ export const APPLICATION_PAGE_SIZE = 50;
 /** For each sender in one thread. */
 export const MAX_MESSAGE_COUNT = 200;
 
-export const applicationStatusSchema = z.enum(APPLICATION_STATUSES);
+const applicationStatusSchema = z.enum(APPLICATION_STATUSES);
 
 export const deliveryKindSchema = z.enum(['application', 'withdrawal', 'expiry', 'message']);
 export type DeliveryKind = z.infer<typeof deliveryKindSchema>;

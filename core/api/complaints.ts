@@ -6,7 +6,7 @@ import { createParagraphField, daySchema, idSchema } from './fields.ts';
 
 export const complaintsErrors = { 'too-many-complaints': 409 } as const;
 
-export const MAX_COMPLAINT_LENGTH = 2000;
+const MAX_COMPLAINT_LENGTH = 2000;
 export const MAX_UNANSWERED_COMPLAINTS = 20;
 export const COMPLAINT_LIST_SIZE = 100;
 

@@ -14,7 +14,6 @@ import {
 } from './fields.ts';
 
 export const reportErrors = {
-  'report-required': 409,
   'bureau-details-required': 409,
   'bureau-pulls-paused': 409,
   'bureau-unavailable': 503,

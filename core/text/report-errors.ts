@@ -3,7 +3,6 @@ import { defineText } from './define-text.ts';
 export const reportErrorsText = defineText({
   en: {
     errors: {
-      'report-required': 'Check your score first.',
       'bureau-details-required':
         'CIBIL needs a few more details first. Open Check score to add them.',
       'bureau-pulls-paused':
@@ -35,7 +34,6 @@ export const reportErrorsText = defineText({
   },
   hi: {
     errors: {
-      'report-required': 'पहले अपना स्कोर देखें।',
       'bureau-details-required': 'CIBIL को पहले कुछ और जानकारी चाहिए। उसे भरने के लिए “स्कोर देखें” खोलें।',
       'bureau-pulls-paused':
         'इस खाते पर स्कोर अपडेट रुके हुए हैं। फिर शुरू करने के लिए सेटिंग में अपना मोबाइल नंबर जोड़ें।',

@@ -1,4 +1,4 @@
-import { clamp } from '@app/core/credit/model/numbers.ts';
+import { clampNumber } from '@app/core/credit/model/numbers.ts';
 
 const L2_PENALTY = 1;
 const TOLERANCE = 1e-5;
@@ -31,7 +31,7 @@ function updateCoefficient(coefficient: Coefficient): number {
     gradient += (probability - row.label) * value;
     curvature += probability * (1 - probability) * value * value;
   }
-  const newtonStep = clamp(-gradient / curvature, -MAX_STEP, MAX_STEP);
+  const newtonStep = clampNumber(-gradient / curvature, -MAX_STEP, MAX_STEP);
   const step = Math.max(newtonStep, coefficient.minWeight - coefficient.weight);
   coefficient.weight += step;
   for (const { row, value } of coefficient.entries) row.logOdds += step * value;

@@ -3,7 +3,7 @@ import { countMonthsBetween, type Day } from '../../calendar.ts';
 import { isReviewEnquiry } from '../codes.ts';
 import { isOpenAccount, isOwnAccount } from '../obligations.ts';
 import type { ReportAccount, ReportEnquiry } from '../report.ts';
-import { clamp, findMax, sumBy } from './numbers.ts';
+import { clampNumber, findMax, sumBy } from './numbers.ts';
 
 /** Personal, consumer, professional, on-card, microfinance, peer-to-peer and business loans. */
 const UNSECURED_TYPE_CODES = new Set(['05', '06', '09', '37', '40', '41', '43', '45', '61', '69']);
@@ -54,6 +54,6 @@ export function listRecentApplicationDays(enquiries: ReportEnquiry[], today: Day
 /** Counts applications, each fading to 0 over a year. */
 export function measureEnquiries(enquiries: ReportEnquiry[], today: Day): number {
   return sumBy(listApplicationDays(enquiries), (day) =>
-    clamp(1 - countMonthsBetween(day, today) / ENQUIRY_FADE_MONTHS, 0, 1),
+    clampNumber(1 - countMonthsBetween(day, today) / ENQUIRY_FADE_MONTHS, 0, 1),
   );
 }

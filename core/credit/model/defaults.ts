@@ -2,7 +2,7 @@
 import { countMonthsBetween, type Day } from '../../calendar.ts';
 import { isLiableFor } from '../obligations.ts';
 import type { ReportAccount } from '../report.ts';
-import { clamp, sumBy } from './numbers.ts';
+import { clampNumber, sumBy } from './numbers.ts';
 
 /** Relative to a write-off that is still unpaid, which is 1. */
 const SEVERITY_BY_STATUS = {
@@ -36,7 +36,7 @@ function computeSeverity(account: ReportAccount, today: Day): number {
   const suitSeverity = account.suit === null ? 0 : SUIT_SEVERITY;
   if (getWrittenOffDues(account) > 0) return 1 + suitSeverity;
   const ageMonths = countMonthsBetween(account.closedOn ?? today, today);
-  const weight = clamp(1 - ageMonths / FADE_MONTHS, 0, 1);
+  const weight = clampNumber(1 - ageMonths / FADE_MONTHS, 0, 1);
   return (SEVERITY_BY_STATUS[getScoredStatus(account)] + suitSeverity) * weight;
 }
 

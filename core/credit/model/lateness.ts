@@ -3,7 +3,7 @@ import { countMonthsBetween, type Day } from '../../calendar.ts';
 import { getDaysPastDue, HISTORY_MONTH_COUNT } from '../codes.ts';
 import { isLiableFor, isOpenAccount, isOverdue, listPaymentMonths } from '../obligations.ts';
 import type { ReportAccount } from '../report.ts';
-import { clamp, findMax, sumBy } from './numbers.ts';
+import { clampNumber, findMax, sumBy } from './numbers.ts';
 
 /** The training data covers six months. How lateness fades after them is a judgement. */
 const FULL_WEIGHT_MONTHS = 6;
@@ -55,7 +55,7 @@ export function measureCurrentLateness(accounts: ReportAccount[]): number {
 export function measureWorstLateness(months: ReportedMonth[]): number {
   return findMax(months, ({ ageMonths, dpd }) => {
     const weight = (HISTORY_MONTH_COUNT - ageMonths) / (HISTORY_MONTH_COUNT - FULL_WEIGHT_MONTHS);
-    return Math.min(dpd, MAX_COUNTED_DPD) * clamp(weight, 0, 1);
+    return Math.min(dpd, MAX_COUNTED_DPD) * clampNumber(weight, 0, 1);
   });
 }
 

@@ -23,7 +23,7 @@ import {
   measureLateMonths,
   measureWorstLateness,
 } from './lateness.ts';
-import { clamp, sumBy } from './numbers.ts';
+import { clampNumber, sumBy } from './numbers.ts';
 
 /** All that the model reads. It holds no name, gender, birth date or address. */
 export type CreditRecord = Pick<CreditReport, 'accounts' | 'enquiries'>;
@@ -81,7 +81,7 @@ export function computeSegmentShares(characteristic: Characteristic, value: numb
   const knots = KNOTS[characteristic];
   return knots.slice(1).map((end, index) => {
     const start = knots[index] ?? end;
-    return clamp((value - start) / (end - start), 0, 1);
+    return clampNumber((value - start) / (end - start), 0, 1);
   });
 }
 

@@ -8,7 +8,7 @@ import {
   type LoanRequest,
 } from '../../offers/matching.ts';
 import { REFERENCE_TERMS } from '../model/affordability.ts';
-import { clamp } from '../model/numbers.ts';
+import { clampNumber } from '../model/numbers.ts';
 
 const MIN_EXAMPLE_AMOUNT = 50_000;
 const MAX_EXAMPLE_AMOUNT = 200_000;
@@ -32,7 +32,7 @@ export type LenderOutlook = z.infer<typeof lenderOutlookSchema>;
 /** For a borrower who has not searched for offers. */
 export function chooseExampleLoan(affordableLoan: number): LoanRequest {
   return {
-    amount: clamp(affordableLoan, MIN_EXAMPLE_AMOUNT, MAX_EXAMPLE_AMOUNT),
+    amount: clampNumber(affordableLoan, MIN_EXAMPLE_AMOUNT, MAX_EXAMPLE_AMOUNT),
     tenureMonths: REFERENCE_TERMS.tenureMonths,
   };
 }

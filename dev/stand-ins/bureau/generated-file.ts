@@ -19,28 +19,28 @@ function drawInteger(seed: string, min: number, max: number): number {
 
 function generateAccount(pan: string, index: number, timeline: Timeline): BureauAccount {
   const { startedOn, today, monthIndex } = timeline;
-  const draw = (name: string, min: number, max: number): number =>
+  const drawNumber = (name: string, min: number, max: number): number =>
     drawInteger(`${pan}:${index}:${name}`, min, max);
   const drawOpeningDay = (minMonthsAgo: number, maxMonthsAgo: number): string =>
-    addDays(addMonths(startedOn, -draw('age', minMonthsAgo, maxMonthsAgo)), -index);
+    addDays(addMonths(startedOn, -drawNumber('age', minMonthsAgo, maxMonthsAgo)), -index);
   const fields = {
-    lender: LENDERS[draw('lender', 0, LENDERS.length - 1)],
+    lender: LENDERS[drawNumber('lender', 0, LENDERS.length - 1)],
     last4: String(1000 + ((drawInteger(pan, 0, 8999) + index * 1237) % 9000)),
   };
   if (index % 3 === 0) {
-    const creditLimit = draw('limit', 5, 15) * 10_000;
-    const balance = (creditLimit / 1000) * draw(`use:${monthIndex}`, 120, 420);
+    const creditLimit = drawNumber('limit', 5, 15) * 10_000;
+    const balance = (creditLimit / 1000) * drawNumber(`use:${monthIndex}`, 120, 420);
     return buildCard(today, { ...fields, creditLimit, balance, openedOn: drawOpeningDay(30, 80) });
   }
   if (index === 1) {
-    const amount = draw('amount', 8, 16) * 10_000;
+    const amount = drawNumber('amount', 8, 16) * 10_000;
     return buildLoan(today, { ...fields, amount, openedOn: drawOpeningDay(8, 24) });
   }
   return buildLoan(today, {
     ...fields,
     typeCode: index % 2 === 0 ? '06' : '13',
-    amount: draw('amount', 25, 90) * 1000,
-    tenureMonths: draw('tenure', 2, 4) * 6,
+    amount: drawNumber('amount', 25, 90) * 1000,
+    tenureMonths: drawNumber('tenure', 2, 4) * 6,
     openedOn: drawOpeningDay(28, 70),
   });
 }

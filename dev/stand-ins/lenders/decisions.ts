@@ -10,7 +10,7 @@ import { buildSampleTerms } from './sample-terms.ts';
 import type { EventPayload, LenderState, ReceivedApplication } from './state.ts';
 import type { WebhookOutcome, WebhookSender } from './webhook-sender.ts';
 
-export const DEFAULT_REJECTION_REASON = 'Your existing EMIs are too high for this amount.';
+const DEFAULT_REJECTION_REASON = 'Your existing EMIs are too high for this amount.';
 const DEFAULT_REPLY = 'Thank you for your message. We have noted it on your application.';
 
 interface Rejection {

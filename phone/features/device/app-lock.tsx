@@ -23,7 +23,7 @@ function LockOverlay({ children }: PropsWithChildren): ReactNode {
 
 /** Hides `children` while locked but keeps them mounted, so that a form keeps its input. */
 export function AppLock({ children }: PropsWithChildren): ReactNode {
-  const { isLocked, unlock } = useAppLock();
+  const { isLocked, unlockApp } = useAppLock();
   return (
     <>
       <View
@@ -35,7 +35,7 @@ export function AppLock({ children }: PropsWithChildren): ReactNode {
       </View>
       {isLocked && (
         <LockOverlay>
-          <LockScreen onUnlock={() => void unlock()} />
+          <LockScreen onUnlock={() => void unlockApp()} />
         </LockOverlay>
       )}
     </>

@@ -23,14 +23,14 @@ export function useAuthenticate(): () => Promise<boolean> {
 }
 
 /** Locks on start and in the background, and prompts once on each return. */
-export function useAppLock(): { isLocked: boolean; unlock: () => Promise<void> } {
+export function useAppLock(): { isLocked: boolean; unlockApp: () => Promise<void> } {
   const [isEnabled] = useLockSetting();
   const authenticate = useAuthenticate();
   const [isLocked, setIsLocked] = useState(isEnabled);
   const promptState = useRef<'due' | 'open' | 'closed'>(isEnabled ? 'due' : 'closed');
   if (isLocked && !isEnabled) setIsLocked(false);
 
-  async function unlock(): Promise<void> {
+  async function unlockApp(): Promise<void> {
     if (promptState.current === 'open') return;
     promptState.current = 'open';
     try {
@@ -47,11 +47,11 @@ export function useAppLock(): { isLocked: boolean; unlock: () => Promise<void> }
       Keyboard.dismiss();
       setIsLocked(true);
     }
-    if (state === 'active' && promptState.current === 'due') void unlock();
+    if (state === 'active' && promptState.current === 'due') void unlockApp();
   });
 
   const promptOnStart = useEffectEvent(() => {
-    if (promptState.current === 'due' && AppState.currentState === 'active') void unlock();
+    if (promptState.current === 'due' && AppState.currentState === 'active') void unlockApp();
   });
 
   useEffect(() => {
@@ -61,5 +61,5 @@ export function useAppLock(): { isLocked: boolean; unlock: () => Promise<void> }
     return () => subscription.remove();
   }, [isEnabled]);
 
-  return { isLocked, unlock };
+  return { isLocked, unlockApp };
 }

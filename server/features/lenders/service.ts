@@ -6,7 +6,6 @@ export {
   listPartners,
   selectActivePolicies,
   selectLenderDetails,
-  type NamedPolicy,
 } from './directory.ts';
 export {
   deleteOldQuoteStats,

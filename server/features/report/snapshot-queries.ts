@@ -1,4 +1,3 @@
-import { ApiError } from '@app/core/api/errors.ts';
 import type { ReportSnapshot, ScoreHistoryEntry } from '@app/core/api/report.ts';
 import type { Month } from '@app/core/calendar.ts';
 import type { ReportIdentity } from '@app/core/credit/report.ts';
@@ -71,12 +70,6 @@ export async function findLatestSnapshot(
 ): Promise<Snapshot | null> {
   const query = selectSnapshots(context, userId).select(SNAPSHOT_COLUMNS).limit(1);
   return (await query.executeTakeFirst()) ?? null;
-}
-
-export async function requireLatestSnapshot(context: Context, userId: string): Promise<Snapshot> {
-  const snapshot = await findLatestSnapshot(context, userId);
-  if (!snapshot) throw new ApiError('report-required');
-  return snapshot;
 }
 
 export async function findLatestSnapshotWithIdentity(

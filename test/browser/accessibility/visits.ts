@@ -29,7 +29,7 @@ async function waitUntilLoaded(page: Page): Promise<void> {
 }
 
 /** The router follows `popstate`, which saves a reload of the app. */
-export async function navigateInPage(page: Page, path: string): Promise<void> {
+async function navigateInPage(page: Page, path: string): Promise<void> {
   await waitUntilLoaded(page);
   await page.evaluate((url) => {
     history.replaceState(null, '', url);

@@ -3,7 +3,7 @@ import type { ReportAccount, ReportEnquiry } from '@app/core/credit/report.ts';
 import { useTranslation } from 'react-i18next';
 
 /** Returns a function that gives "Credit card" for "10". An unknown code is shown as it is. */
-export function useAccountTypeName(): (typeCode: string | null) => string {
+function useAccountTypeName(): (typeCode: string | null) => string {
   const { t } = useTranslation('report');
   return (typeCode) => {
     if (typeCode === null) return t('unspecifiedType');

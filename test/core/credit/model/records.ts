@@ -8,7 +8,7 @@ import * as fc from 'fast-check';
 export const TODAY = '2027-01-12';
 export const PROPERTY_OPTIONS = { seed: 2027, numRuns: 500 };
 
-export const getDayMonthsAgo = (monthCount: number) => addMonths(TODAY, -monthCount);
+const getDayMonthsAgo = (monthCount: number) => addMonths(TODAY, -monthCount);
 
 export function createCard(options: Parameters<typeof buildCard>[1] = {}): ReportAccount {
   return { ...buildCard(TODAY, options), id: randomUUID() };
