@@ -4,6 +4,8 @@ export const COMPLAINT_REPLY_DAYS = 30;
 export const OMBUDSMAN_WINDOW_DAYS = 90;
 
 export const RBI_OMBUDSMAN = { host: 'cms.rbi.org.in', phone: '14448' } as const;
+export const CYBERCRIME_HELPLINE = { url: 'https://cybercrime.gov.in', phone: '1930' } as const;
+export const CIBIL_URL = 'https://www.cibil.com';
 
 export const COMPLAINT_STATUSES = ['open', 'overdue', 'answered'] as const;
 

@@ -8,7 +8,6 @@ export const lendersText = defineText({
     grievanceOfficer: 'Grievance officer',
     call: 'Call {{phone}}',
     email: 'E-mail {{email}}',
-    openFailed: 'No app on this phone can open that.',
     reasons: {
       'needs-history': 'Needs a credit history and a score of {{limit}}',
       'score-too-low': 'Needs a score of {{limit}}',
@@ -36,7 +35,6 @@ export const lendersText = defineText({
     grievanceOfficer: 'शिकायत अधिकारी',
     call: '{{phone}} पर फ़ोन करें',
     email: '{{email}} पर ईमेल करें',
-    openFailed: 'इस फ़ोन का कोई ऐप इसे नहीं खोल सकता।',
     reasons: {
       'needs-history': 'क्रेडिट इतिहास और {{limit}} का स्कोर चाहिए',
       'score-too-low': '{{limit}} का स्कोर चाहिए',

@@ -7,7 +7,6 @@ export const notificationsText = defineText({
     unreadCount: '{{total}} unread',
     openWithUnread: 'Notifications, {{total}} unread',
     markAllRead: 'Mark all as read',
-    showOlder: 'Show older',
     empty: {
       title: 'Nothing here yet',
       message: 'We will tell you here when your report changes or a lender replies.',
@@ -20,7 +19,6 @@ export const notificationsText = defineText({
     unreadCount: '{{total}} नई',
     openWithUnread: 'सूचनाएँ, {{total}} नई',
     markAllRead: 'सभी पढ़ लीं',
-    showOlder: 'पुरानी दिखाएँ',
     empty: {
       title: 'अभी यहाँ कुछ नहीं है',
       message: 'रिपोर्ट बदलने या लेंडर का जवाब आने पर हम आपको यहाँ बताएँगे।',

@@ -38,7 +38,6 @@ export const privacyText = defineText({
       kinds: { bureau: 'Credit bureau', lender: 'Lender', staff: 'Our staff' },
       sentOn: 'Sent on {{recordedAt, day}}',
       openedOn: 'Opened on {{recordedAt, day}}',
-      showOlder: 'Show older',
       empty: {
         title: 'Nobody else has your data',
         message: 'When you check your score or apply for a loan, you will see here who got what.',
@@ -141,7 +140,6 @@ export const privacyText = defineText({
       kinds: { bureau: 'क्रेडिट ब्यूरो', lender: 'लेंडर', staff: 'हमारी टीम' },
       sentOn: '{{recordedAt, day}} को भेजा',
       openedOn: '{{recordedAt, day}} को खोला',
-      showOlder: 'पुराने दिखाएँ',
       empty: {
         title: 'आपका डेटा किसी और के पास नहीं है',
         message: 'स्कोर देखने या लोन का आवेदन करने पर यहाँ दिखेगा कि किसे क्या मिला।',

@@ -21,15 +21,15 @@ import { AlertCard } from './parts/alert-card.tsx';
 import { TipList } from './parts/tip-list.tsx';
 import { useAlertsQuery } from './queries.ts';
 
-const INVITATION_PATHS = { noReport: '/check-score', baseline: '/report' } as const;
+const PROMPT_PATHS = { noReport: '/check-score', baseline: '/report' } as const;
 
-function Invitation({ name }: { name: keyof typeof INVITATION_PATHS }): ReactNode {
+function PromptCard({ name }: { name: keyof typeof PROMPT_PATHS }): ReactNode {
   const { t } = useTranslation('alerts');
   return (
     <Card gap="xs">
       <Heading>{t(`${name}.title`)}</Heading>
       <Caption>{t(`${name}.message`)}</Caption>
-      <ActionRow label={t(`${name}.action`)} onPress={() => router.push(INVITATION_PATHS[name])} />
+      <ActionRow label={t(`${name}.action`)} onPress={() => router.push(PROMPT_PATHS[name])} />
     </Card>
   );
 }
@@ -37,7 +37,7 @@ function Invitation({ name }: { name: keyof typeof INVITATION_PATHS }): ReactNod
 function Overview({ list: { openCount, latestReport } }: { list: AlertList }): ReactNode {
   const { t } = useTranslation('alerts');
   if (openCount > 0) return <Heading>{t('openCount', { count: openCount })}</Heading>;
-  if (latestReport === null) return <Invitation name="noReport" />;
+  if (latestReport === null) return <PromptCard name="noReport" />;
   return (
     <Banner
       tone="good"
@@ -69,7 +69,7 @@ export function AlertsScreen(): ReactNode {
       )}
       renderListFooter={({ tips, latestReport }) => (
         <>
-          {latestReport?.isBaseline && <Invitation name="baseline" />}
+          {latestReport?.isBaseline && <PromptCard name="baseline" />}
           <ListCard>
             <LinkRow
               icon={Scale}

@@ -6,13 +6,20 @@ import { formatRupees } from '@app/core/money.ts';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionRow, Card, Figure, FormRupeeField, Note, ValueRow } from '../../ui/index.ts';
+import {
+  ActionRow,
+  Card,
+  Figure,
+  FormRupeeField,
+  Note,
+  useLiveForm,
+  ValueRow,
+} from '../../ui/index.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
 import { LoanSlider } from './parts/loan-fields.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { openWithScenario, useScenarioParams } from './parts/route-params.ts';
-import { useLiveForm } from './parts/use-live-form.ts';
 
 const DEFAULT_EMI = '5,000';
 

@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Figure, Note, ValueRow, type FrameProps } from '../../ui/index.ts';
+import { Button, Figure, Note, useLiveForm, ValueRow, type FrameProps } from '../../ui/index.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
 import { RepaymentBreakdown } from './parts/repayment-breakdown.tsx';
@@ -14,7 +14,6 @@ import { ScenarioFields } from './parts/scenario-fields.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { ToolLinks } from './parts/tool-links.tsx';
 import { openWithScenario, useScenarioParams } from './parts/route-params.ts';
-import { useLiveForm } from './parts/use-live-form.ts';
 
 function ScenarioResult({ values }: { values: Scenario }): ReactNode {
   const { t } = useTranslation('calculator');

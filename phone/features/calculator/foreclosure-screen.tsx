@@ -3,7 +3,7 @@ import { planForeclosure, type PrepaymentOutcome } from '@app/core/loan/prepayme
 import { formatRupees } from '@app/core/money.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, FormTextField, ValueRow } from '../../ui/index.ts';
+import { Card, Divider, FormTextField, useLiveForm, ValueRow } from '../../ui/index.ts';
 import { ExistingLoanFields } from './parts/loan-fields.tsx';
 import { COUNT_INPUT } from './parts/field-presets.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
@@ -11,7 +11,6 @@ import { LiveResult } from './parts/live-result.tsx';
 import { NetSaving, summarizeNetSaving } from './parts/net-saving.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { useScenarioParams } from './parts/route-params.ts';
-import { useLiveForm } from './parts/use-live-form.ts';
 
 const DEFAULT_FORECLOSURE = { afterInstalment: '3', chargePct: '3' };
 

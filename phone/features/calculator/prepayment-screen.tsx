@@ -15,6 +15,7 @@ import {
   FormRupeeField,
   FormTextField,
   Stack,
+  useLiveForm,
   ValueRow,
 } from '../../ui/index.ts';
 import { ExistingLoanFields } from './parts/loan-fields.tsx';
@@ -24,7 +25,6 @@ import { LiveResult } from './parts/live-result.tsx';
 import { NetSaving, summarizeNetSaving } from './parts/net-saving.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { useScenarioParams } from './parts/route-params.ts';
-import { useLiveForm } from './parts/use-live-form.ts';
 
 const DEFAULT_PREPAYMENT = {
   prepaymentAmount: '20,000',

@@ -2,7 +2,13 @@ import { quoteFlatRate, quoteInstalments } from '@app/core/loan/external-quote.t
 import { flatRateFormSchema, instalmentsFormSchema } from '@app/core/loan/planner-forms.ts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, FormRupeeField, FormTextField, SegmentedControl } from '../../ui/index.ts';
+import {
+  Card,
+  FormRupeeField,
+  FormTextField,
+  SegmentedControl,
+  useLiveForm,
+} from '../../ui/index.ts';
 import { PERCENT_INPUT } from './parts/field-presets.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
@@ -10,7 +16,6 @@ import { AmountField, TenureField } from './parts/loan-fields.tsx';
 import { FlatRateResult, InstalmentsResult } from './parts/quote-check-results.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { useScenarioParams } from './parts/route-params.ts';
-import { useLiveForm } from './parts/use-live-form.ts';
 
 const QUOTE_KINDS = ['flatRate', 'instalments'] as const;
 type QuoteKind = (typeof QUOTE_KINDS)[number];

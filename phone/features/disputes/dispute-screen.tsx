@@ -13,18 +13,18 @@ import { LetterButton } from './parts/letter-button.tsx';
 import { openNewDispute } from './parts/navigation.ts';
 import { ProofCard } from './parts/proof-card.tsx';
 import { FilingAction, SelfFilingCard } from './parts/self-filing.tsx';
-import { useStanding } from './parts/use-standing.ts';
+import { useStatusMessages } from './parts/use-status-messages.ts';
 import { useDisputeQuery } from './queries.ts';
 
 function DisputeContent({ dispute, today }: { dispute: Dispute; today: Day }): ReactNode {
   const { t } = useTranslation('disputes');
-  const statements = useStanding(dispute);
+  const statusMessages = useStatusMessages(dispute);
   const isOpen = isDisputeOpen(dispute);
   const isUnfiled = dispute.status === 'raised';
 
   return (
     <>
-      {statements.map(({ tone, title, message }) => (
+      {statusMessages.map(({ tone, title, message }) => (
         <Card key={title} tone={tone} gap="xs">
           <Heading variant="title">{title}</Heading>
           <Text>{message}</Text>

@@ -6,17 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, EmptyState, ListScreen, Text } from '../../ui/index.ts';
 import { ItemName } from './parts/item-details.tsx';
 import { openDispute } from './parts/navigation.ts';
-import { useStanding } from './parts/use-standing.ts';
+import { useStatusMessages } from './parts/use-status-messages.ts';
 import { useDisputesQuery } from './queries.ts';
 
 function DisputeCard({ dispute }: { dispute: Dispute }): ReactNode {
   const { t } = useTranslation('disputes');
-  const statements = useStanding(dispute);
+  const statusMessages = useStatusMessages(dispute);
   return (
     <Card onPress={() => openDispute(dispute.id)}>
       <ItemName item={dispute.item} />
       <Text>{t(`reasons.${dispute.reason}`)}</Text>
-      {statements.map(({ tone, title }) => (
+      {statusMessages.map(({ tone, title }) => (
         <Badge key={title} tone={tone} label={title} />
       ))}
     </Card>

@@ -53,7 +53,6 @@ export function NotificationsScreen(): ReactNode {
         />
       )}
       renderListHeader={(inbox) => <UnreadSummary {...inbox} />}
-      nextPageLabel={t('showOlder')}
       emptyState={
         <EmptyState icon={InboxIcon} title={t('empty.title')} message={t('empty.message')} />
       }

@@ -8,13 +8,13 @@ import { usePorts } from '../../ports.ts';
 import {
   Banner,
   Card,
+  DownloadButton,
   Frame,
   getFrameProps,
   QueryContent,
   SPACING,
   Stack,
 } from '../../ui/index.ts';
-import { SaveFileButton } from './parts/save-file-button.tsx';
 
 export function AgreementScreen(): ReactNode {
   const { t } = useTranslation('offers');
@@ -30,10 +30,10 @@ export function AgreementScreen(): ReactNode {
     title: t('agreement.title'),
     query,
     renderFooter: () => (
-      <SaveFileButton
+      <DownloadButton
         label={t('agreement.save')}
         endpoint={offersApi.downloadAgreement}
-        offerId={offerId}
+        input={{ params: { offerId }, query: { language } }}
       />
     ),
   });

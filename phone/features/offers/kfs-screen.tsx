@@ -4,9 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../api/use-language.ts';
-import { QueryScreen } from '../../ui/index.ts';
+import { DownloadButton, QueryScreen } from '../../ui/index.ts';
 import { DocumentBlockView } from './parts/document-block-view.tsx';
-import { SaveFileButton } from './parts/save-file-button.tsx';
 import { useOfferQuery } from './queries.ts';
 
 export function KfsScreen(): ReactNode {
@@ -18,7 +17,11 @@ export function KfsScreen(): ReactNode {
       title={t('title')}
       query={useOfferQuery(offerId)}
       renderFooter={() => (
-        <SaveFileButton label={t('save')} endpoint={offersApi.downloadKfs} offerId={offerId} />
+        <DownloadButton
+          label={t('save')}
+          endpoint={offersApi.downloadKfs}
+          input={{ params: { offerId }, query: { language } }}
+        />
       )}
     >
       {(offer) =>

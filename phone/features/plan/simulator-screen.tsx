@@ -10,8 +10,16 @@ import { router } from 'expo-router';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Caption, EmptyState, QueryScreen, Text } from '../../ui/index.ts';
-import { useLiveForm, useParsedValues, type LiveForm } from '../calculator/parts/use-live-form.ts';
+import {
+  Button,
+  Caption,
+  EmptyState,
+  QueryScreen,
+  Text,
+  useLiveForm,
+  useParsedValues,
+  type LiveForm,
+} from '../../ui/index.ts';
 import { useReportQuery } from '../report/queries.ts';
 import { CheckScorePrompt } from '../report/parts/check-score-prompt.tsx';
 import { ScenarioControls } from './parts/scenario-controls.tsx';

@@ -11,6 +11,7 @@ import {
   Banner,
   Button,
   Card,
+  DownloadButton,
   ErrorBanner,
   Figure,
   QueryContent,
@@ -18,7 +19,6 @@ import {
   Text,
   ValueRow,
 } from '../../ui/index.ts';
-import { useSharedDownload } from '../disputes/parts/use-shared-download.ts';
 import { SignOutButton } from '../sign-in/parts/sign-out-button.tsx';
 import { ExportCard } from './parts/export-card.tsx';
 import { RemainingRecordsCard } from './parts/remaining-records-card.tsx';
@@ -26,18 +26,14 @@ import { RemainingRecordsCard } from './parts/remaining-records-card.tsx';
 function ReceiptCard({ request }: { request: NonNullable<Deletion['request']> }): ReactNode {
   const { t } = useTranslation('privacy', { keyPrefix: 'receipt' });
   const { language } = useLanguage();
-  const download = useSharedDownload(privacyApi.downloadDeletionReceipt);
   return (
     <Card>
       <ValueRow label={t('reference')} value={String(request.referenceNumber)} />
       <ValueRow label={t('requestedOn')} value={formatDay(request.requestedAt, language)} />
-      <Button
-        variant="secondary"
-        icon={Download}
+      <DownloadButton
         label={t('save')}
-        requiresNetwork
-        isBusy={download.isPending}
-        onPress={() => download.mutate({ query: { language } })}
+        endpoint={privacyApi.downloadDeletionReceipt}
+        input={{ query: { language } }}
       />
     </Card>
   );

@@ -52,7 +52,6 @@ export function DisclosuresScreen(): ReactNode {
       renderListHeader={(disclosures) =>
         disclosures.length > 0 && <Text color="muted">{t('introduction')}</Text>
       }
-      nextPageLabel={t('showOlder')}
       emptyState={
         <EmptyState icon={ShieldCheck} title={t('empty.title')} message={t('empty.message')} />
       }

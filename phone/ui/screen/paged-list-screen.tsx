@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../button.tsx';
 import { ListScreen, type ListScreenProps } from './list-screen.tsx';
 
@@ -8,14 +9,11 @@ interface PagedListScreenProps<Data, Item> extends Omit<
   'renderListFooter' | 'onEndReached'
 > {
   query: UseInfiniteQueryResult<Data>;
-  nextPageLabel: string;
 }
 
 /** Loads the next page at the end of the list, or on a press of the button there. */
-export function PagedListScreen<Data, Item>({
-  nextPageLabel,
-  ...props
-}: PagedListScreenProps<Data, Item>): ReactNode {
+export function PagedListScreen<Data, Item>(props: PagedListScreenProps<Data, Item>): ReactNode {
+  const { t } = useTranslation();
   const { query } = props;
 
   function loadNextPage(): void {
@@ -29,7 +27,7 @@ export function PagedListScreen<Data, Item>({
         query.hasNextPage && (
           <Button
             variant="link"
-            label={nextPageLabel}
+            label={t('showOlder')}
             isBusy={query.isFetchingNextPage}
             requiresNetwork
             onPress={loadNextPage}

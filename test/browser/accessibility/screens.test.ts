@@ -2,6 +2,12 @@ import { LANGUAGES } from '@app/core/text/define-text.ts';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { setUpBrowser } from '../../support/browser.ts';
 import { auditScreen } from './audit.ts';
+import {
+  visitChallenges,
+  visitLockScreen,
+  visitReportTabs,
+  visitScenarioComparison,
+} from './state-visits.ts';
 import { createTours, type Tour } from './tours.ts';
 import { visitRoutes, visitSharedStates, visitSignIn, type Visits } from './visits.ts';
 
@@ -35,5 +41,15 @@ describe.each(LANGUAGES)('in %s at 320 points, light and dark', (language) => {
 
   test('the dialog, error and offline states have no violation', async () => {
     expect(await collectViolations(visitSharedStates(environment, options))).toEqual([]);
+  });
+
+  test.each([
+    { state: "the bureau's challenge", visitState: visitChallenges },
+    { state: 'the lock screen', visitState: visitLockScreen },
+    { state: 'the scenario comparison', visitState: visitScenarioComparison },
+    { state: 'each other tab of the report', visitState: visitReportTabs },
+  ])('$state has no violation', async ({ visitState }) => {
+    await environment.resetRateLimits();
+    expect(await collectViolations(visitState(environment, options))).toEqual([]);
   });
 });

@@ -62,7 +62,7 @@ const EMPTY_STATE_PATHS = [
   '/plan',
 ];
 
-const LONG_PROFILE = {
+export const LONG_PROFILE = {
   fullName: 'Venkatalakshmi Subramaniam Krishnamurthy',
   employerName: 'Sample Infrastructure and Engineering Services Private Limited',
 };

@@ -17,13 +17,13 @@ import { waitForRender } from './audit.ts';
 import type { Tour } from './tours.ts';
 
 export type Visits = AsyncGenerator<{ page: Page; name: string }>;
-type VisitOptions = OpenAppOptions & { language: Language };
+export type VisitOptions = OpenAppOptions & { language: Language };
 
 const LOADING_LABEL = new RegExp(
   LANGUAGES.map((language) => commonText[language].loading).join('|'),
 );
 
-async function waitUntilLoaded(page: Page): Promise<void> {
+export async function waitUntilLoaded(page: Page): Promise<void> {
   await page.getByRole('heading').first().waitFor();
   await page.getByRole('progressbar', { name: LOADING_LABEL }).first().waitFor({ state: 'hidden' });
 }

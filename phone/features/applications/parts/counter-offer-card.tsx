@@ -71,7 +71,7 @@ export function CounterOfferCard(props: CounterOfferCardProps): ReactNode {
           formatValue={(offer) => describeForeclosure(offer, translateKfs)}
         />
       </Stack>
-      {apr > props.offer.apr && <Banner tone="warning" message={t('counterOffer.dearer')} />}
+      {apr > props.offer.apr && <Banner tone="warning" message={t('counterOffer.higherApr')} />}
       <Caption>{t(isExpired ? 'counterOffer.expired' : 'counterOffer.detail', { day })}</Caption>
       {!isExpired && (
         <Button

@@ -1,8 +1,7 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Stack, Text } from '../../../ui/index.ts';
-import { useParsedValues, type LiveForm } from './use-live-form.ts';
+import { Card, Stack, Text, useParsedValues, type LiveForm } from '../../../ui/index.ts';
 
 interface LiveResultProps<Input extends FieldValues, Output> {
   form: LiveForm<Input, Output>;

@@ -7,9 +7,16 @@ import {
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Caption, ListCard, ListRow, Sheet, useOpenState } from '../../../ui/index.ts';
+import {
+  Button,
+  Caption,
+  ListCard,
+  ListRow,
+  Sheet,
+  useOpenState,
+  useParsedValues,
+} from '../../../ui/index.ts';
 import { useScenarioParams } from './route-params.ts';
-import { useParsedValues } from './use-live-form.ts';
 import { useSavedScenarios } from '../use-saved-scenarios.ts';
 import type { ScenarioForm } from './scenario-fields.tsx';
 

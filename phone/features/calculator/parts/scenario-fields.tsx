@@ -3,8 +3,13 @@ import type { Scenario, ScenarioInput } from '@app/core/loan/scenario.ts';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionRow, Card, FormRupeeField, FormSwitchRow } from '../../../ui/index.ts';
-import type { LiveForm } from './use-live-form.ts';
+import {
+  ActionRow,
+  Card,
+  FormRupeeField,
+  FormSwitchRow,
+  type LiveForm,
+} from '../../../ui/index.ts';
 import { LoanSlider } from './loan-fields.tsx';
 
 export type ScenarioForm = LiveForm<ScenarioInput, Scenario>;

@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Screen, Text, type FrameProps } from '../../../ui/index.ts';
+import {
+  Screen,
+  Text,
+  useParsedValues,
+  type FrameProps,
+  type LiveForm,
+} from '../../../ui/index.ts';
 import { useIsKeyboardVisible } from '../use-is-keyboard-visible.ts';
-import { useParsedValues, type LiveForm } from './use-live-form.ts';
 
 interface SummaryProps<Input extends FieldValues, Output> {
   form: LiveForm<Input, Output>;

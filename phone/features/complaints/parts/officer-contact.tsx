@@ -3,8 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stack, Text } from '../../../ui/index.ts';
-import { ExternalLinkRow } from './external-link-row.tsx';
+import { ExternalLinkRow, Stack, Text } from '../../../ui/index.ts';
 
 export function OfficerContact({
   officer: { name, phone, email },

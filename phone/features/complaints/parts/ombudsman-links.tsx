@@ -3,8 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../../ui/index.ts';
-import { ExternalLinkRow } from './external-link-row.tsx';
+import { ExternalLinkRow, Stack } from '../../../ui/index.ts';
 
 export function OmbudsmanLinks(): ReactNode {
   const { t } = useTranslation('complaints', { keyPrefix: 'ombudsman' });

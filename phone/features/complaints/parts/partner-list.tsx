@@ -2,8 +2,15 @@ import type { Partner } from '@app/core/api/lenders.ts';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Caption, Collapsible, ListCard, Stack, Text } from '../../../ui/index.ts';
-import { ExternalLinkRow } from './external-link-row.tsx';
+import {
+  Badge,
+  Caption,
+  Collapsible,
+  ExternalLinkRow,
+  ListCard,
+  Stack,
+  Text,
+} from '../../../ui/index.ts';
 import { OfficerContact } from './officer-contact.tsx';
 
 export function PartnerList({ lenders }: { lenders: Partner[] }): ReactNode {

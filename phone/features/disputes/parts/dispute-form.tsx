@@ -14,6 +14,7 @@ import {
   Caption,
   Checkbox,
   DiscardGuard,
+  FieldMessage,
   FormRadioGroup,
   FormTextField,
   Stack,
@@ -55,11 +56,7 @@ function MonthChecklist({
           }
         />
       ))}
-      {problem !== undefined && (
-        <Caption role="alert" color="bad">
-          {getProblemText(problem)}
-        </Caption>
-      )}
+      <FieldMessage error={problem && getProblemText(problem)} />
     </Stack>
   );
 }

@@ -1,11 +1,11 @@
 import type { Dispute } from '@app/core/api/disputes.ts';
+import { CYBERCRIME_HELPLINE } from '@app/core/complaints.ts';
 import { findDefraudedLender } from '@app/core/credit/monitoring/dispute-reasons.ts';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Card, Heading, Stack } from '../../../ui/index.ts';
-import { ExternalLinkRow } from '../../complaints/parts/external-link-row.tsx';
+import { Caption, Card, ExternalLinkRow, Heading, Stack } from '../../../ui/index.ts';
 import { OmbudsmanLinks } from '../../complaints/parts/ombudsman-links.tsx';
 import { LetterButton } from './letter-button.tsx';
 
@@ -17,11 +17,15 @@ export function FraudCard({ dispute: { id, reason, item } }: { dispute: Dispute 
       <Heading>{t('fraud.title')}</Heading>
       <Caption>{t('fraud.description')}</Caption>
       <Stack gap="none">
-        <ExternalLinkRow icon={Phone} label={t('fraud.helpline')} url="tel:1930" />
+        <ExternalLinkRow
+          icon={Phone}
+          label={t('fraud.helpline')}
+          url={`tel:${CYBERCRIME_HELPLINE.phone}`}
+        />
         <ExternalLinkRow
           icon={ExternalLink}
           label={t('fraud.website')}
-          url="https://cybercrime.gov.in"
+          url={CYBERCRIME_HELPLINE.url}
         />
       </Stack>
       {findDefraudedLender(reason, item) !== null && (

@@ -13,9 +13,9 @@ import {
   ListRow,
   Row,
   useErrorToast,
+  useFileShare,
 } from '../../../ui/index.ts';
 import { UploadButton } from '../../documents/parts/upload-button.tsx';
-import { useSharedDownload } from './use-shared-download.ts';
 
 interface ProofRowProps {
   disputeId: string;
@@ -26,7 +26,10 @@ interface ProofRowProps {
 function ProofRow({ disputeId, proof, number }: ProofRowProps): ReactNode {
   const { t } = useTranslation('disputes');
   const params = { disputeId, proofId: proof.id };
-  const download = useSharedDownload(disputesApi.downloadProof);
+  const api = useApi();
+  const { shareFile, isSharing } = useFileShare(() =>
+    api.download(disputesApi.downloadProof, { params }),
+  );
   const removal = useApiMutation(disputesApi.removeProof, { onError: useErrorToast() });
   return (
     <ListRow
@@ -38,8 +41,8 @@ function ProofRow({ disputeId, proof, number }: ProofRowProps): ReactNode {
             icon={Download}
             color="action"
             label={t('proofs.open', { number })}
-            isDisabled={download.isPending}
-            onPress={() => download.mutate({ params })}
+            isDisabled={isSharing}
+            onPress={shareFile}
           />
           <IconButton
             icon={Trash}

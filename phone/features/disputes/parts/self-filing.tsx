@@ -1,5 +1,6 @@
 import { disputesApi, filingSchema, type Dispute } from '@app/core/api/disputes.ts';
 import type { Day } from '@app/core/calendar.ts';
+import { CIBIL_URL } from '@app/core/complaints.ts';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,17 +11,17 @@ import {
   Caption,
   Card,
   ErrorBanner,
+  ExternalLinkRow,
+  formatDateInput,
   FormDateField,
   FormTextField,
   Heading,
   Sheet,
   Stack,
   SubmitButton,
-  formatDateInput,
   useOpenState,
   useSchemaForm,
 } from '../../../ui/index.ts';
-import { ExternalLinkRow } from '../../complaints/parts/external-link-row.tsx';
 import { LetterButton } from './letter-button.tsx';
 
 interface SelfFilingProps {
@@ -98,11 +99,7 @@ export function SelfFilingCard({ dispute, today }: SelfFilingProps): ReactNode {
       <Caption>{t('selfFiling.description')}</Caption>
       <LetterButton disputeId={dispute.id} recipient="bureau" label={t('selfFiling.letter')} />
       <Stack gap="none">
-        <ExternalLinkRow
-          icon={ExternalLink}
-          label={t('selfFiling.website')}
-          url="https://www.cibil.com"
-        />
+        <ExternalLinkRow icon={ExternalLink} label={t('selfFiling.website')} url={CIBIL_URL} />
         <FilingAction dispute={dispute} today={today} />
       </Stack>
     </Card>

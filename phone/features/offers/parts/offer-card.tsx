@@ -108,7 +108,7 @@ export function OfferCard({ offer, emiShare, lowerRateExtraCost }: OfferCardProp
       </Row>
       <TermsSummary offer={offer} />
       {lowerRateExtraCost !== null && (
-        <Banner tone="warning" message={t('card.dearer', { extraCost: lowerRateExtraCost })} />
+        <Banner tone="warning" message={t('card.extraCost', { extraCost: lowerRateExtraCost })} />
       )}
       {emiShare.isAboveHalf && (
         <Banner tone="warning" message={t('card.aboveHalf', { sharePct: emiShare.sharePct })} />

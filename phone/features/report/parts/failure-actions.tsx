@@ -1,12 +1,10 @@
 import type { ErrorCode } from '@app/core/api/errors.ts';
+import { CIBIL_URL } from '@app/core/complaints.ts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../../api/errors.ts';
-import { ActionRow } from '../../../ui/index.ts';
-import { ExternalLinkRow } from '../../complaints/parts/external-link-row.tsx';
-
-const CIBIL_URL = 'https://www.cibil.com';
+import { ActionRow, ExternalLinkRow } from '../../../ui/index.ts';
 
 const PROFILE_ERROR_CODES: ErrorCode[] = [
   'bureau-name-mismatch',

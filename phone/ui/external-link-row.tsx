@@ -1,7 +1,8 @@
 import { openURL } from 'expo-linking';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionRow, Banner } from '../../../ui/index.ts';
+import { ActionRow } from './action-row.tsx';
+import { Banner } from './banner.tsx';
 
 interface ExternalLinkRowProps extends Omit<ComponentProps<typeof ActionRow>, 'onPress'> {
   url: string;
@@ -9,7 +10,7 @@ interface ExternalLinkRowProps extends Omit<ComponentProps<typeof ActionRow>, 'o
 
 /** Opens the dialler, the mail app or the browser. */
 export function ExternalLinkRow({ url, ...rowProps }: ExternalLinkRowProps): ReactNode {
-  const { t } = useTranslation('lenders');
+  const { t } = useTranslation();
   const [hasFailed, setHasFailed] = useState(false);
   return (
     <>

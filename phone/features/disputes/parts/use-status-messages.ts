@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../../ui/index.ts';
 
-interface Statement {
+interface StatusMessage {
   tone: Tone;
   title: string;
   message: string;
@@ -17,7 +17,7 @@ const TONE_BY_CORRECTION: Record<Correction, Tone> = {
   unclear: 'warning',
 };
 
-function describeCorrection(t: TFunction<'disputes'>, dispute: Dispute): Statement | null {
+function describeCorrection(t: TFunction<'disputes'>, dispute: Dispute): StatusMessage | null {
   const { correction, correctionCheckedOn: day } = dispute;
   if (correction === null || day === null) return null;
   return {
@@ -27,7 +27,7 @@ function describeCorrection(t: TFunction<'disputes'>, dispute: Dispute): Stateme
   };
 }
 
-function describeStatus(t: TFunction<'disputes'>, dispute: Dispute): Statement | null {
+function describeStatus(t: TFunction<'disputes'>, dispute: Dispute): StatusMessage | null {
   const { status, rejectReason: reason, correction } = dispute;
   if (reason !== null) {
     return {
@@ -46,7 +46,7 @@ function describeStatus(t: TFunction<'disputes'>, dispute: Dispute): Statement |
 function describeClock(
   t: TFunction<'disputes'>,
   { clock, filedBy, closedBy }: Dispute,
-): Statement | null {
+): StatusMessage | null {
   if (clock === null) return null;
   const { daysLeft, daysOverdue, compensation: amount } = clock;
   const terms = { deadlineOn: clock.deadlineOn, dailyAmount: COMPENSATION_PER_DAY };
@@ -74,8 +74,8 @@ function describeClock(
   };
 }
 
-/** Says where a dispute stands, the most important statement first. */
-export function useStanding(dispute: Dispute): Statement[] {
+/** Describes the status of `dispute`, the most important message first. */
+export function useStatusMessages(dispute: Dispute): StatusMessage[] {
   const { t } = useTranslation('disputes');
   return [describeCorrection, describeStatus, describeClock].flatMap(
     (describe) => describe(t, dispute) ?? [],
