@@ -26,7 +26,7 @@ const pdfWorkers = new Piscina<Uint8Array, PdfProblem | null>({
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 30_000,
-  resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 4 },
+  resourceLimits: { maxOldGenerationSizeMb: 256 },
 });
 
 async function validatePdf(bytes: Buffer): Promise<FileContent> {
