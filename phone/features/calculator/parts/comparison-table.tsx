@@ -16,7 +16,7 @@ import {
   Text,
   useTheme,
 } from '../../../ui/index.ts';
-import { openWithScenario } from './route-params.ts';
+import { openCalculator } from './route-params.ts';
 import type { SavedScenario } from '../use-saved-scenarios.ts';
 
 interface ComparisonTableProps {
@@ -61,7 +61,7 @@ export function ComparisonTable({ savedScenarios, onRemove }: ComparisonTablePro
               gap="none"
               style={[styles.cell, styles.header, isCheapest && { backgroundColor: tints.good }]}
             >
-              <Text isBold align="center" numberOfLines={3}>
+              <Text isBold variant="caption" align="center">
                 {name}
               </Text>
               {isCheapest && (
@@ -99,7 +99,7 @@ export function ComparisonTable({ savedScenarios, onRemove }: ComparisonTablePro
               variant="link"
               label={t('scenarios.open')}
               accessibilityLabel={t('scenarios.openNamed', { name })}
-              onPress={() => openWithScenario('/emi-calculator', scenario, lenderName)}
+              onPress={() => openCalculator(scenario, lenderName)}
             />
             <IconButton
               icon={Trash}
