@@ -7,10 +7,13 @@ export const LIBRARY_BYTECODE_BYTES = 5_800_000;
 
 export async function exportBundles(outputDirectory: string, platforms: string[]): Promise<void> {
   const platformArguments = platforms.flatMap((platform) => ['--platform', platform]);
-  await runExpo(
-    PHONE_PROJECT_DIRECTORY,
-    ['export', ...platformArguments, '--output-dir', outputDirectory, '--source-maps'],
-  );
+  await runExpo(PHONE_PROJECT_DIRECTORY, [
+    'export',
+    ...platformArguments,
+    '--output-dir',
+    outputDirectory,
+    '--source-maps',
+  ]);
 }
 
 export function findBundleFile(outputDirectory: string, platform: string): string {

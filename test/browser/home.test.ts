@@ -2,7 +2,7 @@ import { signInApi } from '@app/core/api/sign-in.ts';
 import { applyForLoan, withdrawApplication } from '@app/dev/borrowers/steps/applications.ts';
 import { checkScore } from '@app/dev/borrowers/steps/report.ts';
 import { registerBorrower, signIn } from '@app/dev/borrowers/steps/sign-in.ts';
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 import { restartApp, setUpBrowser, waitForText } from '../support/browser.ts';
 import { createReadyBorrower } from '../support/offer-borrower.ts';
 import { getButton } from '../support/onboarding-steps.ts';
