@@ -24,10 +24,13 @@ async function unlockDeadPools(db: Database): Promise<void> {
   `.execute(db);
 }
 
-/** A job that was interrupted in its last attempt has no attempt left, and would never run again. */
+/**
+ * A job that was interrupted in its last attempt, or replaced by key while it ran, has no attempt
+ * left. It would stay in the queue for good, with the six-hour backoff of a last attempt if it failed.
+ */
 async function restoreLastAttempts(db: Database): Promise<void> {
   await sql`
-    select graphile_worker.reschedule_jobs(array[id], attempts => max_attempts - 1)
+    select graphile_worker.reschedule_jobs(array[id], run_at => now(), attempts => max_attempts - 1)
     from graphile_worker.jobs where attempts >= max_attempts and locked_at is null
   `.execute(db);
 }

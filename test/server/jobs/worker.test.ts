@@ -49,6 +49,15 @@ test("a dead pool's job resumes, even from its last attempt", async () => {
   await expect.poll(() => labels, POLL_OPTIONS).toEqual(['interrupted']);
 });
 
+test('a job with no attempt left runs without waiting for its backoff', async () => {
+  await enqueueJob(environment.context, recordLabelJob, { label: 'exhausted' });
+  await sql`update graphile_worker._private_jobs set attempts = max_attempts, run_at = now() + interval '6 hours'`.execute(
+    environment.context.db,
+  );
+  const labels = startRecordingWorker();
+  await expect.poll(() => labels, POLL_OPTIONS).toEqual(['exhausted']);
+});
+
 test('a named queue is unlocked when the job that held it is gone', async () => {
   const { context } = environment;
   await enqueueJob(context, recordLabelJob, { label: 'blocked' }, { queueName: 'orphaned' });
