@@ -11,8 +11,10 @@ export interface LoanTerms {
 /** Converts between a monthly fraction and an annual percentage: 12 months × 100. */
 const ANNUAL_PERCENT_FACTOR = 1200;
 
-/** Width at which bisection stops, in percentage points. An APR is displayed to 0.01. */
+/** Step at which the secant method stops, in percentage points. An APR is displayed to 0.01. */
 const RATE_TOLERANCE = 1e-8;
+/** A usual rate takes five steps. Float error can keep a rate near zero from settling. */
+const MAX_STEP_COUNT = 20;
 
 export function toMonthlyRate(ratePa: number): number {
   return ratePa / ANNUAL_PERCENT_FACTOR;
@@ -40,10 +42,18 @@ export function solveRatePa(presentValue: number, emi: number, tenureMonths: num
   }
   // The rate on the reducing balance lies between the flat rate and twice the flat rate.
   const flatRatePa = (emi / presentValue - 1 / tenureMonths) * ANNUAL_PERCENT_FACTOR;
-  let upperBound = 2 * flatRatePa;
-  for (let step = flatRatePa / 2; step > RATE_TOLERANCE; step /= 2) {
-    const midpoint = upperBound - step;
-    if (emi * computeAnnuityFactor(midpoint, tenureMonths) <= presentValue) upperBound = midpoint;
+  const computeEmiError = (ratePa: number): number =>
+    presentValue / computeAnnuityFactor(ratePa, tenureMonths) - emi;
+  let ratePa = 2 * flatRatePa;
+  let step = flatRatePa;
+  let previousError = computeEmiError(flatRatePa);
+  for (let count = 0; count < MAX_STEP_COUNT && Math.abs(step) > RATE_TOLERANCE; count += 1) {
+    const error = computeEmiError(ratePa);
+    if (error === previousError) break;
+    const secantRatePa = ratePa - (error * step) / (error - previousError);
+    step = Math.min(Math.max(secantRatePa, flatRatePa), 2 * flatRatePa) - ratePa;
+    ratePa += step;
+    previousError = error;
   }
-  return upperBound;
+  return ratePa;
 }

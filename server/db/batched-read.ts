@@ -12,7 +12,7 @@ import {
 } from './prepared-query.ts';
 
 /** Small enough that a burst spreads over the pool's connections. */
-const MAX_BATCH_SIZE = 10;
+const MAX_BATCH_SIZE = 16;
 
 /** The parameters that a read can take. Validate each first: a bad value fails its whole batch. */
 const PARAMETER_TYPES = {

@@ -8,7 +8,15 @@ import type { Middleware } from './route.ts';
  * request that bypassed it, or reached it in clear text, is refused.
  */
 export function identifyClient({ TRUSTED_PROXIES, TLS_CERT_FILE }: Settings): Middleware {
-  const isTrustedProxy = proxyAddress.compile(TRUSTED_PROXIES);
+  const isInTrustedRange = proxyAddress.compile(TRUSTED_PROXIES);
+  // Nearly every request comes from the same proxy, whose address then need not be parsed again.
+  let lastTrustedAddress: string | null = null;
+  function isTrustedProxy(address: string, hopIndex: number): boolean {
+    const isTrusted = address === lastTrustedAddress || isInTrustedRange(address, hopIndex);
+    if (isTrusted) lastTrustedAddress = address;
+    return isTrusted;
+  }
+
   const reliesOnProxyTls = TRUSTED_PROXIES.length > 0 && TLS_CERT_FILE === undefined;
   return (http, next) => {
     const { incoming } = http.env;
