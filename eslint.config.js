@@ -63,6 +63,19 @@ export default defineConfig(
   },
   { files: ['phone/**/*.tsx'], extends: [i18next.configs['flat/recommended']] },
   {
+    files: ['phone/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate: on a double tap, push opens the screen twice.',
+        },
+      ],
+    },
+  },
+  {
     files: ['test/**/*.ts'],
     rules: {
       'no-restricted-syntax': [

@@ -104,7 +104,7 @@ export const applicationTrackerText = defineText({
       amountDiffers:
         'Your Key Facts Statement says you receive {{netDisbursed, rupees}}. Ask the lender about the difference. Our staff have been told.',
       coolingOffOpen: 'You can change your mind until {{day, shortday}}',
-      coolingOffLastDay: 'Today is the last day to change your mind',
+      coolingOffLastDay: '{{day, shortday}} is the last day to change your mind',
       coolingOffSteps:
         'Contact the lender’s grievance officer, below, with reference {{reference}} and say you are leaving in the cooling-off period. You repay up to {{amount, rupees}}, plus its cost for the days you had it, with no penalty. The lender may keep the processing fee.',
       coolingOffEnded: 'The cooling-off period ended on {{day, day}}.',
@@ -221,7 +221,7 @@ export const applicationTrackerText = defineText({
       amountDiffers:
         'आपके मुख्य तथ्य विवरण के हिसाब से आपको {{netDisbursed, rupees}} मिलने थे। फ़र्क के बारे में लेंडर से पूछें। हमारी टीम को बता दिया गया है।',
       coolingOffOpen: 'आप {{day, shortday}} तक फ़ैसला बदल सकते हैं',
-      coolingOffLastDay: 'फ़ैसला बदलने का आज आखिरी दिन है',
+      coolingOffLastDay: 'फ़ैसला बदलने का आखिरी दिन {{day, shortday}} है',
       coolingOffSteps:
         'रेफ़रेंस {{reference}} के साथ नीचे दिए लेंडर के शिकायत अधिकारी को बताएँ कि आप कूलिंग-ऑफ़ अवधि में लोन छोड़ रहे हैं। आपको ज़्यादा से ज़्यादा {{amount, rupees}} और उतने दिनों का खर्च लौटाना होगा, कोई जुर्माना नहीं लगेगा। लेंडर प्रोसेसिंग शुल्क रख सकता है।',
       coolingOffEnded: 'कूलिंग-ऑफ़ अवधि {{day, day}} को खत्म हो गई।',

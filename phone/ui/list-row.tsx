@@ -36,5 +36,5 @@ export function LinkRow({
   href,
   ...props
 }: Omit<ListRowProps, 'onPress'> & { href: Href }): ReactNode {
-  return <ListRow {...props} onPress={() => router.push(href)} />;
+  return <ListRow {...props} onPress={() => router.navigate(href)} />;
 }

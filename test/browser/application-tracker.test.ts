@@ -60,6 +60,14 @@ test('a disbursal shows the amount, the cooling-off deadline and the schedule', 
   await waitForText(page, /^2030$/);
 });
 
+test('the last cooling-off day is shown with its date, which stays true in a cached reply', async () => {
+  const { id, lender, page } = await openApplication(environment);
+  await lender.disburseLoan(id);
+  await waitForText(page, 'Paid out on 12 Jan 2027');
+  environment.clock.advanceDays(3);
+  await waitForText(page, '15 Jan is the last day to change your mind');
+});
+
 test('the list shows past and active applications', async () => {
   const { id, borrower, lender, page } = await openApplication(environment);
   await lender.rejectApplication(id);

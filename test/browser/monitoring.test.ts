@@ -1,3 +1,4 @@
+import { disputesApi, MAX_NOTE_LENGTH } from '@app/core/api/disputes.ts';
 import { createSamplePdf } from '@app/dev/borrowers/sample-files.ts';
 import { buildEnquiry, buildLoan } from '@app/dev/stand-ins/bureau/report-builders.ts';
 import { expect, test } from 'vitest';
@@ -182,4 +183,52 @@ test('a proof appears on the dispute once it is uploaded', async () => {
   });
 
   await waitForText(page, 'Proof 1');
+});
+
+test('a dispute that was opened online opens offline after a cold start', async () => {
+  const page = await openRaisedDispute();
+  await waitForText(page, 'This has not reached CIBIL yet');
+
+  environment.gateway.mode = 'down';
+  await restartApp(page, page.url());
+
+  await waitForText(page, 'This has not reached CIBIL yet');
+});
+
+test('a dispute cancelled on another device is no longer shown from the cache', async () => {
+  const borrower = await startMonitoring(environment);
+  const { id: disputeId } = await borrower.disputeLoan('not-mine');
+  const page = await environment.openApp({ borrower, path: `/disputes/${disputeId}` });
+  await waitForText(page, 'This has not reached CIBIL yet');
+
+  await page.context().setOffline(true);
+  await waitForText(page, 'You are offline');
+  await borrower.call(disputesApi.cancelDispute, { params: { disputeId } });
+  await page.context().setOffline(false);
+
+  await waitForText(page, 'We could not find this');
+});
+
+test('a pasted note over the limit is refused, not truncated', async () => {
+  const { page } = await openLoan();
+  await page.getByRole('button', { name: /^Dispute/ }).click();
+
+  await getTextbox(page, 'What should the report say?').fill('a'.repeat(MAX_NOTE_LENGTH + 1));
+  await getButton(page, 'Raise dispute').click();
+
+  await waitForText(page, 'This is too long');
+});
+
+test.each([
+  ['name', /^Dispute: Asha Verma/i],
+  ['date of birth', /^Dispute: \d+ \w{3} \d{4}$/],
+])('the %s on file can be disputed from the report', async (_field, buttonName) => {
+  const borrower = await startMonitoring(environment);
+  const page = await environment.openApp({ borrower, path: '/report' });
+  await page.getByRole('radio', { name: 'Personal' }).click();
+
+  await page.getByRole('button', { name: buttonName }).click();
+  await getButton(page, 'Raise dispute').click();
+
+  await waitForText(page, 'This has not reached CIBIL yet');
 });

@@ -60,7 +60,7 @@ test('acceptance check 8: an offer at 40% APR does not appear in the list', asyn
   ]);
 });
 
-test('a card shows the true cost, and says when a lower rate is dearer', async () => {
+test('a card shows the true cost, and says when a lower rate has a higher total cost', async () => {
   const page = await openSearchResults({ score: 718 });
   const cardText = await page.getByTestId('offer').filter({ hasText: 'Marigold' }).innerText();
   const expectedTexts = [

@@ -157,6 +157,15 @@ test('an account without a profile can be deleted', async () => {
   await waitForText(page, 'Reference number');
 });
 
+test('an account without a profile is not offered a change of number, which needs a PAN', async () => {
+  const page = await environment.openApp({ borrower: await signIn(environment) });
+  await getButton(page, 'Delete my account').click();
+  await getButton(page, 'Send a code to confirm').click();
+  await getButton(page, 'Verify').waitFor();
+
+  expect(await getButton(page, 'Change where the code goes').count()).toBe(0);
+});
+
 test('signing in before the purge offers to cancel it', async () => {
   const borrower = await registerBorrower(environment);
   await requestDeletion(environment, borrower);

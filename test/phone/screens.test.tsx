@@ -52,3 +52,11 @@ test('a failure to open the storage offers another try', async () => {
   expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
   consoleError.mockRestore();
 });
+
+test('a failure to save the language is shown', async () => {
+  const { state } = await renderApp({ isSignedIn: false });
+  const languageButton = await screen.findByRole('button', { name: 'हिंदी' });
+  state.database.exec('drop table stored_values');
+  await fireEvent.press(languageButton);
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+});

@@ -29,7 +29,7 @@ function PromptCard({ name }: { name: keyof typeof PROMPT_PATHS }): ReactNode {
     <Card gap="xs">
       <Heading>{t(`${name}.title`)}</Heading>
       <Caption>{t(`${name}.message`)}</Caption>
-      <ActionRow label={t(`${name}.action`)} onPress={() => router.push(PROMPT_PATHS[name])} />
+      <ActionRow label={t(`${name}.action`)} onPress={() => router.navigate(PROMPT_PATHS[name])} />
     </Card>
   );
 }

@@ -23,7 +23,7 @@ export function ApplicationListScreen(): ReactNode {
           title={t('list.emptyTitle')}
           message={t('list.emptyMessage')}
         >
-          <Button label={t('list.seeOffers')} onPress={() => router.push('/offers')} />
+          <Button label={t('list.seeOffers')} onPress={() => router.navigate('/offers')} />
         </EmptyState>
       }
     />

@@ -19,7 +19,7 @@ import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
 import { LoanSlider } from './parts/loan-fields.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
-import { openWithScenario, useScenarioParams } from './parts/route-params.ts';
+import { openCalculator, useScenarioParams } from './parts/route-params.ts';
 
 const DEFAULT_EMI = '5,000';
 
@@ -48,7 +48,7 @@ function AffordabilityResult({ values }: { values: EmiBudget }): ReactNode {
       <AmountNote amount={amount} />
       <ActionRow
         label={t('affordability.open', { amount: clampedAmount })}
-        onPress={() => openWithScenario('/emi-calculator', scenario)}
+        onPress={() => openCalculator(scenario)}
       />
     </>
   );

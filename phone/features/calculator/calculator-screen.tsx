@@ -13,7 +13,7 @@ import { ScenarioComparison } from './parts/scenario-comparison.tsx';
 import { ScenarioFields } from './parts/scenario-fields.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
 import { ToolLinks } from './parts/tool-links.tsx';
-import { openWithScenario, useScenarioParams } from './parts/route-params.ts';
+import { openPlannerTool, useScenarioParams } from './parts/route-params.ts';
 
 function ScenarioResult({ values }: { values: Scenario }): ReactNode {
   const { t } = useTranslation('calculator');
@@ -42,7 +42,7 @@ export function CalculatorScreen({ kind }: Pick<FrameProps, 'kind'>): ReactNode 
   });
   // The schedule needs a valid loan. handleSubmit focuses the first invalid field otherwise.
   const openSchedule = form.handleSubmit((scenario) =>
-    openWithScenario('/planner/schedule', scenario),
+    openPlannerTool('/planner/schedule', scenario),
   );
 
   return (

@@ -26,7 +26,7 @@ export function ClosedLoansScreen(): ReactNode {
           requiresNetwork
           icon={Plus}
           label={t('add')}
-          onPress={() => router.push('/closed-loans/new')}
+          onPress={() => router.navigate('/closed-loans/new')}
         />
       )}
     />

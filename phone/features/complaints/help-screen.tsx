@@ -16,7 +16,7 @@ export function HelpScreen(): ReactNode {
           <Card>
             <Heading>{t('help.heading')}</Heading>
             <Text color="muted">{t('help.body')}</Text>
-            <Button label={t('help.file')} onPress={() => router.push('/complaints/new')} />
+            <Button label={t('help.file')} onPress={() => router.navigate('/complaints/new')} />
           </Card>
           <ComplaintList />
           <Section title={t('help.ourOfficer')}>

@@ -1,14 +1,15 @@
+import { useMutation } from '@tanstack/react-query';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../api/use-session.ts';
-import { Button } from '../../ui/index.ts';
+import { Button, ErrorBanner } from '../../ui/index.ts';
 import { FullScreenMessage } from './parts/full-screen-message.tsx';
 import { useIsBiometricsEnrolled } from './queries.ts';
 
 export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const { t } = useTranslation('device');
-  const { signOut } = useSession();
+  const signOut = useMutation({ mutationFn: useSession().signOut });
   const isEnrolled = useIsBiometricsEnrolled();
   return (
     <FullScreenMessage
@@ -17,7 +18,13 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
       message={t(isEnrolled ? 'lock.body' : 'lock.notEnrolled')}
     >
       <Button label={t('lock.unlock')} isDisabled={!isEnrolled} onPress={onUnlock} />
-      <Button label={t('lock.signOut')} variant="link" onPress={() => void signOut()} />
+      <Button
+        label={t('lock.signOut')}
+        variant="link"
+        isBusy={signOut.isPending}
+        onPress={signOut.mutate}
+      />
+      <ErrorBanner error={signOut.error} />
     </FullScreenMessage>
   );
 }

@@ -35,7 +35,7 @@ export function DisputesScreen(): ReactNode {
       renderItem={(dispute) => <DisputeCard dispute={dispute} />}
       emptyState={
         <EmptyState icon={Scale} title={t('empty.title')} message={t('empty.message')}>
-          <Button label={t('empty.action')} onPress={() => router.push('/report')} />
+          <Button label={t('empty.action')} onPress={() => router.navigate('/report')} />
         </EmptyState>
       }
     />

@@ -12,5 +12,5 @@ export function useDisputesQuery(): UseQueryResult<
 export function useDisputeQuery(
   disputeId: string,
 ): UseQueryResult<EndpointResponse<typeof disputesApi.getDispute>> {
-  return useApiQuery(disputesApi.getDispute, { params: { disputeId } });
+  return useApiQuery(disputesApi.getDispute, { params: { disputeId } }, { persist: true });
 }

@@ -31,7 +31,7 @@ export function HomeScreen(): ReactNode {
             <Button
               variant="link"
               label={t('reviewProfile')}
-              onPress={() => router.push('/profile')}
+              onPress={() => router.navigate('/profile')}
             />
           </EligibilityGapList>
           <AlertSummaryCard summary={alerts} />

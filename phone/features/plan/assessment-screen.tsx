@@ -23,7 +23,7 @@ function LenderMatchCard({ lenders }: Pick<PlanDetails, 'lenders'>): ReactNode {
       <Button
         variant="secondary"
         label={t('lenders.seeOffers')}
-        onPress={() => router.push('/offers')}
+        onPress={() => router.navigate('/offers')}
       />
     </Card>
   );

@@ -80,7 +80,9 @@ export function DeleteAccountScreen(): ReactNode {
           sentCode={sentCode}
           onVerify={confirmDeletion}
           onResend={sendCode}
-          onChangeRecipient={() => router.push('/change-mobile')}
+          onChangeRecipient={
+            account.hasProfile ? () => router.navigate('/change-mobile') : undefined
+          }
         />
       </Screen>
     );

@@ -33,7 +33,7 @@ export function ProfileSetupScreen(): ReactNode {
           <Button
             variant="link"
             label={t('privacy:deletion.title')}
-            onPress={() => router.push('/privacy/delete')}
+            onPress={() => router.navigate('/privacy/delete')}
           />
         </>
       )}

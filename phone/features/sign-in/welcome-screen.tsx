@@ -42,7 +42,7 @@ export function WelcomeScreen(): ReactNode {
       // The next screen makes room only for a keyboard that opens after it has mounted.
       Keyboard.dismiss();
       if (!isResendBlocked(pending?.sentCode, values.mobile)) await sendCode(values);
-      router.push('/code');
+      router.navigate('/code');
     },
   });
 
@@ -86,13 +86,13 @@ export function WelcomeScreen(): ReactNode {
           variant="link"
           icon={Calculator}
           label={t('welcome.calculator')}
-          onPress={() => router.push('/emi-calculator')}
+          onPress={() => router.navigate('/emi-calculator')}
         />
         <Button
           variant="link"
           icon={FileLock}
           label={t('welcome.privacyNotice')}
-          onPress={() => router.push('/privacy-notice')}
+          onPress={() => router.navigate('/privacy-notice')}
         />
       </Row>
     </Screen>

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { Stack } from '../layout.tsx';
 import type { Spacing } from '../theme.ts';
 import { Frame } from './frame.tsx';
-import { QueryContent } from './query-content.tsx';
+import { getDisplayData, QueryContent } from './query-content.tsx';
 import { getFrameProps, type QueryFrameProps } from './query-screen.tsx';
 import { useScrollProps } from './use-scroll-props.tsx';
 
@@ -30,8 +30,8 @@ export function ListScreen<Data, Item>({
   onEndReached,
   ...props
 }: ListScreenProps<Data, Item>): ReactNode {
-  const { data, refetch } = props.query;
-  const scrollProps = useScrollProps(gap, refetch);
+  const data = getDisplayData(props.query);
+  const scrollProps = useScrollProps(gap, props.query.refetch);
   const hasData = data !== undefined;
   const listHeader = (
     <Stack>

@@ -18,6 +18,11 @@ export interface ScreenQuery<Data> {
   refetch: () => Promise<unknown>;
 }
 
+/** A failed refetch keeps the cached data, unless the server replied that the record is gone. */
+export function getDisplayData<Data>({ data, error }: ScreenQuery<Data>): Data | undefined {
+  return hasErrorCode(error, 'not-found') ? undefined : data;
+}
+
 interface QueryContentProps<Data> {
   query: ScreenQuery<Data>;
   children: (data: Data) => ReactNode;
@@ -28,8 +33,9 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorText = useErrorText();
+  const data = getDisplayData(query);
 
-  if (query.data !== undefined) return children(query.data);
+  if (data !== undefined) return children(data);
   if (!isOnline) {
     return (
       <EmptyState

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FrameProps } from './frame.tsx';
-import { QueryContent, type ScreenQuery } from './query-content.tsx';
+import { getDisplayData, QueryContent, type ScreenQuery } from './query-content.tsx';
 import { Screen } from './screen.tsx';
 
 export interface QueryFrameProps<Data> extends Pick<FrameProps, 'title' | 'kind' | 'headerAction'> {
@@ -13,13 +13,14 @@ export function getFrameProps<Data>({
   renderFooter,
   ...headerProps
 }: QueryFrameProps<Data>): Omit<FrameProps, 'children'> {
+  const data = getDisplayData(query);
   // Without data, QueryContent fills the screen with the offline or error state.
-  if (query.data === undefined) return { ...headerProps, hasOfflineBanner: false };
+  if (data === undefined) return { ...headerProps, hasOfflineBanner: false };
   return {
     ...headerProps,
     updatedAt: query.dataUpdatedAt || undefined,
     hasRefreshFailed: Boolean(query.error),
-    footer: renderFooter?.(query.data),
+    footer: renderFooter?.(data),
   };
 }
 

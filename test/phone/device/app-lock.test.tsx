@@ -88,3 +88,10 @@ test('the app switcher is hidden for a signed-in borrower even without the lock'
   const { device } = await renderWithLock({ isEnabled: false });
   await waitFor(() => expect(device.state.isScreenHidden).toBe(true));
 });
+
+test('a failed sign-out from the lock screen is shown', async () => {
+  const { device } = await renderWithLock();
+  device.state.database.exec('drop table stored_values');
+  await fireEvent.press(screen.getByRole('button', { name: 'Sign out instead' }));
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+});

@@ -52,14 +52,14 @@ export function ItemActions({ item, canClaimClosed = false }: ItemActionsProps):
       {claim && (
         <ActionRow
           label={t('item.claimed', { verdict: t(`closedLoans:verdicts.${claim.verdict}`) })}
-          onPress={() => router.push('/closed-loans')}
+          onPress={() => router.navigate('/closed-loans')}
         />
       )}
       {!claim && canClaimClosed && (
         <ActionRow
           label={t('item.claimClosed')}
           onPress={() =>
-            router.push({ pathname: '/closed-loans/new', params: { accountId: item.id } })
+            router.navigate({ pathname: '/closed-loans/new', params: { accountId: item.id } })
           }
         />
       )}

@@ -68,7 +68,7 @@ export function OpenAlertCard({ alert }: { alert: Alert }): ReactNode {
           <Button
             variant="link"
             label={t('viewApplication')}
-            onPress={() => router.push(`/applications/${applicationId}`)}
+            onPress={() => router.navigate(`/applications/${applicationId}`)}
           />
         </Banner>
       )}

@@ -16,7 +16,7 @@ export function ApplicationCard({ application }: { application: ApplicationSumma
   const { id, lenderName, amount, status, isDelivered, nextStep, unreadCount } = application;
 
   return (
-    <Card hasChevron={false} onPress={() => router.push(`/applications/${id}`)}>
+    <Card hasChevron={false} onPress={() => router.navigate(`/applications/${id}`)}>
       <Stack gap="none">
         <Row gap="sm" align="flex-start" justify="space-between">
           <Text isBold>{lenderName}</Text>

@@ -33,7 +33,7 @@ export function ApplicationLinks({ application }: { application: Application }):
         <Button
           variant="secondary"
           label={t('tracker.links.complain')}
-          onPress={() => router.push({ pathname: '/complaints/new', params: { lenderId } })}
+          onPress={() => router.navigate({ pathname: '/complaints/new', params: { lenderId } })}
         />
       </Collapsible>
     </ListCard>

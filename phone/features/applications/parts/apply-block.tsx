@@ -86,7 +86,7 @@ export function ApplyBlock({ offerId }: { offerId: string }): ReactNode {
             <Banner message={t('apply.alreadyApplied', { lenderName })} />
             <Button
               label={t('apply.openApplication')}
-              onPress={() => router.push(`/applications/${existingApplication.id}`)}
+              onPress={() => router.navigate(`/applications/${existingApplication.id}`)}
             />
           </>
         );

@@ -77,7 +77,7 @@ export function CounterOfferCard(props: CounterOfferCardProps): ReactNode {
         <Button
           variant="secondary"
           label={t('counterOffer.open')}
-          onPress={() => router.push(`/offers/${id}`)}
+          onPress={() => router.navigate(`/offers/${id}`)}
         />
       )}
     </Card>

@@ -21,7 +21,7 @@ function CoolingOffCard({ application, disbursal }: DisbursalProps): ReactNode {
     <Card tone="action">
       <Term name="coolingOff" variant="caption" color="muted" />
       <Heading>
-        {coolingOffDaysLeft === 0 ? t('coolingOffLastDay') : t('coolingOffOpen', { day })}
+        {t(coolingOffDaysLeft === 0 ? 'coolingOffLastDay' : 'coolingOffOpen', { day })}
       </Heading>
       <Caption color="text">{t('coolingOffSteps', { reference, amount })}</Caption>
       <OfficerContact officer={lender.grievanceOfficer} />

@@ -10,16 +10,19 @@ import { Button, Card, Heading, Note, Text, useErrorToast } from '../../../ui/in
 export function NextStepCard({ nextStep: { kind, url } }: { nextStep: NextStep }): ReactNode {
   const { t } = useTranslation('applications');
   const showError = useErrorToast();
+  const host = getLinkHost(url);
   return (
     <Card tone="action">
       <Heading>{t(`tracker.nextStep.${kind}.title`)}</Heading>
       <Text>{t(`tracker.nextStep.${kind}.detail`)}</Text>
-      <Button
-        requiresNetwork
-        icon={ExternalLink}
-        label={t('tracker.nextStep.open', { host: getLinkHost(url) ?? url })}
-        onPress={() => void Linking.openURL(url).catch(showError)}
-      />
+      {host !== null && (
+        <Button
+          requiresNetwork
+          icon={ExternalLink}
+          label={t('tracker.nextStep.open', { host })}
+          onPress={() => void Linking.openURL(url).catch(showError)}
+        />
+      )}
       <Note icon={ShieldCheck} message={t('tracker.nextStep.safety')} />
     </Card>
   );

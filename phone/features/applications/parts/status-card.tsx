@@ -38,7 +38,7 @@ export function StatusCard({ application }: { application: Application }): React
             variant="link"
             icon={TrendingUp}
             label={t('tracker.openPlan')}
-            onPress={() => router.push('/plan')}
+            onPress={() => router.navigate('/plan')}
           />
         </Row>
       )}

@@ -5,8 +5,7 @@ import { readRupees } from '@app/core/typed-input.ts';
 import { router, useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 
-export type PlannerPath =
-  | '/emi-calculator'
+type PlannerPath =
   | '/planner/schedule'
   | '/planner/prepayment'
   | '/planner/foreclosure'
@@ -37,10 +36,15 @@ export function useScenarioParams(): z.output<typeof scenarioParamsSchema> {
   return scenarioParamsSchema.parse(useLocalSearchParams());
 }
 
-export function openWithScenario(
-  pathname: PlannerPath,
-  scenario: ScenarioInput,
-  lenderName?: string,
-): void {
-  router.push({ pathname, params: { ...scenario, hasGst: String(scenario.hasGst), lenderName } });
+function toRouteParams(scenario: ScenarioInput): Record<string, string | number> {
+  return { ...scenario, hasGst: String(scenario.hasGst) };
+}
+
+export function openPlannerTool(pathname: PlannerPath, scenario: ScenarioInput): void {
+  router.navigate({ pathname, params: toRouteParams(scenario) });
+}
+
+export function openCalculator(scenario: ScenarioInput, lenderName?: string): void {
+  // eslint-disable-next-line no-restricted-properties -- an open calculator keeps its own input
+  router.push({ pathname: '/emi-calculator', params: { ...toRouteParams(scenario), lenderName } });
 }

@@ -6,7 +6,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, Section } from '../../../ui/index.ts';
-import { openWithScenario } from './route-params.ts';
+import { openPlannerTool } from './route-params.ts';
 import type { ScenarioForm } from './scenario-fields.tsx';
 
 /** These validate the loan against their own limits, so they open with the text as typed. */
@@ -29,7 +29,7 @@ export function ToolLinks({ form }: { form: ScenarioForm }): ReactNode {
             icon={icon}
             title={t(`${name}.title`)}
             subtitle={t(`${name}.description`)}
-            onPress={() => openWithScenario(path, form.getValues())}
+            onPress={() => openPlannerTool(path, form.getValues())}
           />
         ))}
       </ListCard>

@@ -14,7 +14,10 @@ export function ComplaintList(): ReactNode {
         complaints.length > 0 && (
           <Section title={t('help.yourComplaints')}>
             {complaints.map((complaint) => (
-              <Card key={complaint.id} onPress={() => router.push(`/complaints/${complaint.id}`)}>
+              <Card
+                key={complaint.id}
+                onPress={() => router.navigate(`/complaints/${complaint.id}`)}
+              >
                 <ComplaintHeader complaint={complaint} />
                 <Text numberOfLines={2}>{complaint.description}</Text>
               </Card>

@@ -1,4 +1,4 @@
-import { disputeFormSchema, disputesApi, MAX_NOTE_LENGTH } from '@app/core/api/disputes.ts';
+import { disputeFormSchema, disputesApi } from '@app/core/api/disputes.ts';
 import type { Month } from '@app/core/calendar.ts';
 import { listDisputeReasons } from '@app/core/credit/monitoring/dispute-reasons.ts';
 import type { ReportItem } from '@app/core/credit/monitoring/items.ts';
@@ -103,7 +103,6 @@ export function DisputeForm({ item }: { item: ReportItem }): ReactNode {
         multiline
         control={form.control}
         name="note"
-        maxLength={MAX_NOTE_LENGTH}
         label={t('form.note')}
         hint={t(reason === 'other' ? 'form.requiredNoteHint' : 'form.noteHint')}
       />

@@ -17,7 +17,7 @@ export type NewDisputeParams = Partial<
 >;
 
 export function openDispute(disputeId: string): void {
-  router.push(`/disputes/${disputeId}`);
+  router.navigate(`/disputes/${disputeId}`);
 }
 
 export function openNewDispute(item: ItemReference, reason?: DisputeReason): void {
@@ -25,7 +25,7 @@ export function openNewDispute(item: ItemReference, reason?: DisputeReason): voi
     [PARAM_BY_KIND[item.kind]]: 'id' in item ? item.id : item.value,
     ...(reason && { reason }),
   };
-  router.push({ pathname: '/disputes/new', params });
+  router.navigate({ pathname: '/disputes/new', params });
 }
 
 export function readItemReference(params: NewDisputeParams): ItemReference | null {

@@ -87,7 +87,7 @@ export function UploadButton({
         {...buttonProps}
         variant={variant}
         icon={Upload}
-        isBusy={transfer.isPending}
+        isBusy={picker.isPending || transfer.isPending}
         requiresNetwork
         onPress={picker.mutate}
       />

@@ -11,7 +11,7 @@ export function MissingMobileBanner(): ReactNode {
       <Button
         variant="link"
         label={t('missingMobile.action')}
-        onPress={() => router.push('/change-mobile')}
+        onPress={() => router.navigate('/change-mobile')}
       />
     </Banner>
   );

@@ -12,7 +12,7 @@ export function InboxButton({ unreadCount }: { unreadCount: number }): ReactNode
       icon={Inbox}
       label={unreadCount > 0 ? t('openWithUnread', { total: unreadCount }) : t('title')}
       badgeCount={unreadCount}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

@@ -14,7 +14,7 @@ export function ClosedOfferNotice({ offer: { status, terms } }: { offer: Offer }
       <Heading>{t(`status.${status}`)}</Heading>
       <Text>{t(`closed.${status}`, { validUntil: terms.validUntil })}</Text>
       {status === 'applied' ? (
-        <Button label={t('closed.applications')} onPress={() => router.push('/applications')} />
+        <Button label={t('closed.applications')} onPress={() => router.navigate('/applications')} />
       ) : (
         <SearchButton
           request={terms}

@@ -116,7 +116,7 @@ export function OfferCard({ offer, emiShare, lowerRateExtraCost }: OfferCardProp
       <ActionRow
         label={actionLabel}
         accessibilityLabel={`${actionLabel}: ${lender.name}`}
-        onPress={() => router.push(`/offers/${offer.id}`)}
+        onPress={() => router.navigate(`/offers/${offer.id}`)}
       />
     </Card>
   );

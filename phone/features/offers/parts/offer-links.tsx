@@ -4,23 +4,26 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow, ListCard } from '../../../ui/index.ts';
-import { openWithScenario } from '../../calculator/parts/route-params.ts';
+import { openCalculator } from '../../calculator/parts/route-params.ts';
 
-function openInCalculator({ lender, terms, price }: Offer): void {
+function openOfferInCalculator({ lender, terms, price }: Offer): void {
   const scenario = createScenario(terms, price.processingFee, terms.amount - price.netDisbursed);
-  openWithScenario('/emi-calculator', scenario, lender.name);
+  openCalculator(scenario, lender.name);
 }
 
 export function OfferLinks({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation(['offers', 'kfs']);
   return (
     <ListCard>
-      <ActionRow label={t('kfs:title')} onPress={() => router.push(`/offers/${offer.id}/kfs`)} />
+      <ActionRow
+        label={t('kfs:title')}
+        onPress={() => router.navigate(`/offers/${offer.id}/kfs`)}
+      />
       <ActionRow
         label={t('agreement.title')}
-        onPress={() => router.push(`/offers/${offer.id}/agreement`)}
+        onPress={() => router.navigate(`/offers/${offer.id}/agreement`)}
       />
-      <ActionRow label={t('detail.calculator')} onPress={() => openInCalculator(offer)} />
+      <ActionRow label={t('detail.calculator')} onPress={() => openOfferInCalculator(offer)} />
     </ListCard>
   );
 }

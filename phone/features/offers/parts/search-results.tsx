@@ -54,7 +54,7 @@ export function SearchResults({ search }: { search: OfferSearch }): ReactNode {
           {isRepeatMainAction ? (
             <SearchButton request={search} label={t('request.repeat')} />
           ) : (
-            <Button label={t('outcomes.plan')} onPress={() => router.push('/plan')} />
+            <Button label={t('outcomes.plan')} onPress={() => router.navigate('/plan')} />
           )}
         </Card>
       )}
@@ -71,7 +71,7 @@ export function SearchResults({ search }: { search: OfferSearch }): ReactNode {
         <Button
           variant="link"
           label={t('ranking.title')}
-          onPress={() => router.push('/offers/ranking')}
+          onPress={() => router.navigate('/offers/ranking')}
         />
         <Caption align="center">{t('indicative')}</Caption>
       </Stack>

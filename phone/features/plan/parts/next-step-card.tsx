@@ -11,7 +11,7 @@ export function NextStepCard({ summary }: { summary: PlanSummary }): ReactNode {
   const { translate, describeImpact } = usePlanText();
   const { nextStep, outlook } = summary;
   return (
-    <Card gap="none" onPress={() => router.push('/plan')}>
+    <Card gap="none" onPress={() => router.navigate('/plan')}>
       <Caption>{t(nextStep ? 'step.next' : 'title')}</Caption>
       <Text variant="heading">
         {nextStep ? describeStep(nextStep, translate).title : t(`outlooks.${outlook}.title`)}

@@ -13,7 +13,7 @@ export function VerifiedIdentityCard({ profile }: { profile: Profile }): ReactNo
       <Badge tone="good" icon={Lock} label={t('verifiedIdentity.badge')} />
       <IdentityRows profile={profile} />
       <Caption>{t('verifiedIdentity.reason')}</Caption>
-      <ActionRow label={t('verifiedIdentity.action')} onPress={() => router.push('/help')} />
+      <ActionRow label={t('verifiedIdentity.action')} onPress={() => router.navigate('/help')} />
     </Card>
   );
 }

@@ -14,7 +14,7 @@ export const AccountCard = memo(function AccountCard({
 }): ReactNode {
   const getAccountName = useAccountName();
   return (
-    <Card onPress={() => router.push(`/report/accounts/${account.id}`)}>
+    <Card onPress={() => router.navigate(`/report/accounts/${account.id}`)}>
       <Stack gap="none">
         <Row justify="space-between" align="flex-start" gap="xs" canWrap>
           <Text isBold style={{ flex: 1, minWidth: '60%' }}>

@@ -56,7 +56,7 @@ export function ChangeCard({ change }: { change: ReportChange }): ReactNode {
   }
 
   return (
-    <Card gap="none" onPress={href ? () => router.push(href) : undefined}>
+    <Card gap="none" onPress={href ? () => router.navigate(href) : undefined}>
       <Text isBold>{describeChange(t, change)}</Text>
       <Caption>{getSubject()}</Caption>
     </Card>

@@ -16,7 +16,7 @@ export function CheckScorePrompt({
       <Button
         label={t(`${textKey}.action`)}
         requiresNetwork
-        onPress={() => router.push('/check-score')}
+        onPress={() => router.navigate('/check-score')}
       />
     </EmptyState>
   );

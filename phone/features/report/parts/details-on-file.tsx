@@ -1,22 +1,28 @@
+import { formatIdentityValue } from '@app/core/credit/monitoring/item-facts.ts';
+import type { IdentityItem } from '@app/core/credit/monitoring/items.ts';
 import { CONTACT_FIELDS } from '@app/core/credit/report-changes.ts';
 import type { ReportIdentity } from '@app/core/credit/report.ts';
 import { formatDay } from '@app/core/text/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../api/use-language.ts';
-import {
-  Button,
-  Caption,
-  Card,
-  ListCard,
-  ListRow,
-  Section,
-  Stack,
-  ValueRow,
-} from '../../../ui/index.ts';
+import { Button, Caption, ListCard, ListRow, Section, Stack } from '../../../ui/index.ts';
 import { openNewDispute } from '../../disputes/parts/navigation.ts';
 
 const DISPUTE_KINDS = { addresses: 'address', phones: 'phone' } as const;
+
+function DisputeLink({ item }: { item: IdentityItem }): ReactNode {
+  const { t } = useTranslation('report');
+  const { language } = useLanguage();
+  return (
+    <Button
+      variant="link"
+      label={t('onFile.dispute')}
+      accessibilityLabel={`${t('onFile.dispute')}: ${formatIdentityValue(item, language)}`}
+      onPress={() => openNewDispute(item)}
+    />
+  );
+}
 
 export function DetailsOnFile({ identity }: { identity: ReportIdentity }): ReactNode {
   const { t } = useTranslation(['report', 'profile']);
@@ -25,13 +31,18 @@ export function DetailsOnFile({ identity }: { identity: ReportIdentity }): React
   return (
     <Stack>
       <Caption>{t('onFile.explanation')}</Caption>
-      <Card>
-        <ValueRow label={t('onFile.name')} value={name ?? t('notReported')} />
-        <ValueRow
-          label={t('profile:birthDate')}
-          value={birthDate ? formatDay(birthDate, language) : t('notReported')}
+      <ListCard>
+        <ListRow
+          title={name ?? t('notReported')}
+          subtitle={t('onFile.name')}
+          trailing={name && <DisputeLink item={{ kind: 'name', value: name }} />}
         />
-      </Card>
+        <ListRow
+          title={birthDate ? formatDay(birthDate, language) : t('notReported')}
+          subtitle={t('profile:birthDate')}
+          trailing={birthDate && <DisputeLink item={{ kind: 'birth-date', value: birthDate }} />}
+        />
+      </ListCard>
       {CONTACT_FIELDS.filter((field) => identity[field].length > 0).map((field) => (
         <Section key={field} title={t(`onFile.${field}`)}>
           <ListCard>
@@ -40,14 +51,7 @@ export function DetailsOnFile({ identity }: { identity: ReportIdentity }): React
                 key={value}
                 title={value}
                 trailing={
-                  field !== 'emails' && (
-                    <Button
-                      variant="link"
-                      label={t('onFile.dispute')}
-                      accessibilityLabel={`${t('onFile.dispute')}: ${value}`}
-                      onPress={() => openNewDispute({ kind: DISPUTE_KINDS[field], value })}
-                    />
-                  )
+                  field !== 'emails' && <DisputeLink item={{ kind: DISPUTE_KINDS[field], value }} />
                 }
               />
             ))}

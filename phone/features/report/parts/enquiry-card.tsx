@@ -22,7 +22,7 @@ export const EnquiryCard = memo(function EnquiryCard({
     date && formatDay(date, language),
   ];
   return (
-    <Card gap="xs" onPress={() => router.push(`/report/enquiries/${id}`)}>
+    <Card gap="xs" onPress={() => router.navigate(`/report/enquiries/${id}`)}>
       <Text isBold>{lender}</Text>
       <Caption>{facts.filter(Boolean).join(' · ')}</Caption>
       <ItemBadge itemId={id} />

@@ -25,7 +25,7 @@ export function FailureActions({ error }: { error: unknown }): ReactNode {
   return (
     <>
       {hasErrorCode(error, ...PROFILE_ERROR_CODES) && (
-        <ActionRow label={t('check.correctDetails')} onPress={() => router.push('/profile')} />
+        <ActionRow label={t('check.correctDetails')} onPress={() => router.navigate('/profile')} />
       )}
       {hasErrorCode(error, ...RECORD_ERROR_CODES) && (
         <ExternalLinkRow label={t('check.openCibil')} url={CIBIL_URL} />

@@ -26,7 +26,7 @@ export function NoRecordStep({
       <Button
         variant="secondary"
         label={t('check.correctDetails')}
-        onPress={() => router.push('/profile')}
+        onPress={() => router.navigate('/profile')}
       />
       <Caption align="center">
         {remainingAttemptCount > 0

@@ -20,7 +20,7 @@ export function RefreshRow({ latest, isOverdue, isPaused }: RefreshRowProps): Re
   const { pulledOn, nextRefreshOn, hasBureauRecord } = latest;
 
   function showOutcome(check: ScoreCheck): void {
-    if (check.status !== 'completed') router.push('/check-score');
+    if (check.status !== 'completed') router.navigate('/check-score');
     else if (check.isCached) showToast(t('refresh.cached', { nextRefreshOn: check.nextRefreshOn }));
     else showToast(t('refresh.done'));
   }

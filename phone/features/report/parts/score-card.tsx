@@ -33,7 +33,7 @@ export function ScoreCard({ summary }: { summary: ScoreSummary }): ReactNode {
           <Button
             variant="link"
             label={t(`requiredActions.${requiredAction}.action`)}
-            onPress={() => router.push('/check-score')}
+            onPress={() => router.navigate('/check-score')}
           />
         </Banner>
       )}

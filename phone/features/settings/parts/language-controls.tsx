@@ -3,7 +3,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../api/use-language.ts';
-import { Button, SegmentedControl } from '../../../ui/index.ts';
+import { Button, SegmentedControl, useErrorToast } from '../../../ui/index.ts';
 
 /** Not translated: a reader must recognise their language whichever one is active. */
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', hi: 'हिंदी' };
@@ -11,12 +11,13 @@ const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', hi: 'हिं
 export function LanguageSelector(): ReactNode {
   const { t } = useTranslation('settings');
   const { language, setLanguage } = useLanguage();
+  const showError = useErrorToast();
   return (
     <SegmentedControl
       label={t('language')}
       options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
       value={language}
-      onChange={(selectedLanguage) => void setLanguage(selectedLanguage)}
+      onChange={(selectedLanguage) => void setLanguage(selectedLanguage).catch(showError)}
     />
   );
 }
@@ -24,13 +25,14 @@ export function LanguageSelector(): ReactNode {
 /** A header action that switches to the other language. */
 export function LanguageButton(): ReactNode {
   const { language, setLanguage } = useLanguage();
+  const showError = useErrorToast();
   const otherLanguage = language === 'en' ? 'hi' : 'en';
   return (
     <Button
       variant="link"
       icon={Languages}
       label={LANGUAGE_NAMES[otherLanguage]}
-      onPress={() => void setLanguage(otherLanguage)}
+      onPress={() => void setLanguage(otherLanguage).catch(showError)}
     />
   );
 }

@@ -9,7 +9,7 @@ export function ProfileCard(): ReactNode {
   const { t } = useTranslation(['settings', 'profile']);
   const fullName = useProfileQuery().data?.profile?.fullName;
   return (
-    <Card onPress={() => router.push('/profile')}>
+    <Card onPress={() => router.navigate('/profile')}>
       <Row>
         <IconCircle icon={UserRound} />
         <Stack gap="none" flex={1}>

@@ -26,7 +26,7 @@ interface CodeFormProps {
   sentCode: SentCode;
   onVerify: (answer: CodeAnswer) => Promise<void>;
   onResend: () => Promise<void>;
-  onChangeRecipient: () => void;
+  onChangeRecipient?: () => void;
 }
 
 /** Takes a one-time code. Give it `sentCode.requestId` as its key, so that a resend clears it. */
@@ -62,12 +62,14 @@ export function CodeForm({
               value={formatMobile(sentCode.recipient)}
             />
           </Stack>
-          <Button
-            variant="link"
-            label={t('common:change')}
-            accessibilityLabel={t('code.changeRecipient')}
-            onPress={onChangeRecipient}
-          />
+          {onChangeRecipient && (
+            <Button
+              variant="link"
+              label={t('common:change')}
+              accessibilityLabel={t('code.changeRecipient')}
+              onPress={onChangeRecipient}
+            />
+          )}
         </Row>
         <FormTextField
           control={form.control}
