@@ -11,7 +11,7 @@ test.each([
   ['/settings', /Documents/, 'Address proof'],
   ['/calculator', /Repayment schedule/, 'First EMI date'],
   [`/applications/${FIXTURE.applicationId}`, /Messages/, 'No messages yet'],
-])('a double tap on a link in %s opens one screen', async (path, linkName, expectedText) => {
+])('a double tap on link %# opens one screen', async (path, linkName, expectedText) => {
   await renderApp({ path });
 
   await pressTwice(linkName);

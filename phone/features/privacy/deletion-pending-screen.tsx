@@ -1,6 +1,5 @@
 import { privacyApi, type Deletion } from '@app/core/api/privacy.ts';
 import { formatDay } from '@app/core/text/format.ts';
-import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/use-api-mutation.ts';

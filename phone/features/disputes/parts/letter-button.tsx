@@ -1,5 +1,4 @@
 import { disputesApi, type LetterRecipient } from '@app/core/api/disputes.ts';
-import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../../api/use-language.ts';
 import { DownloadButton } from '../../../ui/index.ts';

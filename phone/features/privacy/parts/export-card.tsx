@@ -1,5 +1,4 @@
 import { privacyApi } from '@app/core/api/privacy.ts';
-import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../api/use-language.ts';

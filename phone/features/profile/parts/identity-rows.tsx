@@ -1,6 +1,5 @@
 import type { Profile } from '@app/core/api/profile.ts';
 import { formatDay } from '@app/core/text/format.ts';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../api/use-language.ts';
