@@ -22,7 +22,7 @@ export interface Fault {
   /** What `inject` counts. */
   unit: string;
   /** Resolves once the fault has been lifted, with how many of `unit` it affected. */
-  inject(context: FaultContext): Promise<number>;
+  inject: (context: FaultContext) => Promise<number>;
 }
 
 const apiKill: Fault = {

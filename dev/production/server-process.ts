@@ -60,8 +60,8 @@ export async function startServerProcess(
   const metricsPort = await findFreePort();
   const metricsUrl = `http://${LOOPBACK_HOST}:${metricsPort}`;
   const logDescriptor = openSync(logFile, 'a');
-  // The start script sets the memory options. `exec` makes the child's pid the server's.
-  const child = spawn(`exec env ${manifest.scripts.start}`, {
+  // The start script sets the memory options, and its `exec` makes the child's pid the server's.
+  const child = spawn(manifest.scripts.start, {
     shell: true,
     cwd: REPOSITORY_DIRECTORY,
     env: { PATH: process.env.PATH, ...settings, METRICS_PORT: String(metricsPort) },

@@ -2,6 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { ApiError } from '@app/core/api/errors.ts';
 import type { Tokens } from '@app/core/api/sign-in.ts';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 const AUDIENCE = 'borrower';
@@ -14,6 +15,11 @@ export interface SessionGeneration {
 
 interface AccessClaims extends SessionGeneration {
   sub: string;
+}
+
+interface VerifiedClaims extends AccessClaims {
+  /** In seconds since the epoch. */
+  exp: number;
 }
 
 /** Derived and not random, so that a retry gets the same token and no token is stored. */
@@ -55,13 +61,21 @@ export function createAccessTokenVerifier(secret: string): (accessToken: string)
     algorithms: ['HS256'],
     allowedAud: AUDIENCE,
     requiredClaims: ['aud', 'exp'],
-    cache: VERIFIED_TOKEN_CACHE_SIZE,
+  });
+  // fast-jwt's own cache hashes each token, which is most of the cost of verifying it.
+  const claimsByToken = new LRUCache<string, VerifiedClaims>({
+    max: VERIFIED_TOKEN_CACHE_SIZE,
+    memoMethod(accessToken) {
+      try {
+        return verifyToken(accessToken) as VerifiedClaims;
+      } catch {
+        throw new ApiError('unauthenticated');
+      }
+    },
   });
   return (accessToken) => {
-    try {
-      return verifyToken(accessToken) as AccessClaims;
-    } catch {
-      throw new ApiError('unauthenticated');
-    }
+    const claims = claimsByToken.memo(accessToken);
+    if (claims.exp * 1000 <= Date.now()) throw new ApiError('unauthenticated');
+    return claims;
   };
 }

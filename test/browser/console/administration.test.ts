@@ -172,6 +172,9 @@ test('the pages have no accessibility violation', async () => {
     'audit-log',
   ]) {
     await page.goto(path, { waitUntil: 'networkidle' });
+    // A slow machine can be idle on the network before the page has rendered.
+    await page.getByRole('main').getByRole('heading', { level: 1 }).waitFor();
+    await page.getByRole('status', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
     const { violations } = await new AxeBuilder({ page }).analyze();
     expect(
       violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
