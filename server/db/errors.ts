@@ -22,11 +22,14 @@ const SOCKET_ERROR_CODES = [
   'ETIMEDOUT',
 ];
 
-/** pg and pg-pool give these errors neither a class nor a code. */
+/** pg, pg-pool and kysely give these errors neither a class nor a code. */
 const DRIVER_ERROR_MESSAGES = [
   'Client has encountered a connection error and is not queryable',
+  'Client was closed and is not queryable',
+  'Connection terminated',
   'Connection terminated due to connection timeout',
   'Connection terminated unexpectedly',
+  'Postgres connection has been discarded',
   'Query read timeout',
   'timeout exceeded when trying to connect',
 ];
