@@ -30,7 +30,9 @@ async function unlockDeadPools(db: Database): Promise<void> {
  */
 async function restoreLastAttempts(db: Database): Promise<void> {
   await sql`
-    select graphile_worker.reschedule_jobs(array[id], run_at => now(), attempts => max_attempts - 1)
+    select graphile_worker.reschedule_jobs(
+      array[id], run_at => least(run_at, now()), attempts => max_attempts - 1
+    )
     from graphile_worker.jobs where attempts >= max_attempts and locked_at is null
   `.execute(db);
 }

@@ -99,3 +99,15 @@ test('a live pool keeps its long-running job', async () => {
     { locked_by: 'live-pool' },
   ]);
 });
+
+test('an interrupted job keeps its position ahead of the backlog', async () => {
+  const { context } = environment;
+  await enqueueLockedJob('dead-pool');
+  await enqueueJob(context, recordLabelJob, { label: 'backlog' });
+  await unlockAbandonedJobs(context.db);
+  const { rows } =
+    await sql`select payload from graphile_worker._private_jobs order by run_at`.execute(
+      context.db,
+    );
+  expect(rows.map(({ payload }) => payload.label)).toEqual(['interrupted', 'backlog']);
+});
