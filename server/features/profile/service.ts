@@ -2,8 +2,8 @@ import { ApiError } from '@app/core/api/errors.ts';
 import type { Profile, ProfileInput } from '@app/core/api/profile.ts';
 import { computeAge } from '@app/core/calendar.ts';
 import { ADULT_AGE, findEligibilityGaps } from '@app/core/eligibility.ts';
-import { sql } from 'kysely';
 import { getNow, getToday, runInTransaction, type Context } from '../../context.ts';
+import { acquireAdvisoryLock } from '../../db/advisory-lock.ts';
 import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import { prepareQuery } from '../../db/prepared-query.ts';
 import { sendNotification } from '../notifications/service.ts';
@@ -151,7 +151,7 @@ export function markIdentityVerified(
     if (!profile) return false;
     if (profile.isIdentityVerified) return true;
 
-    await sql`select pg_advisory_xact_lock(hashtextextended(${profile.panHash}, 0))`.execute(db);
+    await acquireAdvisoryLock(db, profile.panHash);
     const previousOwner = await db
       .selectFrom('profiles')
       .select('userId')

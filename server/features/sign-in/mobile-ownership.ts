@@ -2,8 +2,8 @@
 // its holder owns an account whose number was last verified before that.
 import { ApiError } from '@app/core/api/errors.ts';
 import { DAY_MS } from '@app/core/calendar.ts';
-import { sql } from 'kysely';
 import { getNow, runInTransaction, type Context } from '../../context.ts';
+import { acquireAdvisoryLock } from '../../db/advisory-lock.ts';
 import type { RateLimit } from '../../db/rate-limiter.ts';
 import { sendNotification } from '../notifications/service.ts';
 import { deletePanCheckSessions } from './sessions.ts';
@@ -28,7 +28,7 @@ export async function lockMobile(
   { db, ports }: Context,
   mobile: string,
 ): Promise<MobileHolder | undefined> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${mobile}, 0))`.execute(db);
+  await acquireAdvisoryLock(db, mobile);
   const user = await db
     .selectFrom('users')
     .leftJoin('profiles', 'profiles.userId', 'users.id')

@@ -1,7 +1,7 @@
 import { ApiError } from '@app/core/api/errors.ts';
 import type { NewStaffMember, StaffMember, StaffMemberEdit } from '@app/core/api/staff.ts';
-import { sql } from 'kysely';
 import { runInTransaction, type Context } from '../../context.ts';
+import { acquireAdvisoryLock } from '../../db/advisory-lock.ts';
 import { appendAuditEntry } from './audit-log.ts';
 
 const MAX_LISTED_MEMBERS = 2000;
@@ -84,7 +84,7 @@ export function editMember(
   return runInTransaction(context, async (context) => {
     const { db } = context;
     // Without the lock, two admins could each disable the other.
-    await sql`select pg_advisory_xact_lock(hashtextextended('staff_members', 0))`.execute(db);
+    await acquireAdvisoryLock(db, 'staff_members');
     const member = await db
       .updateTable('staff_members')
       .set({ role, isActive, version: expectedVersion + 1 })
