@@ -1,10 +1,11 @@
+import { hasErrorCode } from '@app/core/api/errors.ts';
 import { queueNameSchema } from '@app/core/api/staff-queues.ts';
 import { CONSOLE_PATH, staffApi, type StaffMember } from '@app/core/api/staff.ts';
 import { AppShell, Button, Divider, NavLink, Stack, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Outlet, NavLink as RouterLink, ScrollRestoration } from 'react-router';
-import { callApi, hasErrorCode } from './api/client.ts';
+import { callApi } from './api/client.ts';
 import { useSessionQuery } from './api/queries.ts';
 import { formatQueueCount, QUEUE_TEXT, useOverviewQuery } from './features/queues/queues.ts';
 import { SignInPage } from './features/staff/sign-in-page.tsx';

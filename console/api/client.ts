@@ -46,7 +46,3 @@ export async function callApi<Definition extends Endpoint>(
   const { error } = errorResponseSchema.parse(await response.json());
   throw new ApiError(error.code as ErrorCode, error.params, error.fields);
 }
-
-export function hasErrorCode(error: Error | null, code: ErrorCode): boolean {
-  return error instanceof ApiError && error.code === code;
-}

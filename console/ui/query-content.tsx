@@ -1,8 +1,8 @@
+import { hasErrorCode } from '@app/core/api/errors.ts';
 import { CONSOLE_PATH } from '@app/core/api/staff.ts';
 import { Alert, Button, Center, Group, Loader } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { hasErrorCode } from '../api/client.ts';
 import { getErrorMessage } from '../api/messages.ts';
 
 interface ErrorAlertProps {

@@ -70,3 +70,7 @@ export class ApiError extends Error {
     this.fields = fields;
   }
 }
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@app/core/api/errors.ts';
 import { profileApi } from '@app/core/api/profile.ts';
 import { SAMPLE_PROFILE, signIn, verifyEmail } from '../borrowers/steps/sign-in.ts';
 import type { Cluster } from './cluster.ts';
@@ -10,7 +11,7 @@ import {
 } from './loan-steps.ts';
 import { createRandom } from './random.ts';
 import { pullReport, refreshReport } from './report-steps.ts';
-import { createRetryingClient, hasErrorCode, retryStep } from './retrying-client.ts';
+import { createRetryingClient, retryStep } from './retrying-client.ts';
 
 /** The journey's index fills the four digits of its PAN. */
 export const MAX_JOURNEY_COUNT = 10_000;

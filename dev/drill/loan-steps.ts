@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { hasErrorCode } from '@app/core/api/errors.ts';
 import { REQUIRED_DOCUMENT_KINDS } from '@app/core/api/documents.ts';
 import { createSamplePdf } from '../borrowers/sample-files.ts';
 import {
@@ -10,7 +11,7 @@ import { uploadDocument } from '../borrowers/steps/documents.ts';
 import { searchOffers } from '../borrowers/steps/offers.ts';
 import { LENDER_STEP_DELAY_MS } from './cluster.ts';
 import type { JourneyContext } from './journey-context.ts';
-import { hasErrorCode, RETRY_INTERVAL_MS } from './retrying-client.ts';
+import { RETRY_INTERVAL_MS } from './retrying-client.ts';
 
 const MAX_MESSAGE_COUNT = 3;
 

@@ -1,4 +1,4 @@
-import { ApiError, type ErrorCode } from '@app/core/api/errors.ts';
+import { hasErrorCode, type ErrorCode } from '@app/core/api/errors.ts';
 import pRetry from 'p-retry';
 import { createApiClient, type ApiClient } from '../borrowers/api-client.ts';
 
@@ -14,10 +14,6 @@ const TRANSIENT_ERROR_CODES: ErrorCode[] = [
   'code-send-limit',
   'rate-limited',
 ];
-
-export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
-  return error instanceof ApiError && codes.includes(error.code);
-}
 
 export function retryStep<Result>(
   runStep: () => Promise<Result>,

@@ -1,8 +1,13 @@
-import { ApiError, errorResponseSchema, type ErrorCode } from '@app/core/api/errors.ts';
+import {
+  ApiError,
+  errorResponseSchema,
+  hasErrorCode,
+  type ErrorCode,
+} from '@app/core/api/errors.ts';
 import { signInApi, type Account, type Tokens } from '@app/core/api/sign-in.ts';
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
-import { hasErrorCode, ServerUnreachableError } from './errors.ts';
+import { ServerUnreachableError } from './errors.ts';
 import type { Session } from './session.ts';
 
 export const READ_TIMEOUT_MS = 10_000;

@@ -1,9 +1,10 @@
+import { hasErrorCode } from '@app/core/api/errors.ts';
 import { DAY_MS } from '@app/core/calendar.ts';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { noop, QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import type { Database } from '../ports.ts';
-import { hasErrorCode, ServerUnreachableError } from './errors.ts';
+import { ServerUnreachableError } from './errors.ts';
 import { createTableStorage } from './storage.ts';
 
 const MAX_REPLY_AGE_MS = 90 * DAY_MS;

@@ -1,6 +1,6 @@
+import { hasErrorCode } from '@app/core/api/errors.ts';
 import { signInApi, type Tokens } from '@app/core/api/sign-in.ts';
 import type { Ports } from '../ports.ts';
-import { hasErrorCode } from './errors.ts';
 import { createPublicHttp } from './http.ts';
 import { UNREVOKED_TOKEN_KEY } from './session.ts';
 

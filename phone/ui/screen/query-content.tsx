@@ -1,8 +1,8 @@
+import { hasErrorCode } from '@app/core/api/errors.ts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../api/errors.ts';
 import { useErrorText } from '../../api/use-error-text.ts';
 import { useIsOnline } from '../../api/use-is-online.ts';
 import { Button } from '../button.tsx';

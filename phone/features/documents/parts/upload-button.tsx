@@ -1,11 +1,10 @@
 import { MAX_UPLOAD_BYTES, UPLOAD_CONTENT_TYPES } from '@app/core/api/documents.ts';
-import { ApiError } from '@app/core/api/errors.ts';
+import { ApiError, hasErrorCode } from '@app/core/api/errors.ts';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { hasErrorCode } from '../../../api/errors.ts';
 import { usePorts, type PickedFile } from '../../../ports.ts';
 import {
   Banner,

@@ -1,9 +1,8 @@
-import type { ErrorCode } from '@app/core/api/errors.ts';
+import { hasErrorCode, type ErrorCode } from '@app/core/api/errors.ts';
 import { CIBIL_URL } from '@app/core/complaints.ts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../../api/errors.ts';
 import { ActionRow, ExternalLinkRow } from '../../../ui/index.ts';
 
 const PROFILE_ERROR_CODES: ErrorCode[] = [
