@@ -56,6 +56,7 @@ export const settingsSchema = z.object({
   DATABASE_URL: z.url(),
   DATABASE_POOL_SIZE: createCountSetting(10),
   WORKER_CONCURRENCY: createCountSetting(10),
+  DELIVERY_CONCURRENCY: createCountSetting(60),
 
   TOKEN_SECRET: secretSetting,
   HASH_SECRET: secretSetting,

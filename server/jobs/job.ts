@@ -14,8 +14,12 @@ export interface JobAttempt {
   isLastAttempt: boolean;
 }
 
+/** Each pool has worker slots of its own, so jobs that hang in one cannot delay the other's. */
+export type PoolName = 'general' | 'deliveries';
+
 export interface Job {
   name: string;
+  poolName: PoolName;
   /** Whether the worker also runs it on a schedule, with no payload. */
   isSweep: boolean;
   run(context: Context, payload: unknown, attempt: JobAttempt): Promise<void>;
@@ -38,9 +42,11 @@ export function defineJobType<Payload>(jobType: JobType<Payload>): JobType<Paylo
 export function implementJob<Payload>(
   { name, payloadSchema }: JobType<Payload>,
   run: (context: Context, payload: Payload, attempt: JobAttempt) => Promise<void>,
+  { poolName = 'general' }: { poolName?: PoolName } = {},
 ): Job {
   return {
     name,
+    poolName,
     isSweep: false,
     run: (context, payload, attempt) => run(context, payloadSchema.parse(payload), attempt),
   };
@@ -48,7 +54,7 @@ export function implementJob<Payload>(
 
 /** A sweep handles all that is due by the Clock, so a missed run loses nothing. */
 export function implementSweep(name: string, run: (context: Context) => Promise<void>): Job {
-  return { name, isSweep: true, run: (context) => run(context) };
+  return { name, poolName: 'general', isSweep: true, run: (context) => run(context) };
 }
 
 /** Enqueues through SQL, so that the job commits or rolls back with the caller's transaction. */

@@ -1,6 +1,11 @@
 import { Logger, type RunnerOptions, type Task } from 'graphile-worker';
 import type { Context } from '../context.ts';
-import type { Job } from './job.ts';
+import type { Job, PoolName } from './job.ts';
+
+const CONCURRENCY_SETTINGS = {
+  general: 'WORKER_CONCURRENCY',
+  deliveries: 'DELIVERY_CONCURRENCY',
+} as const;
 
 function createTask(context: Context, job: Job): Task {
   return async (payload, { job: { id, attempts, max_attempts: maxAttempts } }) => {
@@ -20,10 +25,14 @@ function createTask(context: Context, job: Job): Task {
   };
 }
 
-export function createWorkerOptions(context: Context, jobs: Job[]): RunnerOptions {
+export function createWorkerOptions(
+  context: Context,
+  jobs: Job[],
+  poolName: PoolName = 'general',
+): RunnerOptions {
   return {
     connectionString: context.settings.DATABASE_URL,
-    concurrency: context.settings.WORKER_CONCURRENCY,
+    concurrency: context.settings[CONCURRENCY_SETTINGS[poolName]],
     maxPoolSize: context.settings.DATABASE_POOL_SIZE,
     noHandleSignals: true,
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job)])),

@@ -1,6 +1,12 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { parseCronItems, run, type ParsedCronItem, type WorkerEvents } from 'graphile-worker';
+import {
+  parseCronItems,
+  run,
+  type ParsedCronItem,
+  type Runner,
+  type WorkerEvents,
+} from 'graphile-worker';
 import pTimeout from 'p-timeout';
 import type { Context } from '../context.ts';
 import { createPool } from '../db/database.ts';
@@ -35,8 +41,14 @@ function sleepUnlessAborted(durationMs: number, signal: AbortSignal): Promise<vo
   return sleep(durationMs, undefined, { signal }).catch(() => undefined);
 }
 
-/** Resolves when `stopSignal` aborts or the pool fails. Disposing of `resources` drains the pool. */
-async function runWorkerPool(
+async function drainRunners(runners: Runner[]): Promise<void> {
+  // `stop` rejects if the runner has stopped by itself.
+  const drained = Promise.allSettled(runners.flatMap((runner) => [runner.stop(), runner.promise]));
+  await pTimeout(drained, { milliseconds: DRAIN_TIMEOUT_MS });
+}
+
+/** Resolves when `stopSignal` aborts or a pool fails. Disposing of `resources` drains the pools. */
+async function runWorkerPools(
   context: Context,
   jobs: Job[],
   resources: AsyncDisposableStack,
@@ -46,49 +58,50 @@ async function runWorkerPool(
   const poolFailure = new AbortController();
   const signal = AbortSignal.any([stopSignal, poolFailure.signal]);
   const events: WorkerEvents = new EventEmitter();
-  let poolId = '';
-  events.on('pool:create', ({ workerPool }) => (poolId = workerPool.id));
+  const poolIds: string[] = [];
+  events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
   for (const event of LOST_JOB_EVENTS) events.on(event, () => poolFailure.abort());
 
   // The pool that graphile-worker would create has no timeouts.
-  const pgPool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  // Each worker pool keeps one connection listening, hence the extra one.
+  const pgPool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE + 1);
   resources.defer(() => pgPool.end());
-  const runner = await run({
-    ...createWorkerOptions(context, jobs),
-    connectionString: undefined,
-    pgPool,
-    events,
-    preset: BATCHED_RESULTS_PRESET,
-    parsedCronItems: scheduleSweeps(jobs),
-  });
-  resources.defer(async () => {
-    // `stop` rejects if the runner has stopped by itself.
-    const drained = Promise.allSettled([runner.stop(), runner.promise]);
-    await pTimeout(drained, { milliseconds: DRAIN_TIMEOUT_MS });
-  });
-  void Promise.allSettled([runner.promise]).then(() => poolFailure.abort());
-  logger.info({ poolId }, 'worker pool started');
+  const runners: Runner[] = [];
+  resources.defer(() => drainRunners(runners));
+  for (const [poolName, poolJobs] of Map.groupBy(jobs, (job) => job.poolName)) {
+    const runner = await run({
+      ...createWorkerOptions(context, poolJobs, poolName),
+      connectionString: undefined,
+      pgPool,
+      events,
+      preset: BATCHED_RESULTS_PRESET,
+      parsedCronItems: scheduleSweeps(poolJobs),
+    });
+    runners.push(runner);
+    void Promise.allSettled([runner.promise]).then(() => poolFailure.abort());
+  }
+  for (const poolId of poolIds) logger.info({ poolId }, 'worker pool started');
 
   while (!signal.aborted) {
-    await recordHeartbeat(db, poolId)
+    await Promise.all(poolIds.map((poolId) => recordHeartbeat(db, poolId)))
       .then(() => unlockAbandonedJobs(db))
       .catch((error: unknown) => logger.warn({ err: error }, 'heartbeat failed'));
     await sleepUnlessAborted(HEARTBEAT_INTERVAL_MS, signal);
   }
 }
 
-/** Runs jobs until stopped. A pool that fails is replaced, and its locks expire with its heartbeat. */
+/** Runs jobs until stopped. If one pool fails, all are replaced; locks expire with heartbeats. */
 export function startWorker(context: Context, jobs: Job[]): { stop(): Promise<void> } {
   const stopRequest = new AbortController();
   const logFailure = (error: unknown): void =>
     context.logger.warn({ err: error }, 'worker pool failed');
 
-  async function superviseWorkerPool(): Promise<void> {
+  async function superviseWorkerPools(): Promise<void> {
     let drains: Promise<unknown> = Promise.resolve();
     while (!stopRequest.signal.aborted) {
       const resources = new AsyncDisposableStack();
-      await runWorkerPool(context, jobs, resources, stopRequest.signal).catch(logFailure);
-      // The replacement does not wait for the jobs that the failed pool is still running.
+      await runWorkerPools(context, jobs, resources, stopRequest.signal).catch(logFailure);
+      // The replacement does not wait for the jobs that the old pools are still running.
       const drain = resources.disposeAsync().catch(logFailure);
       drains = drains.then(() => drain);
       await sleepUnlessAborted(RESTART_DELAY_MS, stopRequest.signal);
@@ -96,7 +109,7 @@ export function startWorker(context: Context, jobs: Job[]): { stop(): Promise<vo
     await drains;
   }
 
-  const supervision = superviseWorkerPool();
+  const supervision = superviseWorkerPools();
   return {
     stop() {
       stopRequest.abort();

@@ -29,6 +29,7 @@ export async function startTestEnvironment(options: TestOptions = {}): Promise<T
       ROLE: 'api',
       DATABASE_POOL_SIZE: '5',
       WORKER_CONCURRENCY: '3',
+      DELIVERY_CONCURRENCY: '3',
       ...options.settings,
     },
     logDestination: {

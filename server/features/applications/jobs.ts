@@ -4,8 +4,10 @@ import { deliverPendingItems } from './delivery.ts';
 import { deliverToLenderJob } from './outbox.ts';
 
 export const applicationsJobs: Job[] = [
-  implementJob(deliverToLenderJob, (context, { applicationId }) =>
-    deliverPendingItems(context, applicationId),
+  implementJob(
+    deliverToLenderJob,
+    (context, { applicationId }) => deliverPendingItems(context, applicationId),
+    { poolName: 'deliveries' },
   ),
   implementSweep('expire-applications', expireApplications),
 ];

@@ -11,8 +11,8 @@ export const deliverToLenderJob = defineJobType({
   maxAttempts: 25,
 });
 
-/** Bounds the worker slots that a hanging lender can occupy, across all workers. */
-export const QUEUES_PER_LENDER = 3;
+/** Bounds the delivery slots that a hanging lender can occupy, across all workers. */
+export const QUEUES_PER_LENDER = 2;
 
 export const UNDELIVERED_STATUSES: DeliveryStatus[] = ['pending', 'failed'];
 
