@@ -10,8 +10,10 @@ const JOB_WAIT_TIMEOUT_MS = 60_000;
 /** Lets PostgreSQL finish the statements that a worker sent just before it was suspended. */
 const STATEMENT_GRACE_MS = 100;
 
+/** A job is resumed under a new id, with the same name and `run_at`. */
 export interface HeldJob {
-  id: number;
+  name: string;
+  runAt: string;
   poolId: string;
 }
 
@@ -19,7 +21,8 @@ async function listHeldJobs(db: Database, { logFile }: ClusterNode): Promise<Hel
   const log = await readFile(logFile, 'utf8');
   const poolId = log.match(/(?<="poolId":")[^"]+/g)?.at(-1) ?? '';
   const { rows } = await sql<HeldJob>`
-    select id, locked_by as "poolId" from graphile_worker.jobs where locked_by = ${poolId}
+    select task_identifier as name, run_at::text as "runAt", locked_by as "poolId"
+    from graphile_worker.jobs where locked_by = ${poolId}
   `.execute(db);
   return rows;
 }
@@ -54,16 +57,17 @@ export async function killBusyWorker(
 /** Returns the time until another pool takes or finishes the job, or Infinity at the deadline. */
 export async function measureResumption(
   db: Database,
-  { id, poolId }: HeldJob,
+  { name, runAt, poolId }: HeldJob,
   signal: AbortSignal,
 ): Promise<number> {
   const killedAtMs = performance.now();
   const hasResumed = await waitUntil(
     async () => {
-      // A job whose resumed attempt has already failed is unlocked, with its retry in the future.
+      // A resumed attempt that has already failed has moved `run_at`.
       const { rows } = await sql`
         select from graphile_worker.jobs
-        where id = ${id} and (locked_by = ${poolId} or locked_by is null and run_at <= now())
+        where task_identifier = ${name} and run_at = ${runAt}
+          and (locked_by = ${poolId} or locked_by is null)
       `.execute(db);
       return rows.length === 0;
     },

@@ -1,6 +1,8 @@
 import { recordHeartbeat, unlockAbandonedJobs } from '@app/server/jobs/heartbeat.ts';
 import { defineJobType, enqueueJob, implementJob } from '@app/server/jobs/job.ts';
+import { createWorkerOptions } from '@app/server/jobs/worker-options.ts';
 import { startWorker } from '@app/server/jobs/worker.ts';
+import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
@@ -35,12 +37,21 @@ async function countBlockedSessions(db) {
   return rows.length;
 }
 
-/** Leaves the queue as a pool does that took the job a minute ago. */
-async function enqueueLockedJob(poolId) {
-  await enqueueJob(environment.context, recordLabelJob, { label: 'interrupted' });
+async function listLockHolders() {
+  const query = sql`select locked_by from graphile_worker.jobs order by id`;
+  return (await query.execute(environment.context.db)).rows.map((job) => job.locked_by);
+}
+
+/** Leaves each job as a pool does that took it a minute ago. */
+async function lockJobs(poolId) {
   await sql`update graphile_worker._private_jobs set locked_by = ${poolId}, locked_at = now() - interval '1 minute', attempts = 1`.execute(
     environment.context.db,
   );
+}
+
+async function enqueueLockedJob(poolId) {
+  await enqueueJob(environment.context, recordLabelJob, { label: 'interrupted' });
+  await lockJobs(poolId);
 }
 
 test("a dead pool's job resumes, even from its last attempt", async () => {
@@ -58,15 +69,59 @@ test('a job with no attempt left runs without waiting for its backoff', async ()
   await expect.poll(() => labels, POLL_OPTIONS).toEqual(['exhausted']);
 });
 
-test('a named queue is unlocked when the job that held it is gone', async () => {
+test("a dead pool's job keeps its key, queue and remaining attempts", async () => {
   const { context } = environment;
-  await enqueueJob(context, recordLabelJob, { label: 'blocked' }, { queueName: 'orphaned' });
-  await sql`update graphile_worker._private_job_queues set locked_by = 'live-pool', locked_at = now() - interval '1 minute'`.execute(
+  const options = { jobKey: 'key', queueName: 'queue' };
+  await enqueueJob(context, { ...recordLabelJob, maxAttempts: 4 }, { label: '' }, options);
+  await lockJobs('dead-pool');
+  await unlockAbandonedJobs(context.db);
+  const { rows } = await sql`
+    select key, queue_name, max_attempts - attempts as remaining, locked_by from graphile_worker.jobs
+  `.execute(context.db);
+  expect(rows).toEqual([{ key: 'key', queue_name: 'queue', remaining: 3, locked_by: null }]);
+});
+
+test("two pools that find a dead pool's job at once requeue it once", async () => {
+  const { db } = environment.context;
+  await enqueueLockedJob('dead-pool');
+  const blocker = await db.startTransaction().execute();
+  await sql`select from graphile_worker._private_jobs for update`.execute(blocker);
+
+  const unlocking = Promise.all([unlockAbandonedJobs(db), unlockAbandonedJobs(db)]);
+  await expect.poll(() => countBlockedSessions(db), POLL_OPTIONS).toBe(2);
+  await blocker.commit().execute();
+  await unlocking;
+
+  expect(await listLockHolders()).toEqual([null]);
+});
+
+test('a named queue moves on after a pool that was taken for dead completes its job', async () => {
+  const { context } = environment;
+  const runs = [];
+  const job = implementJob(recordLabelJob, (_context, { label }) => {
+    const { promise, resolve } = Promise.withResolvers();
+    runs.push({ label, finish: resolve });
+    return label === 'next' ? Promise.resolve() : promise;
+  });
+  const runPool = () => runOnce({ ...createWorkerOptions(context, [job]), concurrency: 1 });
+  await enqueueJob(context, recordLabelJob, { label: 'slow' }, { queueName: 'queue' });
+  const stalledPool = runPool();
+  await expect.poll(() => runs, POLL_OPTIONS).toHaveLength(1);
+  await sql`update graphile_worker._private_jobs set locked_at = now() - interval '1 minute'`.execute(
     context.db,
   );
-  await recordHeartbeat(context.db, 'live-pool');
-  const labels = startRecordingWorker();
-  await expect.poll(() => labels, POLL_OPTIONS).toEqual(['blocked']);
+  await unlockAbandonedJobs(context.db);
+  const resumingPool = runPool();
+  await expect.poll(() => runs, POLL_OPTIONS).toHaveLength(2);
+
+  runs[0].finish();
+  await stalledPool;
+  runs[1].finish();
+  await resumingPool;
+  await enqueueJob(context, recordLabelJob, { label: 'next' }, { queueName: 'queue' });
+  await runPool();
+
+  expect(runs.map(({ label }) => label)).toEqual(['slow', 'slow', 'next']);
 });
 
 test('a job is added even if a worker takes the one with its key at that instant', async () => {
@@ -84,10 +139,7 @@ test('a job is added even if a worker takes the one with its key at that instant
   await workerTransaction.commit().execute();
   await enqueueing;
 
-  const { rows } = await sql`select locked_by from graphile_worker.jobs order by id`.execute(
-    context.db,
-  );
-  expect(rows).toEqual([{ locked_by: 'pool' }, { locked_by: null }]);
+  expect(await listLockHolders()).toEqual(['pool', null]);
 });
 
 test('a live pool keeps its long-running job', async () => {
@@ -95,9 +147,7 @@ test('a live pool keeps its long-running job', async () => {
   await enqueueLockedJob('live-pool');
   await recordHeartbeat(db, 'live-pool');
   await unlockAbandonedJobs(db);
-  expect((await sql`select locked_by from graphile_worker.jobs`.execute(db)).rows).toEqual([
-    { locked_by: 'live-pool' },
-  ]);
+  expect(await listLockHolders()).toEqual(['live-pool']);
 });
 
 test('an interrupted job keeps its position ahead of the backlog', async () => {
