@@ -15,6 +15,8 @@ export interface EnvironmentOptions extends Omit<StandInsOptions, 'apiUrl'> {
   databaseUrl: string;
   apiPort: number;
   logDestination: Ports['logDestination'];
+  /** The default is the PostgreSQL store. The caller closes one that it passes. */
+  fileStore?: Ports['fileStore'];
   /** Overrides, as environment variables. */
   settings?: Record<string, string>;
 }
@@ -36,8 +38,9 @@ export async function startEnvironment(options: EnvironmentOptions): Promise<Env
     apiUrl: `http://${LOOPBACK_HOST}:${apiPort}`,
   });
   resources.defer(() => standIns.stop());
-  const fileStore = createPostgresFileStore(databaseUrl);
-  resources.defer(() => fileStore.close());
+  const fileStore =
+    options.fileStore ??
+    resources.adopt(createPostgresFileStore(databaseUrl), (store) => store.close());
 
   const settings = parseSettings(settingsSchema, {
     ...loadDevSettings(stateDirectory),

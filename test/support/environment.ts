@@ -15,7 +15,7 @@ export interface TestEnvironment extends Environment {
   logLines: string[];
 }
 
-type TestOptions = Pick<EnvironmentOptions, 'settings' | 'lenderStepDelayMs'>;
+type TestOptions = Pick<EnvironmentOptions, 'settings' | 'lenderStepDelayMs' | 'fileStore'>;
 
 /** No worker runs unless `settings.ROLE` is `both`: a test calls `drainJobs` or `runDueWork`. */
 export async function startTestEnvironment(options: TestOptions = {}): Promise<TestEnvironment> {
