@@ -30,7 +30,14 @@ export function defineEndpoint<const Definition extends Endpoint>(
   return endpoint;
 }
 
-type RequestPart = 'params' | 'query' | 'body';
+/** The input of any endpoint, as a client sends it. */
+export interface RequestParts {
+  params?: Record<string, unknown>;
+  query?: Record<string, string | number | boolean | undefined>;
+  body?: unknown;
+}
+
+type RequestPart = keyof RequestParts;
 
 /** What a client passes to call an endpoint. */
 export type EndpointInput<Definition extends Endpoint> = {
@@ -53,6 +60,11 @@ export interface FileDownload {
 /** The `response` of an endpoint that replies with a file and not with JSON. */
 export const fileDownloadSchema = z.custom<FileDownload>();
 
+/** Reads a download's name from its Content-Disposition header. */
+export function parseFileName(contentDisposition: string | null): string {
+  return contentDisposition?.match(/filename="(.+)"/)?.[1] ?? 'download';
+}
+
 /** The `response` of an endpoint that has nothing to return. */
 export const emptyResponseSchema = z.object({});
 
@@ -61,4 +73,13 @@ export function buildPath(endpoint: Endpoint, params: Record<string, unknown> = 
   return endpoint.path.replace(/\{(\w+)\}/g, (_placeholder, name: string) =>
     encodeURIComponent(String(params[name])),
   );
+}
+
+/** Returns the path and the query string, which leaves out undefined values. */
+export function buildRelativeUrl(endpoint: Endpoint, { params, query = {} }: RequestParts): string {
+  const path = buildPath(endpoint, params);
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined ? [] : [`${name}=${encodeURIComponent(value)}`],
+  );
+  return pairs.length === 0 ? path : `${path}?${pairs.join('&')}`;
 }

@@ -71,6 +71,11 @@ export class ApiError extends Error {
   }
 }
 
+/** Rebuilds the error that the server threw. A newer server can send a code that is not listed. */
+export function toApiError({ error }: ErrorResponse): ApiError {
+  return new ApiError(error.code as ErrorCode, error.params, error.fields);
+}
+
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }

@@ -1,18 +1,17 @@
 import { deepStrictEqual } from 'node:assert';
 import {
-  buildPath,
+  buildRelativeUrl,
   fileDownloadSchema,
+  parseFileName,
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
   type FileDownload,
+  type RequestParts,
 } from '@app/core/api/endpoint.ts';
-import { ApiError, errorResponseSchema, type ErrorCode } from '@app/core/api/errors.ts';
+import { errorResponseSchema, toApiError } from '@app/core/api/errors.ts';
 
-interface RequestParts {
-  params?: Record<string, unknown>;
-  query?: Record<string, string | number | boolean | undefined>;
-  body?: unknown;
+interface RawBody {
   /** For an endpoint with `rawBody`. */
   bytes?: Uint8Array;
 }
@@ -23,7 +22,7 @@ export interface ApiClient {
   /** Rejects with an ApiError when the server refuses the request. */
   call<Definition extends Endpoint>(
     endpoint: Definition,
-    input?: EndpointInput<Definition> & Pick<RequestParts, 'bytes'>,
+    input?: EndpointInput<Definition> & RawBody,
   ): Promise<EndpointResponse<Definition>>;
 }
 
@@ -31,13 +30,9 @@ function sendRequest(
   apiUrl: string,
   headers: Record<string, string>,
   endpoint: Endpoint,
-  { params, query = {}, body, bytes }: RequestParts,
+  { params, query, body, bytes }: RequestParts & RawBody,
 ): Promise<Response> {
-  const url = new URL(buildPath(endpoint, params), apiUrl);
-  for (const [name, value] of Object.entries(query)) {
-    if (value !== undefined) url.searchParams.set(name, String(value));
-  }
-  return fetch(url, {
+  return fetch(new URL(buildRelativeUrl(endpoint, { params, query }), apiUrl), {
     method: endpoint.method.toUpperCase(),
     headers: {
       'content-type': bytes ? 'application/octet-stream' : 'application/json',
@@ -49,17 +44,14 @@ function sendRequest(
 
 async function readFileDownload(response: Response): Promise<FileDownload> {
   return {
-    fileName: /filename="(.*)"/.exec(response.headers.get('content-disposition') ?? '')?.[1] ?? '',
+    fileName: parseFileName(response.headers.get('content-disposition')),
     contentType: response.headers.get('content-type') ?? '',
     bytes: await response.bytes(),
   };
 }
 
 async function readResponse(endpoint: Endpoint, response: Response): Promise<unknown> {
-  if (!response.ok) {
-    const { error } = errorResponseSchema.parse(await response.json());
-    throw new ApiError(error.code as ErrorCode, error.params, error.fields);
-  }
+  if (!response.ok) throw toApiError(errorResponseSchema.parse(await response.json()));
   if (endpoint.response === fileDownloadSchema) return readFileDownload(response);
   const reply = await response.json();
   // Parsing strips undeclared fields, so a difference means that the server leaked one.

@@ -1,5 +1,5 @@
 import type { Endpoint } from '@app/core/api/endpoint.ts';
-import { ApiError, errorResponseSchema, type ErrorCode } from '@app/core/api/errors.ts';
+import { errorResponseSchema, toApiError } from '@app/core/api/errors.ts';
 import { CSRF_HEADER, staffApi, type StaffMember } from '@app/core/api/staff.ts';
 import { FIRST_ADMIN_EMAIL } from '../../settings.ts';
 import { createApiClient, type ApiClient } from '../api-client.ts';
@@ -27,8 +27,9 @@ function readCookies(response: Response): string {
 
 function readRedirectUrl(response: Response): URL {
   const location = response.headers.get('location');
-  if (location === null)
+  if (location === null) {
     throw new Error(`${response.url} answered ${response.status} without a redirect`);
+  }
   return new URL(location, response.url);
 }
 
@@ -45,7 +46,7 @@ async function postToApi(
     body: JSON.stringify(body),
   });
   if (response.ok) return response;
-  throw new ApiError(errorResponseSchema.parse(await response.json()).error.code as ErrorCode);
+  throw toApiError(errorResponseSchema.parse(await response.json()));
 }
 
 export async function authorizeStaff(
