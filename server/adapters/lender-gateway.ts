@@ -8,6 +8,7 @@ import {
 } from '@app/core/api/lender-protocol.ts';
 import { z } from 'zod';
 import type { LenderConnection, LenderFailure, LenderGateway } from '../ports/lender-gateway.ts';
+import { encodeRequestBody } from './lender-gateway/request-body.ts';
 import { createSignedHeaders, verifySignature } from './lender-gateway/signatures.ts';
 import { createFailure, createTransport, type PostResult } from './lender-gateway/transport.ts';
 
@@ -30,12 +31,12 @@ function parseReply<Reply>(
 export function createLenderGateway(): LenderGateway {
   const transport = createTransport();
 
-  function postSignedRequest(
+  async function postSignedRequest(
     { endpointUrl, secrets }: LenderConnection,
     requestId: string,
     request: LenderRequest,
   ): Promise<PostResult> {
-    const body = JSON.stringify(request);
+    const body = await encodeRequestBody(request);
     return transport.post(endpointUrl, {
       headers: createSignedHeaders(secrets, requestId, body),
       body,

@@ -7,7 +7,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 50_000;
 
 interface PostOptions {
   headers: Record<string, string>;
-  body: string;
+  body: string | Buffer;
   /** Covers the connection, the request and the whole reply. */
   timeoutMs: number;
 }

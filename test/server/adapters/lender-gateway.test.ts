@@ -1,10 +1,11 @@
-import { createHmac, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { MAX_LENDER_BODY_BYTES } from '@app/core/api/lender-protocol.ts';
 import { SAMPLE_LENDERS } from '@app/dev/stand-ins/lenders/sample-lenders.ts';
 import { buildSampleTerms } from '@app/dev/stand-ins/lenders/sample-terms.ts';
 import { serveOnLoopback } from '@app/dev/stand-ins/loopback.ts';
 import { createLenderGateway } from '@app/server/adapters/lender-gateway.ts';
 import { generateLenderSecret } from '@app/server/features/lenders/service.ts';
+import { Webhook } from 'standardwebhooks';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 const gateway = createLenderGateway();
@@ -47,7 +48,7 @@ describe('requestQuote', () => {
     expect(body).toEqual({ type: 'quote.requested', data: quoteRequest });
   });
 
-  test('signs with HMAC-SHA256 under each secret of a rotation', async () => {
+  test('signs as the Standard Webhooks library does, under each secret of a rotation', async () => {
     let headers, body;
     const secrets = [generateLenderSecret(), generateLenderSecret()];
     const connection = await serveLender(async (request) => {
@@ -56,11 +57,10 @@ describe('requestQuote', () => {
       return Response.json({ terms });
     }, secrets);
     await gateway.requestQuote(connection, quoteRequest);
-    const expectedSignatures = secrets.map((secret) => {
-      const hmac = createHmac('sha256', Buffer.from(secret.replace('whsec_', ''), 'base64'));
-      hmac.update(`${headers['webhook-id']}.${headers['webhook-timestamp']}.${body}`);
-      return `v1,${hmac.digest('base64')}`;
-    });
+    const signedAt = new Date(headers['webhook-timestamp'] * 1000);
+    const expectedSignatures = secrets.map((secret) =>
+      new Webhook(secret).sign(headers['webhook-id'], signedAt, body),
+    );
     expect(headers['webhook-signature'].split(' ')).toEqual(expectedSignatures);
   });
 
@@ -131,6 +131,27 @@ describe('deliverRequest', () => {
     const result = await gateway.deliverRequest(connection, 'request-1', withdrawal);
     expect(result).toEqual({ outcome: 'delivered' });
   });
+
+  test.each(['आशा वर्मा', '"contentBase64":"', '\\"contentBase64'])(
+    'sends the exact JSON of an application with documents from %s',
+    async (fullName) => {
+      const documents = [1000, 0, 1001].map((byteCount) => ({
+        kind: 'pan',
+        contentBase64: Buffer.alloc(byteCount, byteCount % 256).toString('base64'),
+      }));
+      const submission = {
+        type: 'application.submitted',
+        data: { applicant: { fullName }, documents },
+      };
+      let body;
+      const connection = await serveLender(async (request) => {
+        body = await request.text();
+        return Response.json({ received: 'request-1' });
+      });
+      await gateway.deliverRequest(connection, 'request-1', submission);
+      expect(body).toBe(JSON.stringify(submission));
+    },
+  );
 
   test('fails on a 200 that acknowledges another request', async () => {
     const connection = await serveLender(() => Response.json({ received: 'request-2' }));
