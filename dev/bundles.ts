@@ -1,6 +1,7 @@
 import { globSync } from 'node:fs';
 import { join } from 'node:path';
-import { PHONE_PROJECT_DIRECTORY, runExpo } from './expo-cli.ts';
+import { runExpo } from './expo-cli.ts';
+import { PHONE_PROJECT_DIRECTORY } from './paths.ts';
 
 /** The Android bytecode of an app that holds the phone's libraries and nothing else. */
 export const LIBRARY_BYTECODE_BYTES = 5_800_000;

@@ -2,7 +2,7 @@ import { globSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { CONSOLE_PAGE_FILE } from '@app/server/http/console.ts';
 import { execaSync } from 'execa';
-import { REPOSITORY_DIRECTORY } from './expo-cli.ts';
+import { REPOSITORY_DIRECTORY } from './paths.ts';
 
 function isBuildCurrent(): boolean {
   const builtAtMs = statSync(CONSOLE_PAGE_FILE, { throwIfNoEntry: false })?.mtimeMs ?? 0;

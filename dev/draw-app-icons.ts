@@ -1,7 +1,7 @@
 // Redraws phone/assets. Run it with `node dev/draw-app-icons.ts` after changing the mark.
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { PHONE_PROJECT_DIRECTORY } from './expo-cli.ts';
+import { PHONE_PROJECT_DIRECTORY } from './paths.ts';
 
 interface IconSpecification {
   fileName: string;

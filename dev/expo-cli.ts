@@ -1,9 +1,4 @@
-import { join } from 'node:path';
 import { execa, type Options, type ResultPromise } from 'execa';
-
-export const REPOSITORY_DIRECTORY = join(import.meta.dirname, '..');
-export const PHONE_PROJECT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'phone');
-export const BROWSER_PROJECT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'dev/phone');
 
 /** Runs the Expo CLI without its calls to Expo's servers, so that it works with no network. */
 export function runExpo(

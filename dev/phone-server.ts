@@ -1,8 +1,9 @@
 import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { BROWSER_PROJECT_DIRECTORY, PHONE_PROJECT_DIRECTORY, runExpo } from './expo-cli.ts';
+import { runExpo } from './expo-cli.ts';
+import { BROWSER_PROJECT_DIRECTORY, PHONE_PROJECT_DIRECTORY } from './paths.ts';
 import { createBrowserGateway, type BrowserGateway } from './stand-ins/browser-gateway.ts';
-import { LOOPBACK_HOST, serveOnLoopback } from './stand-ins/loopback.ts';
+import { isServing, LOOPBACK_HOST, serveOnLoopback } from './stand-ins/loopback.ts';
 
 const POLL_INTERVAL_MS = 250;
 
@@ -36,13 +37,6 @@ export function findLanAddress(): string | undefined {
     .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal)?.address;
 }
 
-function isMetroServing(url: string): Promise<boolean> {
-  return fetch(`${url}/status`).then(
-    (response) => response.ok,
-    () => false,
-  );
-}
-
 async function startMetro(options: MetroOptions): Promise<AsyncDisposable> {
   const { projectDirectory, port, extraArguments, env } = options;
   const metro = runExpo(projectDirectory, ['start', '--port', String(port), ...extraArguments], {
@@ -52,7 +46,7 @@ async function startMetro(options: MetroOptions): Promise<AsyncDisposable> {
     reject: false,
   });
   const exited = metro.then(() => 'exited');
-  while (!(await isMetroServing(`http://localhost:${port}`))) {
+  while (!(await isServing(`http://localhost:${port}/status`))) {
     if ((await Promise.race([exited, sleep(POLL_INTERVAL_MS)])) === 'exited') {
       throw new Error(`Expo exited before serving ${projectDirectory} on port ${port}`);
     }

@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { randomBytes } from 'node:crypto';
+import { mkdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { registerCrashCleanup } from './crash-cleanup.ts';
 import {
   createEmptyDatabase,
   DATABASE_URL,
@@ -9,22 +10,41 @@ import {
   replaceDatabaseName,
 } from './database.ts';
 
-/** An empty database and state directory for one test file or benchmark. */
-export interface ScratchStorage extends AsyncDisposable {
+const CLEANUP_SCRIPT = join(import.meta.dirname, 'scratch-cleanup.ts');
+
+interface ScratchLocation {
   databaseUrl: string;
   stateDirectory: string;
 }
 
-export async function createScratchStorage(): Promise<ScratchStorage> {
-  const databaseUrl = replaceDatabaseName(DATABASE_URL, `loan_test_${randomUUID().slice(0, 8)}`);
-  await createEmptyDatabase(databaseUrl);
-  const stateDirectory = await mkdtemp(join(tmpdir(), 'loan-test-'));
+/** An empty database and state directory for one test file, benchmark or drill. */
+export interface ScratchStorage extends ScratchLocation, AsyncDisposable {}
+
+function getScratchLocation(scratchId: string): ScratchLocation {
   return {
-    databaseUrl,
-    stateDirectory,
+    databaseUrl: replaceDatabaseName(DATABASE_URL, `loan_test_${scratchId}`),
+    stateDirectory: join(tmpdir(), `loan-test-${scratchId}`),
+  };
+}
+
+export async function deleteScratchStorage(scratchId: string): Promise<void> {
+  const { databaseUrl, stateDirectory } = getScratchLocation(scratchId);
+  await dropDatabase(databaseUrl);
+  await rm(stateDirectory, { recursive: true });
+}
+
+/** The storage is deleted on disposal, or else when this process ends. */
+export async function createScratchStorage(): Promise<ScratchStorage> {
+  const scratchId = randomBytes(6).toString('hex');
+  const location = getScratchLocation(scratchId);
+  await createEmptyDatabase(location.databaseUrl);
+  const crashCleanup = registerCrashCleanup([process.execPath, CLEANUP_SCRIPT, scratchId]);
+  await mkdir(location.stateDirectory, { mode: 0o700 });
+  return {
+    ...location,
     async [Symbol.asyncDispose]() {
-      await dropDatabase(databaseUrl);
-      await rm(stateDirectory, { recursive: true });
+      await deleteScratchStorage(scratchId);
+      crashCleanup[Symbol.dispose]();
     },
   };
 }

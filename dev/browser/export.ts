@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { BROWSER_PROJECT_DIRECTORY, REPOSITORY_DIRECTORY, runExpo } from '../expo-cli.ts';
+import { runExpo } from '../expo-cli.ts';
+import { BROWSER_PROJECT_DIRECTORY, REPOSITORY_DIRECTORY } from '../paths.ts';
 
 export const EXPORT_DIRECTORY = join(BROWSER_PROJECT_DIRECTORY, 'dist');
 

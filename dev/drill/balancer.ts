@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { Agent, createServer, request } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { LOOPBACK_HOST } from '../stand-ins/loopback.ts';
+import { listenOnLoopback, LOOPBACK_HOST } from '../stand-ins/loopback.ts';
 
 export interface Balancer extends AsyncDisposable {
   url: string;
@@ -36,10 +35,10 @@ export async function startBalancer(): Promise<Balancer> {
     });
     incoming.pipe(upstream);
   });
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  const balancerPort = await listenOnLoopback(server);
 
   const balancer: Balancer = {
-    url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_HOST}:${balancerPort}`,
     ports: new Set(),
     isLosingReplies: false,
     statuses: [],

@@ -8,6 +8,7 @@ export interface Observations {
   journeys: JourneyEvidence[];
   /** For each job that a killed worker held, the time until another pool took it. */
   resumptionsMs: number[];
+  hasQueueEmptied: boolean;
   /** The HTTP status of each reply from an API process. */
   statuses: number[];
   crashCount: number;
@@ -51,7 +52,7 @@ function reportIfNonZero(count: number, description: string): string[] {
 }
 
 export function checkObservations(observations: Observations): CheckResult[] {
-  const { journeys, resumptionsMs, statuses, crashCount } = observations;
+  const { journeys, resumptionsMs, hasQueueEmptied, statuses, crashCount } = observations;
   const findReplies = (forbiddenStatus: number): string[] =>
     reportIfNonZero(
       statuses.filter((status) => status === forbiddenStatus).length,
@@ -63,6 +64,7 @@ export function checkObservations(observations: Observations): CheckResult[] {
       name: "each killed worker's jobs resumed within two minutes",
       breaches: findLateResumptions(resumptionsMs),
     },
+    { name: 'the job queue emptied', breaches: hasQueueEmptied ? [] : ['the deadline came first'] },
     { name: 'no request was answered 500', breaches: findReplies(500) },
     { name: 'nobody was signed out', breaches: findReplies(401) },
     { name: 'no process exited by itself', breaches: reportIfNonZero(crashCount, 'exits') },

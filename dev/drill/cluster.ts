@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createDatabase, createPool, type Database } from '@app/server/db/database.ts';
 import {
@@ -28,9 +29,10 @@ const LENDER_REPLY_DELAY_MS = 200;
 /** A production process that is restarted after each kill. */
 export interface ClusterNode extends Pick<ServerProcess, 'sendSignal'>, AsyncDisposable {
   role: (typeof ROLES)[number];
-  logFile: string;
-  /** Counts the times that `killProcess` found the process already exited. */
+  /** Counts the times that `killProcess` found the process already ended, by an exit or a signal. */
   crashCount: number;
+  /** Returns the log of the current process. */
+  readLog(): Promise<string>;
   killProcess(): Promise<void>;
   restartProcess(): Promise<void>;
 }
@@ -47,14 +49,17 @@ export interface Cluster extends AsyncDisposable {
 async function startNode(
   role: ClusterNode['role'],
   settings: Record<string, string>,
-  logFile: string,
+  logPathPrefix: string,
   balancer: Balancer,
 ): Promise<ClusterNode> {
   const port = await findFreePort();
+  let startCount = 0;
+  const getLogFile = (): string => `${logPathPrefix}-${startCount}.log`;
 
   async function startProcess(): Promise<ServerProcess> {
+    startCount += 1;
     const nodeSettings = { ...settings, ROLE: role, PORT: String(port) };
-    const startedProcess = await startServerProcess(nodeSettings, logFile);
+    const startedProcess = await startServerProcess(nodeSettings, getLogFile());
     if (role === 'api') balancer.ports.add(port);
     return startedProcess;
   }
@@ -62,12 +67,12 @@ async function startNode(
   let serverProcess = await startProcess();
   const node: ClusterNode = {
     role,
-    logFile,
     crashCount: 0,
+    readLog: () => readFile(getLogFile(), 'utf8'),
     sendSignal: (signal) => serverProcess.sendSignal(signal),
     async killProcess() {
-      const exitCode = await serverProcess.stop('SIGKILL');
-      if (exitCode !== null) node.crashCount += 1;
+      if (serverProcess.hasExited()) node.crashCount += 1;
+      await serverProcess.stop('SIGKILL');
       balancer.ports.delete(port);
     },
     async restartProcess() {
@@ -102,8 +107,8 @@ export async function startCluster(logDirectory?: string): Promise<Cluster> {
     TRUSTED_PROXIES: LOOPBACK_HOST,
   };
   const nodeStarts = ROLES.map(async (role, index) => {
-    const logFile = join(logDirectory ?? stateDirectory, `${role}-${index}.log`);
-    return resources.use(await startNode(role, settings, logFile, balancer));
+    const logPathPrefix = join(logDirectory ?? stateDirectory, `${role}-${index}`);
+    return resources.use(await startNode(role, settings, logPathPrefix, balancer));
   });
   // If one start fails, the others must still be registered for disposal.
   await Promise.allSettled(nodeStarts);

@@ -2,13 +2,13 @@ import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sumBy } from '@app/core/credit/model/numbers.ts';
 import { sql } from 'kysely';
+import { waitUntil } from '../wait-until.ts';
 import { checkJourneys, hasBreach, type Observations } from './checks.ts';
 import { startCluster, type Cluster } from './cluster.ts';
 import { collectEvidence, type JourneyEvidence } from './evidence.ts';
 import { injectFaults, ROUND_MS, type FaultTally } from './fault-schedule.ts';
 import type { JourneyRecord } from './journey-context.ts';
 import { runJourney } from './journey.ts';
-import { waitUntil } from './wait-until.ts';
 import { measureResumption } from './worker-kill.ts';
 
 const MIN_JOURNEY_INTERVAL_MS = 200;
@@ -96,13 +96,14 @@ export async function runDrill(options: DrillOptions): Promise<DrillResult> {
 
   const records = await Promise.all(journeyRuns);
   const resumptionsMs = await Promise.all(resumptions);
-  await waitUntil(() => isQueueEmpty(cluster), { intervalMs: 250, signal });
+  const hasQueueEmptied = await waitUntil(() => isQueueEmpty(cluster), { intervalMs: 250, signal });
   const journeys = await collectSettledEvidence(cluster, records, signal);
   await Promise.all(cluster.nodes.map((node) => node.killProcess()));
   return {
     faults,
     journeys,
     resumptionsMs,
+    hasQueueEmptied,
     statuses: cluster.balancer.statuses,
     crashCount: sumBy(cluster.nodes, ({ crashCount }) => crashCount),
   };

@@ -28,6 +28,7 @@ function checkApplication(evidence: JourneyEvidence): void {
   if (!lenderApplication && wasCancelled(evidence, application)) return;
   const submissionCount = lenderApplication?.submissionCount ?? 0;
   assert.equal(submissionCount, 1, `lender received ${submissionCount} distinct submissions`);
+  assert.ok(submissions.length > 0, "no submission carries the borrower's PAN");
 }
 
 function checkDocuments({ record, storedDocumentIds, submissions }: JourneyEvidence): void {
@@ -35,6 +36,9 @@ function checkDocuments({ record, storedDocumentIds, submissions }: JourneyEvide
     record.documents.every(({ id }) => storedDocumentIds.includes(id)),
     'an acknowledged document is not the current one of its kind',
   );
+  if (record.failure === undefined) {
+    assert.equal(storedDocumentIds.length, record.documents.length, 'a document is stored twice');
+  }
   const listContents = (documents: { kind: string; contentBase64: string }[]): string[][] =>
     documents.map(({ kind, contentBase64 }) => [kind, contentBase64]);
   for (const { documents } of submissions) {

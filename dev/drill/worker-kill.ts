@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '@app/server/db/database.ts';
 import { sql } from 'kysely';
+import { waitUntil } from '../wait-until.ts';
 import type { ClusterNode } from './cluster.ts';
-import { waitUntil } from './wait-until.ts';
 
 const JOB_WAIT_TIMEOUT_MS = 60_000;
 
@@ -17,12 +16,11 @@ export interface HeldJob {
   poolId: string;
 }
 
-async function listHeldJobs(db: Database, { logFile }: ClusterNode): Promise<HeldJob[]> {
-  const log = await readFile(logFile, 'utf8');
-  const poolId = log.match(/(?<="poolId":")[^"]+/g)?.at(-1) ?? '';
+async function listHeldJobs(db: Database, worker: ClusterNode): Promise<HeldJob[]> {
+  const poolIds = (await worker.readLog()).match(/(?<="poolId":")[^"]+/g) ?? [];
   const { rows } = await sql<HeldJob>`
     select task_identifier as name, run_at::text as "runAt", locked_by as "poolId"
-    from graphile_worker.jobs where locked_by = ${poolId}
+    from graphile_worker.jobs where locked_by = any(${poolIds})
   `.execute(db);
   return rows;
 }

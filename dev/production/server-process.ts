@@ -1,14 +1,15 @@
+import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { openSync, closeSync } from 'node:fs';
+import { once } from 'node:events';
+import { closeSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { buildConsole } from '../console-build.ts';
 import manifest from '../../package.json' with { type: 'json' };
-import { REPOSITORY_DIRECTORY } from '../expo-cli.ts';
+import { buildConsole } from '../console-build.ts';
+import { killChildOnCrash } from '../crash-cleanup.ts';
+import { REPOSITORY_DIRECTORY } from '../paths.ts';
 import { loadDevSettings, MAIL_FROM } from '../settings.ts';
-import { findFreePort, LOOPBACK_HOST } from '../stand-ins/loopback.ts';
+import { findFreePort, isServing, LOOPBACK_HOST } from '../stand-ins/loopback.ts';
 import type { StandIns } from '../stand-ins/stand-ins.ts';
 
 export const SERVER_ENTRY_FILE = join(import.meta.dirname, '../../server/main.ts');
@@ -17,6 +18,7 @@ const POLL_INTERVAL_MS = 100;
 export interface ServerProcess {
   pid: number | undefined;
   metricsUrl: string;
+  hasExited(): boolean;
   sendSignal(signal: NodeJS.Signals): void;
   /** Resolves to the exit code, or to null if the signal ended the process. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
@@ -68,22 +70,20 @@ export async function startServerProcess(
     stdio: ['ignore', logDescriptor, 'inherit'],
   });
   closeSync(logDescriptor);
+  killChildOnCrash(child);
   const exited = once(child, 'exit');
+  const getExitReason = (): number | string | null => child.exitCode ?? child.signalCode;
 
-  const isReady = (): Promise<boolean> =>
-    fetch(`${metricsUrl}/health/ready`).then(
-      (response) => response.ok,
-      () => false,
-    );
-  while (!(await isReady())) {
-    const exitReason = child.exitCode ?? child.signalCode;
-    if (exitReason !== null)
-      throw new Error(`Server exited with ${exitReason} before it was ready`);
+  while (!(await isServing(`${metricsUrl}/health/ready`))) {
+    if (getExitReason() !== null) {
+      throw new Error(`Server exited with ${getExitReason()} before it was ready`);
+    }
     await sleep(POLL_INTERVAL_MS);
   }
   return {
     pid: child.pid,
     metricsUrl,
+    hasExited: () => getExitReason() !== null,
     sendSignal: (signal) => void child.kill(signal),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 import pg from 'pg';
-import { LOOPBACK_HOST } from './loopback.ts';
+import { listenOnLoopback, LOOPBACK_HOST } from './loopback.ts';
 
 /** `down` refuses connections. `hanging` passes statements on and discards their replies. */
 export type DatabaseMode = 'normal' | 'down' | 'hanging';
@@ -52,12 +52,12 @@ export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseP
       if (mode !== 'hanging') clientSocket.write(reply);
     });
   });
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  const proxyPort = await listenOnLoopback(server);
 
   // These query parameters override the host and port in any form of connection string.
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.searchParams.set('host', LOOPBACK_HOST);
-  proxyUrl.searchParams.set('port', String((server.address() as AddressInfo).port));
+  proxyUrl.searchParams.set('port', String(proxyPort));
 
   const proxy: DatabaseProxy = {
     databaseUrl: proxyUrl.href,

@@ -1,4 +1,6 @@
 import { randomInt } from 'node:crypto';
+import { once } from 'node:events';
+import type { AddressInfo, Server } from 'node:net';
 import { startListener, type Listener } from '@app/server/http/listen.ts';
 import getPort, { portNumbers } from 'get-port';
 
@@ -9,6 +11,19 @@ export function serveOnLoopback(
   port = 0,
 ): Promise<Listener> {
   return startListener(handleRequest, { host: LOOPBACK_HOST, port, drainTimeoutMs: 0 });
+}
+
+/** Returns the port. */
+export async function listenOnLoopback(server: Server, port = 0): Promise<number> {
+  await once(server.listen(port, LOOPBACK_HOST), 'listening');
+  return (server.address() as AddressInfo).port;
+}
+
+export function isServing(url: string): Promise<boolean> {
+  return fetch(url).then(
+    (response) => response.ok,
+    () => false,
+  );
 }
 
 /**

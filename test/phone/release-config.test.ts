@@ -2,7 +2,8 @@
 import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { PHONE_PROJECT_DIRECTORY, REPOSITORY_DIRECTORY, runExpo } from '@app/dev/expo-cli.ts';
+import { runExpo } from '@app/dev/expo-cli.ts';
+import { PHONE_PROJECT_DIRECTORY, REPOSITORY_DIRECTORY } from '@app/dev/paths.ts';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';

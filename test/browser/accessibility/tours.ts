@@ -7,7 +7,7 @@ import { requestDeletion } from '@app/dev/borrowers/steps/privacy.ts';
 import { checkScore } from '@app/dev/borrowers/steps/report.ts';
 import { generateMobile, registerBorrower } from '@app/dev/borrowers/steps/sign-in.ts';
 import { signInStaff } from '@app/dev/borrowers/steps/staff.ts';
-import { REPOSITORY_DIRECTORY } from '@app/dev/expo-cli.ts';
+import { REPOSITORY_DIRECTORY } from '@app/dev/paths.ts';
 import { PERSONAS } from '@app/dev/stand-ins/bureau/personas.ts';
 import type { BrowserEnvironment } from '../../support/browser.ts';
 

@@ -39,6 +39,16 @@ test.each([
     'each application exists',
     ({ journey }) => (journey.submissions[0].lenderId = 'other'),
   ],
+  [
+    'a submission under another PAN',
+    'each application exists',
+    ({ journey }) => (journey.submissions = []),
+  ],
+  [
+    'a document stored twice',
+    'each document',
+    ({ journey }) => journey.storedDocumentIds.push('copy'),
+  ],
   ['a lost document', 'each document', ({ journey }) => journey.storedDocumentIds.pop()],
   [
     'an altered document',
@@ -73,6 +83,7 @@ test.each([
   ['a second pull in a month', 'one order', ({ journey }) => journey.bureauOrderCount++],
   ['a job that resumed late', 'two minutes', ({ all }) => all.resumptionsMs.push(121_000)],
   ['a run that interrupted no job', 'two minutes', ({ all }) => (all.resumptionsMs = [])],
+  ['a job left in the queue', 'queue emptied', ({ all }) => (all.hasQueueEmptied = false)],
   ['an internal error', '500', ({ all }) => all.statuses.push(500)],
   ['a sign-out', 'signed out', ({ all }) => all.statuses.push(401)],
   ['a crash', 'no process exited', ({ all }) => all.crashCount++],
