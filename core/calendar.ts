@@ -15,12 +15,28 @@ interface DayParts {
   dayOfMonth: number;
 }
 
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
+
+/** Allocates no substring, because scoring one report reads hundreds of months. */
+function parseDigits(text: string, startIndex: number, endIndex: number): number {
+  let value = 0;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    value = value * 10 + text.charCodeAt(index) - ZERO_CHAR_CODE;
+  }
+  return value;
+}
+
 export function splitDay(day: Day): DayParts {
   return {
-    year: Number(day.slice(0, 4)),
-    month: Number(day.slice(5, 7)),
-    dayOfMonth: Number(day.slice(8, 10)),
+    year: parseDigits(day, 0, 4),
+    month: parseDigits(day, 5, 7),
+    dayOfMonth: parseDigits(day, 8, 10),
   };
+}
+
+/** Counts the months since January of year 0. */
+function toMonthIndex(month: Day | Month): number {
+  return parseDigits(month, 0, 4) * 12 + parseDigits(month, 5, 7) - 1;
 }
 
 export function joinDay({ year, month, dayOfMonth }: DayParts): Day {
@@ -52,11 +68,10 @@ export function addDays(day: Day, dayCount: number): Day {
 
 /** Clamps to the end of a shorter month: 31 January plus one month is 28 February. */
 export function addMonths(day: Day, monthCount: number): Day {
-  const start = splitDay(day);
-  const monthIndex = start.year * 12 + start.month - 1 + monthCount;
+  const monthIndex = toMonthIndex(day) + monthCount;
   const year = Math.floor(monthIndex / 12);
   const month = (monthIndex % 12) + 1;
-  const dayOfMonth = Math.min(start.dayOfMonth, countDaysInMonth(year, month));
+  const dayOfMonth = Math.min(splitDay(day).dayOfMonth, countDaysInMonth(year, month));
   return joinDay({ year, month, dayOfMonth });
 }
 
@@ -67,9 +82,7 @@ export function countDaysBetween(from: Day, to: Day): number {
 
 /** Counts calendar months and ignores the day of the month. */
 export function countMonthsBetween(from: Day | Month, to: Day | Month): number {
-  const start = splitDay(from);
-  const end = splitDay(to);
-  return (end.year - start.year) * 12 + end.month - start.month;
+  return toMonthIndex(to) - toMonthIndex(from);
 }
 
 /** Someone born on 29 February turns a year older on 1 March in other years. */

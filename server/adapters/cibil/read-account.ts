@@ -121,13 +121,15 @@ function readStatus(
   return tradeline.dateClosed === null ? 'active' : 'closed';
 }
 
+function toPaymentMonth({ date, status }: z.infer<typeof payStatusSchema>): PaymentMonth | null {
+  if (date === null) return null;
+  return { month: toMonth(date), status: /^\d+$/.test(status) ? Number(status) : status };
+}
+
 function readHistory({ PayStatusHistory }: GrantedTrade): PaymentMonth[] {
   return (PayStatusHistory?.MonthlyPayStatus ?? [])
-    .flatMap(({ date, status }): PaymentMonth[] =>
-      date === null
-        ? []
-        : [{ month: toMonth(date), status: /^\d+$/.test(status) ? Number(status) : status }],
-    )
+    .map(toPaymentMonth)
+    .filter((paymentMonth) => paymentMonth !== null)
     .sort((first, second) => second.month.localeCompare(first.month))
     .filter(({ month }, index, history) => month !== history[index - 1]?.month)
     .slice(0, HISTORY_MONTH_COUNT);

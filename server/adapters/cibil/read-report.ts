@@ -91,7 +91,10 @@ const latestAssetSchema = z
       .at(0),
   );
 
-const reportAssetSchema = assetSchema.extend({ TrueLinkCreditReport: reportSchema });
+/** Compiled, because a usual report has about a thousand values. */
+const reportAssetSchema = z.compile(assetSchema.extend({ TrueLinkCreditReport: reportSchema }), {
+  strict: true,
+});
 
 export interface CibilReport extends Omit<BureauReport, 'accounts' | 'enquiries'> {
   accounts: CibilAccount[];

@@ -11,7 +11,8 @@ const MAX_LIST_LENGTH = 2000;
 const ABSENT_TEXT = /^(|NA|-|0*-0*1(\.0+)?)$/i;
 const NUMBER_TEXT = /^-?0*\d{1,13}(\.\d+)?$/;
 const WHOLE_NUMBER_TEXT = /^\d{1,9}(\.0+)?$/;
-const DAY_WITH_OFFSET = /^(\d{4}-\d\d-\d\d)(Z|[+-]\d\d:\d\d|T[\d:.]+)$/;
+const DAY_WITH_OFFSET = /^\d{4}-\d\d-\d\d(Z|[+-]\d\d:\d\d|T[\d:.]+)$/;
+const DAY_LENGTH = 'YYYY-MM-DD'.length;
 
 function isAbsent(value: unknown): boolean {
   if (typeof value === 'string') return ABSENT_TEXT.test(value.trim());
@@ -23,14 +24,16 @@ export function allowAbsent<Output>(schema: z.ZodType<Output>): z.ZodType<Output
 }
 
 /** A list of one item arrives as the bare item, and an empty list is absent. */
+function toList(value: unknown): unknown[] {
+  if (Array.isArray(value)) return value;
+  return isAbsent(value) ? [] : [value];
+}
+
 export function createListSchema<Item>(
   itemSchema: z.ZodType<Item>,
   minLength = 0,
 ): z.ZodType<Item[]> {
-  return z.preprocess(
-    (value) => (isAbsent(value) ? [] : [value].flat()),
-    z.array(itemSchema).min(minLength).max(MAX_LIST_LENGTH),
-  );
+  return z.preprocess(toList, z.array(itemSchema).min(minLength).max(MAX_LIST_LENGTH));
 }
 
 function createScalarSchema<Output>(
@@ -65,7 +68,7 @@ export const numberValue = createScalarSchema(
 );
 
 export const dayValue = createScalarSchema(
-  (text) => text.replace(DAY_WITH_OFFSET, '$1'),
+  (text) => (DAY_WITH_OFFSET.test(text) ? text.slice(0, DAY_LENGTH) : text),
   z.union([daySchema, timestampSchema.transform(toDay)]),
 );
 
