@@ -1,9 +1,10 @@
 import { toMonth } from '@app/core/calendar.ts';
 import type { Context } from '../../context.ts';
-import type { BureauDelivery, BureauOutcome, BureauSession } from '../../ports/bureau-client.ts';
+import type { BureauOutcome, BureauSession } from '../../ports/bureau-client.ts';
 import { recordDisclosure } from '../consents/service.ts';
 import { leaseOrder, type OrderLease } from './orders.ts';
 import { requireCustomer, type PullState } from './pull-state.ts';
+import { findLatestSnapshot } from './snapshot-queries.ts';
 
 /** One request's or job's turn at the bureau. */
 export interface Pull {
@@ -22,12 +23,15 @@ export async function beginPull(context: Context, state: PullState): Promise<Pul
 }
 
 /** The bureau keeps serving the report of an earlier order until it has accepted a new one. */
-function isFromEarlierOrder(
-  { month, latestSnapshot }: PullState,
-  { createdOn, report }: BureauDelivery,
-): boolean {
-  if (createdOn !== null) return toMonth(createdOn) < month;
-  return report.controlNumber === latestSnapshot?.controlNumber;
+async function isFromEarlierOrder(
+  context: Context,
+  { userId, month }: PullState,
+  outcome: BureauOutcome,
+): Promise<boolean> {
+  if (outcome.kind !== 'report') return false;
+  if (outcome.createdOn !== null) return toMonth(outcome.createdOn) < month;
+  const latestSnapshot = await findLatestSnapshot(context, userId);
+  return outcome.report.controlNumber === latestSnapshot?.report.controlNumber;
 }
 
 /** Places the order, unless an earlier request whose reply was lost has already placed it. */
@@ -37,7 +41,7 @@ export async function placeOrder(
 ): Promise<BureauOutcome> {
   if (lease.status === 'challenge') return { kind: 'authentication-required' };
   const outcome = lease.isNewAttempt ? null : await session.findOrder();
-  if (outcome && !(outcome.kind === 'report' && isFromEarlierOrder(state, outcome))) return outcome;
+  if (outcome && !(await isFromEarlierOrder(context, state, outcome))) return outcome;
 
   await recordDisclosure(context, state.userId, {
     recipientKind: 'bureau',

@@ -2,7 +2,7 @@ import { ApiError, type ErrorCode } from '@app/core/api/errors.ts';
 import type { BureauDetails, ScoreCheck } from '@app/core/api/report.ts';
 import { toMonth, type Day, type Month } from '@app/core/calendar.ts';
 import { getNextRefreshDay } from '@app/core/credit/refresh-date.ts';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
 import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
@@ -40,7 +40,6 @@ export interface PullState {
     pulledOn: Day;
     identityVersion: number;
     hasBureauRecord: boolean;
-    controlNumber: string | null;
   } | null;
 }
 
@@ -52,7 +51,6 @@ const queryPullState = prepareRead((context, { userId }: BorrowerPlaceholders) =
     .where('month', '=', selectCurrentMonth(context));
   const latestSnapshotQuery = selectSnapshots(context, userId)
     .select(['id', 'pulledOn', 'identityVersion', 'hasBureauRecord'])
-    .select(sql<string | null>`report ->> 'controlNumber'`.as('controlNumber'))
     .limit(1);
   return db
     .selectFrom('profiles')
