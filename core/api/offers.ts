@@ -5,7 +5,6 @@ import { alternativeSchema } from '../offers/alternatives.ts';
 import { lenderDetailsSchema } from '../offers/catalogue.ts';
 import { MISMATCH_CODES, mismatchSchema } from '../offers/matching.ts';
 import { offerPriceSchema } from '../offers/pricing.ts';
-import { OFFER_STATUSES } from '../offers/status.ts';
 import { offerTermsSchema } from '../offers/terms.ts';
 import { documentKindSchema } from './documents.ts';
 import { defineEndpoint, fileDownloadSchema } from './endpoint.ts';
@@ -28,7 +27,7 @@ export const loanRequestSchema = z.object({
 });
 
 /** The first step that stands between the borrower and offers. */
-export const offerGateSchema = z.discriminatedUnion('kind', [
+const offerGateSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('profile') }),
   z.object({ kind: z.literal('consent') }),
   z.object({ kind: z.literal('eligibility'), gaps: z.array(z.enum(ELIGIBILITY_GAPS)) }),
@@ -37,7 +36,14 @@ export const offerGateSchema = z.discriminatedUnion('kind', [
 ]);
 export type OfferGate = z.infer<typeof offerGateSchema>;
 
-export const offerSchema = z.object({
+/**
+ * Only an `open` offer can be applied for. `void`: the profile has changed since the offer.
+ * `unavailable`: its lender is paused.
+ */
+const offerStatusSchema = z.enum(['open', 'applied', 'expired', 'void', 'unavailable']);
+export type OfferStatus = z.infer<typeof offerStatusSchema>;
+
+const offerSchema = z.object({
   id: idSchema,
   lenderId: z.string(),
   lender: lenderDetailsSchema,
@@ -45,7 +51,7 @@ export const offerSchema = z.object({
   terms: offerTermsSchema,
   price: offerPriceSchema,
   issuedOn: daySchema,
-  status: z.enum(OFFER_STATUSES),
+  status: offerStatusSchema,
   /** Until `terms.validUntil`: 0 on that day and after it. */
   daysLeft: z.number(),
   /** Set on a counter-offer. */
@@ -53,7 +59,7 @@ export const offerSchema = z.object({
 });
 export type Offer = z.infer<typeof offerSchema>;
 
-export const declineSchema = z.object({
+const declineSchema = z.object({
   lenderId: z.string(),
   lenderName: z.string(),
   reasons: z.array(
@@ -65,7 +71,7 @@ export const declineSchema = z.object({
 export type Decline = z.infer<typeof declineSchema>;
 export type DeclineReason = Decline['reasons'][number];
 
-export const offerSearchSchema = z.object({
+const offerSearchSchema = z.object({
   amount: z.number(),
   tenureMonths: z.number(),
   monthlyIncome: z.number(),
@@ -79,7 +85,7 @@ export const offerSearchSchema = z.object({
 });
 export type OfferSearch = z.infer<typeof offerSearchSchema>;
 
-export const offersOverviewSchema = z.object({
+const offersOverviewSchema = z.object({
   gate: offerGateSchema.nullable(),
   search: offerSearchSchema.nullable(),
 });

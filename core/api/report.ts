@@ -42,7 +42,7 @@ export const bureauDetailsSchema = z.object({
 });
 export type BureauDetails = z.infer<typeof bureauDetailsSchema>;
 
-export const challengeQuestionSchema = z.object({
+const challengeQuestionSchema = z.object({
   key: z.string(),
   kind: z.enum(['code', 'mobile', 'choice', 'text']),
   /** The bureau's own wording. */
@@ -72,7 +72,7 @@ export function createAnswerField({ kind, choices }: ChallengeQuestion): z.ZodTy
   }
 }
 
-export const challengeResponseSchema = z.discriminatedUnion('action', [
+const challengeResponseSchema = z.discriminatedUnion('action', [
   z.object({
     action: z.literal('answer'),
     /** `value` is the typed text, or the id of the chosen answer. */
@@ -91,7 +91,7 @@ export const challengeResponseSchema = z.discriminatedUnion('action', [
 export type ChallengeResponse = z.infer<typeof challengeResponseSchema>;
 
 /** The state of this calendar month's bureau order. */
-export const scoreCheckSchema = z.discriminatedUnion('status', [
+const scoreCheckSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('not-started'),
     details: bureauDetailsSchema.extend({ email: z.string() }).nullable(),
@@ -146,14 +146,14 @@ export const scoreHistoryEntrySchema = z.object({
 });
 export type ScoreHistoryEntry = z.infer<typeof scoreHistoryEntrySchema>;
 
-export const reportSnapshotSchema = snapshotFactsSchema.extend({
+const reportSnapshotSchema = snapshotFactsSchema.extend({
   id: idSchema,
   report: creditReportSchema,
   identity: reportIdentitySchema,
 });
 export type ReportSnapshot = z.infer<typeof reportSnapshotSchema>;
 
-export const reportComparisonSchema = z.object({
+const reportComparisonSchema = z.object({
   previousPulledOn: daySchema,
   pulledOn: daySchema,
   previousScore: z.number().nullable(),

@@ -18,6 +18,7 @@ export interface OffersTables {
     existingEmis: number;
     declines: Json<Decline[]>;
     alternatives: Json<Alternative[]>;
+    /** Lowest all-in APR first. */
     offerIds: string[];
     searchedOn: Day;
     /** The last day of its longest-lived offer, or `searchedOn` if it has none. */

@@ -4,6 +4,7 @@ import { findOfferGate, type GateFacts } from '@app/core/offers/gates.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
+import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import type { Operand, QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import { selectHasConsent } from '../consents/service.ts';
@@ -47,4 +48,13 @@ export function assertGatesPassed<Facts extends GateFacts>(
 ): asserts facts is Facts {
   const gate = findOfferGate(facts, getToday(context));
   if (gate) throw new ApiError(ERROR_CODE_BY_GATE[gate.kind]);
+}
+
+const queryGateFacts = prepareRead((context, { userId }: BorrowerPlaceholders) =>
+  selectGateFacts(context, userId),
+);
+
+export async function requireGatesPassed(context: Context, userId: string): Promise<void> {
+  const [facts] = await queryGateFacts(context, { userId });
+  assertGatesPassed(context, facts);
 }

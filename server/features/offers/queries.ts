@@ -1,9 +1,6 @@
-import type { Offer, OffersOverview } from '@app/core/api/offers.ts';
-import { countDaysBetween, type Day } from '@app/core/calendar.ts';
+import type { Offer, OfferSearch, OffersOverview, OfferStatus } from '@app/core/api/offers.ts';
 import { findOfferGate } from '@app/core/offers/gates.ts';
-import { rankOffers } from '@app/core/offers/ranking.ts';
-import { getOfferStatus, type OfferState } from '@app/core/offers/status.ts';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
 import {
@@ -12,38 +9,37 @@ import {
   type BorrowerPlaceholders,
   type RecordPlaceholders,
 } from '../../db/batched-read.ts';
-import type { Operand, QueryContext } from '../../db/prepared-query.ts';
+import { selectToday, type Operand, type QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
+import { JsonText, serializeFields } from '../../http/json-text.ts';
 import { selectGateFacts } from './gates.ts';
 
-type OfferRow = Omit<Offer, 'status' | 'daysLeft'> & OfferState;
+function selectStatus(context: QueryContext): RawBuilder<OfferStatus> {
+  return sql`case
+    when offers."appliedAt" is not null then 'applied'
+    when offers."validUntil" < ${selectToday(context)} then 'expired'
+    when offers."profileVersion" <> profiles.version then 'void'
+    when not lenders."isActive" then 'unavailable'
+    else 'open'
+  end`;
+}
+
+function selectDaysLeft(context: QueryContext): RawBuilder<number> {
+  return sql`greatest(offers."validUntil" - ${selectToday(context)}::date, 0)`;
+}
 
 function selectOffers(
-  { db }: QueryContext,
+  context: QueryContext,
   userId: Operand<string>,
-): SelectQueryBuilder<Tables, 'offers' | 'lenders' | 'profiles', OfferRow> {
-  return db
+): SelectQueryBuilder<Tables, 'offers' | 'lenders' | 'profiles', Offer> {
+  return context.db
     .selectFrom('offers')
     .innerJoin('lenders', 'lenders.id', 'offers.lenderId')
     .innerJoin('profiles', 'profiles.userId', 'offers.userId')
     .where('offers.userId', '=', userId)
     .select(['offers.id', 'lenderId', 'lender', 'platformOfficer', 'terms', 'price'])
-    .select(['issuedOn', 'offers.validUntil', 'originalOfferId', 'isActive as isLenderActive'])
-    .select((eb) => [
-      eb('appliedAt', 'is not', null).$castTo<boolean>().as('isApplied'),
-      eb('offers.profileVersion', '=', eb.ref('profiles.version'))
-        .$castTo<boolean>()
-        .as('isProfileCurrent'),
-    ]);
-}
-
-function toOffer(row: OfferRow, today: Day): Offer {
-  const { validUntil, isApplied, isProfileCurrent, isLenderActive, ...offer } = row;
-  return {
-    ...offer,
-    status: getOfferStatus(row, today),
-    daysLeft: Math.max(0, countDaysBetween(today, validUntil)),
-  };
+    .select(['issuedOn', 'originalOfferId'])
+    .select([selectStatus(context).as('status'), selectDaysLeft(context).as('daysLeft')]);
 }
 
 const queryOffer = prepareRead((context, { id, userId }: RecordPlaceholders) =>
@@ -51,34 +47,47 @@ const queryOffer = prepareRead((context, { id, userId }: RecordPlaceholders) =>
 );
 
 export async function getOffer(context: Context, userId: string, offerId: string): Promise<Offer> {
-  const row = requireRow(await queryOffer(context, { id: offerId, userId }));
-  return toOffer(row, getToday(context));
+  return requireRow(await queryOffer(context, { id: offerId, userId }));
 }
 
-const queryOverview = prepareRead((context, { userId }: BorrowerPlaceholders) => {
-  const searchQuery = context.db
-    .selectFrom('offer_searches as search')
-    .innerJoin('profiles', 'profiles.userId', 'search.userId')
-    .where('search.userId', '=', userId)
-    .select(['amount', 'tenureMonths', 'search.monthlyIncome', 'existingEmis'])
-    .select(['searchedOn', 'declines', 'alternatives'])
-    .select((eb) => [
-      eb('search.profileVersion', '=', eb.ref('profiles.version'))
-        .$castTo<boolean>()
-        .as('isProfileCurrent'),
-      jsonArrayFrom(
-        selectOffers(context, userId).where('offers.id', '=', eb.fn.any('search.offerIds')),
-      ).as('offers'),
-    ]);
-  return selectGateFacts(context, userId).select(jsonObjectFrom(searchQuery).as('search'));
-});
+function selectSearch(
+  context: QueryContext,
+  userId: Operand<string>,
+): RawBuilder<OfferSearch | null> {
+  const offerIds = sql.ref<string[]>('search.offerIds');
+  const offersQuery = selectOffers(context, userId)
+    .where((eb) => eb('offers.id', '=', eb.fn.any(offerIds)))
+    .orderBy((eb) => eb.fn('array_position', [offerIds, 'offers.id']));
+  return jsonObjectFrom(
+    context.db
+      .selectFrom('offer_searches as search')
+      .innerJoin('profiles', 'profiles.userId', 'search.userId')
+      .where('search.userId', '=', userId)
+      .select(['amount', 'tenureMonths', 'search.monthlyIncome', 'existingEmis'])
+      .select(['searchedOn', 'declines', 'alternatives'])
+      .select((eb) => [
+        eb('search.profileVersion', '=', eb.ref('profiles.version'))
+          .$castTo<boolean>()
+          .as('isProfileCurrent'),
+        jsonArrayFrom(offersQuery).as('offers'),
+      ]),
+  );
+}
 
-export async function getOffersOverview(context: Context, userId: string): Promise<OffersOverview> {
+const queryOverview = prepareRead((context, { userId }: BorrowerPlaceholders) =>
+  selectGateFacts(context, userId).select((eb) =>
+    eb.cast<string | null>(selectSearch(context, userId), 'text').as('search'),
+  ),
+);
+
+/** The search is sent as PostgreSQL wrote it: parsing it would cost more than reading it. */
+export async function serializeOffersOverview(
+  context: Context,
+  userId: string,
+): Promise<JsonText<OffersOverview>> {
   const [row] = await queryOverview(context, { userId });
-
-  const today = getToday(context);
-  const gate = findOfferGate(row, today);
-  if (!row?.search) return { gate, search: null };
-  const offers = row.search.offers.map((offer) => toOffer(offer, today));
-  return { gate, search: { ...row.search, offers: rankOffers(offers, 'allInApr') } };
+  return serializeFields({
+    gate: findOfferGate(row, getToday(context)),
+    search: row?.search ? new JsonText<OfferSearch>(row.search) : null,
+  });
 }

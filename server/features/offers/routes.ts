@@ -1,21 +1,16 @@
 import { offersApi } from '@app/core/api/offers.ts';
 import { implementEndpoint, type Route } from '../../http/route.ts';
-import {
-  getAgreement,
-  getOffer,
-  getOffersOverview,
-  renderAgreementFile,
-  renderKfsFile,
-  searchOffers,
-} from './service.ts';
+import { getAgreement, renderAgreementFile, renderKfsFile } from './files.ts';
+import { getOffer, serializeOffersOverview } from './queries.ts';
+import { searchOffers } from './search.ts';
 
 export const offersRoutes: Route[] = [
   implementEndpoint(offersApi.getOffers, (context, { userId }) =>
-    getOffersOverview(context, userId),
+    serializeOffersOverview(context, userId),
   ),
   implementEndpoint(offersApi.searchOffers, async (context, { userId, body }) => {
     await searchOffers(context, userId, body);
-    return getOffersOverview(context, userId);
+    return serializeOffersOverview(context, userId);
   }),
   implementEndpoint(offersApi.getOffer, (context, { userId, params }) =>
     getOffer(context, userId, params.offerId),

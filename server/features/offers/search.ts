@@ -2,25 +2,25 @@ import { findWorstRecentDpd, sumMonthlyObligations } from '@app/core/credit/obli
 import { findAlternatives } from '@app/core/offers/alternatives.ts';
 import type { BorrowerFacts, LoanRequest } from '@app/core/offers/matching.ts';
 import { getToday, type Context } from '../../context.ts';
+import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import { listQuotingLenders, recordQuoteAttempts } from '../lenders/service.ts';
 import { selectSnapshots } from '../report/service.ts';
 import { assertGatesPassed, selectGateFacts } from './gates.ts';
 import { resolveLenderOutcome } from './quotes.ts';
 import { replaceSearch } from './store.ts';
 
+const queryBorrowerFacts = prepareRead((context, { userId }: BorrowerPlaceholders) => {
+  const reportQuery = selectSnapshots(context, userId).select('report').limit(1);
+  return selectGateFacts(context, userId)
+    .select(['version', 'employmentType', 'pincode'])
+    .select(reportQuery.$asScalar().$notNull().as('report'));
+});
+
 async function requireBorrowerFacts(
   context: Context,
   userId: string,
 ): Promise<BorrowerFacts & { profileVersion: number }> {
-  const reportQuery = selectSnapshots(context, userId).select('report').limit(1);
-  const row = await selectGateFacts(context, userId)
-    .select([
-      'version',
-      'employmentType',
-      'pincode',
-      reportQuery.$asScalar().$notNull().as('report'),
-    ])
-    .executeTakeFirst();
+  const [row] = await queryBorrowerFacts(context, { userId });
   assertGatesPassed(context, row);
   const { score, accounts } = row.report;
   return {

@@ -5,14 +5,12 @@ import type { LenderTerms } from '@app/core/offers/terms.ts';
 import { getNow, getToday, runInTransaction, type Context } from '../../context.ts';
 import { selectLenderDetails } from '../lenders/service.ts';
 import { lockBorrower } from '../profile/service.ts';
-import { assertGatesPassed, selectGateFacts } from './gates.ts';
+import { requireGatesPassed } from './gates.ts';
 import { getOffer } from './queries.ts';
 import { insertOffers } from './store.ts';
 
-export { getAgreement, renderAgreementFile, renderKfsFile } from './files.ts';
-export { getOffer, getOffersOverview } from './queries.ts';
-export { searchOffers } from './search.ts';
-export { deleteExpiredOffers, deleteOfferSearch } from './store.ts';
+export { renderAgreementFile, renderKfsFile } from './files.ts';
+export { deleteOfferSearch } from './store.ts';
 
 /**
  * Marks an open offer as applied for, once the borrower passes today's gates. It joins the
@@ -23,7 +21,7 @@ export function claimOffer(context: Context, userId: string, offerId: string): P
     await lockBorrower(context, userId);
     const offer = await getOffer(context, userId, offerId);
     if (offer.status !== 'open') throw new ApiError(`offer-${offer.status}`);
-    assertGatesPassed(context, await selectGateFacts(context, userId).executeTakeFirst());
+    await requireGatesPassed(context, userId);
     await context.db
       .updateTable('offers')
       .set({ appliedAt: getNow(context) })

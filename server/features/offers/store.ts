@@ -3,10 +3,12 @@ import type { OfferSearch } from '@app/core/api/offers.ts';
 import { addDays, type Day } from '@app/core/calendar.ts';
 import type { LenderDetails } from '@app/core/offers/catalogue.ts';
 import { priceOffer } from '@app/core/offers/pricing.ts';
+import { rankOffers } from '@app/core/offers/ranking.ts';
 import type { LenderTerms } from '@app/core/offers/terms.ts';
 import { getToday, runInTransaction, type Context } from '../../context.ts';
 import { getPlatformOfficer } from '../lenders/service.ts';
 import { lockBorrower } from '../profile/service.ts';
+import { requireGatesPassed } from './gates.ts';
 
 /** How long an offer that was not applied for is still shown as expired. */
 const EXPIRED_RETENTION_DAYS = 30;
@@ -30,21 +32,25 @@ export interface Quote {
 
 type SearchResult = Omit<OfferSearch, 'offers' | 'isProfileCurrent'> & { quotes: Quote[] };
 
-/** Returns the ids of the new offers. */
+/** Returns the ids of the new offers, lowest all-in APR first. */
 export async function insertOffers(
   context: Context,
   owner: OfferOwner,
   quotes: Quote[],
 ): Promise<string[]> {
   if (quotes.length === 0) return [];
-  const rows = quotes.map(({ lender, terms: { agreementHtml, ...terms }, ...source }) => ({
+  const offers = rankOffers(
+    quotes.map((quote) => ({ ...quote, price: priceOffer(quote.terms) })),
+    'allInApr',
+  );
+  const rows = offers.map(({ lender, price, terms: { agreementHtml, ...terms }, ...source }) => ({
     ...owner,
     ...source,
     id: randomUUID(),
     lender: JSON.stringify(lender),
     platformOfficer: JSON.stringify(getPlatformOfficer(context)),
     terms: JSON.stringify(terms),
-    price: JSON.stringify(priceOffer(terms)),
+    price: JSON.stringify(price),
     agreementHtml: JSON.stringify(agreementHtml),
     validUntil: terms.validUntil,
   }));
@@ -75,6 +81,8 @@ export function replaceSearch(
 ): Promise<void> {
   return runInTransaction(context, async (context) => {
     await lockBorrower(context, owner.userId);
+    // A consent can be withdrawn while the lenders are called.
+    await requireGatesPassed(context, owner.userId);
     await deleteSearchedOffers(context, owner.userId);
     const row = {
       ...owner,

@@ -5,12 +5,13 @@ import { searchOffers } from '@app/dev/borrowers/steps/offers.ts';
 import type { Borrower } from '@app/dev/borrowers/steps/sign-in.ts';
 import { buildLoan } from '@app/dev/stand-ins/bureau/report-builders.ts';
 import { deleteOldQuoteStats, listQuoteStats } from '@app/server/features/lenders/service.ts';
-import * as offersService from '@app/server/features/offers/service.ts';
+import * as offerSearch from '@app/server/features/offers/search.ts';
 import type { LenderGateway } from '@app/server/ports/lender-gateway.ts';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { setUpEnvironment, TEST_START_TIME } from '../../support/environment.ts';
 import { createReadyBorrower } from '../../support/offer-borrower.ts';
 import { buildTerms } from '../../support/offers.ts';
+import { setConsent } from '@app/dev/borrowers/steps/privacy.ts';
 
 const environment = setUpEnvironment();
 let borrower: Borrower;
@@ -32,17 +33,20 @@ function listLenderIds({ offers }: OfferSearch) {
   return offers.map(({ lenderId }) => lenderId);
 }
 
-async function searchThroughGateway(requestQuote: LenderGateway['requestQuote']) {
+async function searchThroughGateway(
+  requestQuote: LenderGateway['requestQuote'],
+  searcher = borrower,
+) {
   const { context } = environment;
   const ports = {
     ...context.ports,
     lenderGateway: { ...context.ports.lenderGateway, requestQuote },
   };
-  await offersService.searchOffers({ ...context, ports }, borrower.userId, {
+  await offerSearch.searchOffers({ ...context, ports }, searcher.userId, {
     amount: 100_000,
     tenureMonths: 12,
   });
-  return (await borrower.call(offersApi.getOffers)).search;
+  return (await searcher.call(offersApi.getOffers)).search;
 }
 
 describe('offers', () => {
@@ -83,6 +87,16 @@ describe('offers', () => {
       await expect(searchOffers(borrower, request)).rejects.toThrow('invalid-request');
     },
   );
+
+  test('are not stored if the consent is withdrawn while the lenders are called', async () => {
+    const searcher = await createReadyBorrower(environment);
+    const search = searchThroughGateway(async (...args) => {
+      await setConsent(searcher, 'data-use', false);
+      return environment.lenders.gateway.requestQuote(...args);
+    }, searcher);
+    await expect(search).rejects.toThrow('data-use-consent-required');
+    expect((await searcher.call(offersApi.getOffers)).search).toBeNull();
+  });
 
   test('of concurrent searches leave one set', async () => {
     await Promise.all(
