@@ -1,5 +1,6 @@
-import { computeCardUse, getDebt, listOpenCards } from './model/cards.ts';
-import { sumBy } from './model/numbers.ts';
+import { computeCardUse, listOpenCards } from './model/cards.ts';
+import { getAmountOwed } from './model/defaults.ts';
+import { sumBy, toWholePercent } from './model/numbers.ts';
 import { isOpenAccount, isOwnAccount } from './obligations.ts';
 import type { ReportAccount } from './report.ts';
 
@@ -18,8 +19,8 @@ export function summarizeAccounts(accounts: ReportAccount[]): AccountsSummary {
   );
   const cardUse = computeCardUse(listOpenCards(accounts));
   return {
-    totalOwed: sumBy(debts, getDebt),
+    totalOwed: sumBy(debts, getAmountOwed),
     totalOverdue: sumBy(debts, ({ overdueAmount }) => Math.max(overdueAmount ?? 0, 0)),
-    cardUsePercent: cardUse === null ? null : Math.round(cardUse * 100),
+    cardUsePercent: cardUse === null ? null : toWholePercent(cardUse),
   };
 }

@@ -83,6 +83,33 @@ export type ReportItems = Pick<CreditReport, 'accounts' | 'enquiries'>;
 export type BureauAccount = Omit<ReportAccount, 'id'>;
 export type BureauEnquiry = Omit<ReportEnquiry, 'id'>;
 
+/** An open account of the borrower's own, with nothing overdue and nothing else reported. */
+export const BLANK_ACCOUNT: BureauAccount = {
+  lender: '',
+  last4: null,
+  typeCode: null,
+  ownership: 'individual',
+  status: 'active',
+  suit: null,
+  balance: null,
+  creditLimit: null,
+  highCredit: null,
+  overdueAmount: 0,
+  writtenOffAmount: null,
+  settlementAmount: null,
+  monthlyEmi: null,
+  isEmiEstimated: false,
+  ratePa: null,
+  tenureMonths: null,
+  lastPaymentAmount: null,
+  lastPaymentOn: null,
+  dpd: null,
+  openedOn: null,
+  reportedOn: null,
+  closedOn: null,
+  history: [],
+};
+
 /** A report as the bureau delivers it, before `assignReportIds`. */
 export interface BureauReport extends Omit<CreditReport, keyof ReportItems> {
   accounts: BureauAccount[];

@@ -2,9 +2,9 @@
 import { addMonths, toMonth, type Day } from '../../calendar.ts';
 import { getDaysPastDue } from '../codes.ts';
 import { computeMonthlyObligation, isOpenAccount } from '../obligations.ts';
-import type { ReportAccount } from '../report.ts';
-import { getDebt, getLastPayment, hasReportedPayment } from './cards.ts';
-import { getWrittenOffDues } from './defaults.ts';
+import { BLANK_ACCOUNT, type ReportAccount } from '../report.ts';
+import { getLastPayment, hasReportedPayment } from './cards.ts';
+import { getAmountOwed, getWrittenOffDues } from './defaults.ts';
 import { getCurrentDpd } from './lateness.ts';
 import { findMax } from './numbers.ts';
 
@@ -26,7 +26,7 @@ export function payBalance(account: ReportAccount, amount: number): ReportAccoun
   if (amount <= 0) return account;
   return {
     ...account,
-    balance: Math.max(0, Math.max(getDebt(account), getWrittenOffDues(account)) - amount),
+    balance: Math.max(0, getAmountOwed(account) - amount),
     lastPaymentAmount: hasReportedPayment(account) ? getLastPayment(account) + amount : null,
   };
 }
@@ -79,29 +79,12 @@ export function appendMonths(account: ReportAccount, today: Day, count: number):
 
 export function createPersonalLoan(id: string, amount: number, today: Day): ReportAccount {
   return {
+    ...BLANK_ACCOUNT,
     id,
-    lender: '',
-    last4: null,
     typeCode: PERSONAL_LOAN_TYPE_CODE,
-    ownership: 'individual',
-    status: 'active',
-    suit: null,
     balance: amount,
-    creditLimit: null,
     highCredit: amount,
-    overdueAmount: 0,
-    writtenOffAmount: null,
-    settlementAmount: null,
-    monthlyEmi: null,
-    isEmiEstimated: false,
-    ratePa: null,
-    tenureMonths: null,
-    lastPaymentAmount: null,
-    lastPaymentOn: null,
-    dpd: null,
     openedOn: today,
     reportedOn: today,
-    closedOn: null,
-    history: [],
   };
 }

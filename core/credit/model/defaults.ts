@@ -2,6 +2,7 @@
 import { countMonthsBetween, type Day } from '../../calendar.ts';
 import { isLiableFor } from '../obligations.ts';
 import type { ReportAccount } from '../report.ts';
+import { getDebt } from './cards.ts';
 import { clampNumber, sumBy } from './numbers.ts';
 
 /** Relative to a write-off that is still unpaid, which is 1. */
@@ -30,6 +31,11 @@ export function getScoredStatus({ status, facilityCode }: ReportAccount): Report
 export function getWrittenOffDues(account: ReportAccount): number {
   if (account.status !== 'written-off') return 0;
   return Math.max(0, account.balance ?? account.writtenOffAmount ?? 0, account.overdueAmount ?? 0);
+}
+
+/** A lender can report a write-off without a balance. */
+export function getAmountOwed(account: ReportAccount): number {
+  return Math.max(getDebt(account), getWrittenOffDues(account));
 }
 
 function computeSeverity(account: ReportAccount, today: Day): number {

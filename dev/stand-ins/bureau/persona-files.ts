@@ -16,7 +16,7 @@ function pickForMonth({ monthIndex }: Timeline, values: number[]): number | null
 }
 
 /** Maps consecutive months, from `firstMonthIndex`, to their days past due. */
-function listLateMonths(
+function buildStatusByMonth(
   timeline: Timeline,
   firstMonthIndex: number,
   daysPastDue: number[],
@@ -75,7 +75,7 @@ function buildStretchedFile(timeline: Timeline): CreditFile {
         balance: pickForMonth(timeline, [47_500, 45_800, 46_900, 42_300, 39_600, 36_000]),
         highCredit: 49_200,
         openedOn: getDay(timeline, -44, 14),
-        statusByMonth: listLateMonths(timeline, -9, [27]),
+        statusByMonth: buildStatusByMonth(timeline, -9, [27]),
       }),
       buildCard(today, {
         lender: 'NEEM SAMPLE BANK',
@@ -126,7 +126,7 @@ function buildDefaultedFile(timeline: Timeline): CreditFile {
         tenureMonths: 48,
         openedOn: getDay(timeline, -22),
         overdueAmount: 8970,
-        statusByMonth: listLateMonths(timeline, -3, daysPastDue),
+        statusByMonth: buildStatusByMonth(timeline, -3, daysPastDue),
       }),
       buildCard(today, {
         last4: '1189',
@@ -138,7 +138,7 @@ function buildDefaultedFile(timeline: Timeline): CreditFile {
         openedOn: getDay(timeline, -58, 11),
         reportedOn: getDay(timeline, -8, 28),
         lastPaymentOn: getDay(timeline, -14),
-        statusByMonth: listLateMonths(timeline, -13, [30, 60, 90, 120, 150, 180]),
+        statusByMonth: buildStatusByMonth(timeline, -13, [30, 60, 90, 120, 150, 180]),
       }),
       buildLoan(today, {
         lender: 'SARUS SAMPLE FINCORP',
@@ -151,7 +151,7 @@ function buildDefaultedFile(timeline: Timeline): CreditFile {
         settlementAmount: 14_000,
         openedOn: getDay(timeline, -27),
         closedOn: getDay(timeline, -11, 20),
-        statusByMonth: listLateMonths(timeline, -15, [30, 60, 90, 120]),
+        statusByMonth: buildStatusByMonth(timeline, -15, [30, 60, 90, 120]),
       }),
     ],
     enquiries: [buildEnquiry(getDay(timeline, -4, 16), { amount: 80_000 })],

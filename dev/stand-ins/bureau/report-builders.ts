@@ -2,7 +2,12 @@
 import { crc32 } from 'node:zlib';
 import { addDays, addMonths, countMonthsBetween, toMonth, type Day } from '@app/core/calendar.ts';
 import { getDaysPastDue, HISTORY_MONTH_COUNT } from '@app/core/credit/codes.ts';
-import type { BureauAccount, BureauEnquiry, PaymentMonth } from '@app/core/credit/report.ts';
+import {
+  BLANK_ACCOUNT,
+  type BureauAccount,
+  type BureauEnquiry,
+  type PaymentMonth,
+} from '@app/core/credit/report.ts';
 import { computeAnnuityFactor, computeExactEmi, type LoanTerms } from '@app/core/loan/annuity.ts';
 import { roundRupees } from '@app/core/money.ts';
 
@@ -36,28 +41,12 @@ function buildAccount(
       return { month, status: statusByMonth[month] ?? 0 };
     });
   return {
+    ...BLANK_ACCOUNT,
     lender: 'PEEPAL SAMPLE BANK',
-    last4: null,
-    typeCode: null,
-    ownership: 'individual',
-    status: 'active',
-    suit: null,
-    balance: null,
-    creditLimit: null,
-    highCredit: null,
-    overdueAmount: 0,
-    writtenOffAmount: null,
-    settlementAmount: null,
-    monthlyEmi: null,
-    isEmiEstimated: false,
-    ratePa: null,
-    tenureMonths: null,
-    lastPaymentAmount: null,
     lastPaymentOn: monthCount > 1 ? (fields.closedOn ?? `${toMonth(reportedOn)}-05`) : null,
     dpd: history[0] ? getDaysPastDue(history[0]) : null,
     openedOn,
     reportedOn,
-    closedOn: null,
     history,
     ...fields,
   };

@@ -1,6 +1,7 @@
 import { planApi } from '@app/core/api/plan.ts';
 import { implementEndpoint, type Route } from '../../http/route.ts';
-import { findPlan, updateStepStatus } from './service.ts';
+import { findPlan } from './plan-queries.ts';
+import { updateStepStatus } from './plan-store.ts';
 
 export const planRoutes: Route[] = [
   implementEndpoint(planApi.getPlan, async (context, { userId }) => ({

@@ -1,2 +1,2 @@
-export { findPlan, selectPlanSummary } from './plan-queries.ts';
-export { deletePlan, rebuildPlan, updateStepStatus } from './plan-store.ts';
+export { selectPlanSummary } from './plan-queries.ts';
+export { deletePlan, rebuildPlan } from './plan-store.ts';

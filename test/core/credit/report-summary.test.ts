@@ -7,6 +7,11 @@ const card = buildCard('2027-01-12', { balance: 36_000, creditLimit: 50_000, ove
 test.each([
   ['an active card', {}, [36_000, 1800, 72]],
   ['a written-off card', { status: 'written-off' }, [36_000, 1800, null]],
+  [
+    'a write-off with no reported balance',
+    { status: 'written-off', balance: null, writtenOffAmount: 38_400 },
+    [38_400, 1800, null],
+  ],
   ['an overpaid card', { balance: -500, overdueAmount: null }, [0, 0, 0]],
   ['a card with no reported limit', { creditLimit: null }, [36_000, 1800, null]],
   ['a closed card that still shows a balance', { status: 'closed' }, [0, 0, null]],
