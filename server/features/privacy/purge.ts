@@ -3,43 +3,48 @@ import { removeJobs } from '../../jobs/job.ts';
 import { deleteUnusedFiles } from '../documents/service.ts';
 import { deleteAccount } from '../sign-in/service.ts';
 
-/** Returns the ids that the key of one of this borrower's jobs can name. */
-async function listJobRecordIds({ db }: Context, userId: string): Promise<string[]> {
-  const recordIds = [userId];
+/** Finding a borrower's jobs and counters scans both tables, so a batch shares each scan. */
+const BATCH_SIZE = 100;
+
+/** Returns the ids that the key of one of these borrowers' jobs can name. */
+async function listJobRecordIds({ db }: Context, userIds: string[]): Promise<string[]> {
+  const recordIds = [...userIds];
   for (const table of ['applications', 'notifications'] as const) {
-    const rows = await db.selectFrom(table).select('id').where('userId', '=', userId).execute();
+    const rows = await db.selectFrom(table).select('id').where('userId', 'in', userIds).execute();
     for (const { id } of rows) recordIds.push(String(id));
   }
   return recordIds;
 }
 
-/** Returns the purged account's rate-limit subjects, or null when no account is due. */
-async function purgeNextAccount(context: Context): Promise<string[] | null> {
+/** Returns the purged accounts' rate-limit subjects, or null when no account is due. */
+async function purgeNextBatch(context: Context): Promise<string[] | null> {
   const today = getToday(context);
-  const user = await context.db
+  const users = await context.db
     .selectFrom('users')
     .select('id')
     .where('purgeOn', '<=', today)
     .orderBy('purgeOn')
-    .limit(1)
+    .limit(BATCH_SIZE)
     .forUpdate()
     .skipLocked()
-    .executeTakeFirst();
-  if (!user) return null;
+    .execute();
+  const userIds = users.map(({ id }) => id);
+  if (userIds.length === 0) return null;
 
-  await removeJobs(context, await listJobRecordIds(context, user.id));
-  const contacts = await deleteAccount(context, user.id);
+  await removeJobs(context, await listJobRecordIds(context, userIds));
+  const contacts: string[] = [];
+  for (const userId of userIds) contacts.push(...(await deleteAccount(context, userId)));
   await context.db
     .updateTable('deletion_requests')
     .set({ purgedOn: today })
-    .where('userId', '=', user.id)
+    .where('userId', 'in', userIds)
     .execute();
-  return [user.id, ...contacts];
+  return [...userIds, ...contacts];
 }
 
 export async function purgeDueAccounts(context: Context): Promise<void> {
   for (;;) {
-    const rateLimitSubjects = await runInTransaction(context, purgeNextAccount);
+    const rateLimitSubjects = await runInTransaction(context, purgeNextBatch);
     if (rateLimitSubjects === null) break;
     await context.rateLimiter.deleteCounters(rateLimitSubjects);
   }

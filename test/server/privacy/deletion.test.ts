@@ -5,8 +5,9 @@ import { applyForLoan } from '@app/dev/borrowers/steps/applications.ts';
 import { requestDeletion } from '@app/dev/borrowers/steps/privacy.ts';
 import { registerBorrower, signIn, verifyEmail } from '@app/dev/borrowers/steps/sign-in.ts';
 import { findConsentProofs } from '@app/server/features/privacy/consent-proofs.ts';
+import { purgeDueAccounts } from '@app/server/features/privacy/purge.ts';
 import { queueDueRefreshes } from '@app/server/features/report/refresh-queue.ts';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   createApplication,
   createDeliveredApplication,
@@ -25,7 +26,7 @@ async function signInAgain({ mobile }) {
   return signIn(environment, mobile);
 }
 
-async function createDepartingBorrower() {
+async function createBorrowerPendingDeletion() {
   const borrower = await registerBorrower(environment);
   await requestDeletion(environment, borrower);
   return borrower;
@@ -171,7 +172,7 @@ describe('the receipt', () => {
 
 describe('until the purge', () => {
   test('signing in on the last day and cancelling keeps the data', async () => {
-    const borrower = await createDepartingBorrower();
+    const borrower = await createBorrowerPendingDeletion();
     await runSweepsAfter(6);
     const session = await signInAgain(borrower);
     expect(session.account.restriction).toBe('deletion-pending');
@@ -185,7 +186,7 @@ describe('until the purge', () => {
   });
 
   test('cancelling twice notifies once', async () => {
-    const borrower = await createDepartingBorrower();
+    const borrower = await createBorrowerPendingDeletion();
     await Promise.all([
       borrower.call(privacyApi.cancelDeletion),
       borrower.call(privacyApi.cancelDeletion),
@@ -194,7 +195,7 @@ describe('until the purge', () => {
   });
 
   test('a cancelled deletion can be requested again, with a new date', async () => {
-    const borrower = await createDepartingBorrower();
+    const borrower = await createBorrowerPendingDeletion();
     await borrower.call(privacyApi.cancelDeletion);
     environment.clock.advanceDays(2);
     await environment.resetRateLimits();
@@ -202,14 +203,27 @@ describe('until the purge', () => {
   });
 
   test('the data can still be downloaded', async () => {
-    const { tables } = await downloadExport(await createDepartingBorrower());
+    const { tables } = await downloadExport(await createBorrowerPendingDeletion());
     expect(tables.deletion_requests).toHaveLength(1);
   });
 });
 
+test('a purge of 101 accounts scans the rate-limit counters twice', async ({ onTestFinished }) => {
+  const { db, rateLimiter } = environment.context;
+  const now = environment.clock.now().toISOString();
+  const user = { language: 'en', mobileVerifiedAt: now, createdAt: now, purgeOn: '2027-01-01' };
+  await db.insertInto('users').values(Array(101).fill(user)).execute();
+  const deleteCounters = vi.spyOn(rateLimiter, 'deleteCounters');
+  onTestFinished(() => deleteCounters.mockRestore());
+
+  await purgeDueAccounts(environment.context);
+
+  expect(deleteCounters.mock.calls.map(([subjects]) => subjects.length)).toEqual([100, 1]);
+});
+
 describe('after the purge', () => {
   test('the number signs in to a new, empty account', async () => {
-    const borrower = await createDepartingBorrower();
+    const borrower = await createBorrowerPendingDeletion();
     await runSweepsAfter(7);
     expect((await signInAgain(borrower)).account).toMatchObject({
       hasProfile: false,
@@ -218,7 +232,7 @@ describe('after the purge', () => {
   });
 
   test('the proof lasts 365 days, and then nothing is left', async () => {
-    const { mobile, userId } = await createDepartingBorrower();
+    const { mobile, userId } = await createBorrowerPendingDeletion();
     await runSweepsAfter(7);
 
     await runSweepsAfter(364);
