@@ -13,6 +13,14 @@ import {
 import { enqueueJob } from '../../jobs/job.ts';
 import { mailNotificationJob } from './mail.ts';
 
+const REPORT_SUBJECT_KINDS: Notification['subject']['kind'][] = [
+  'alerts',
+  'check-score',
+  'closed-loans',
+  'dispute',
+  'report',
+];
+
 interface NewNotification
   extends Pick<Notification, 'subject'>, Partial<Pick<Notification, 'params'>> {
   /** Its `title` has no placeholders, because the title is all that goes out by e-mail. */
@@ -105,5 +113,15 @@ export async function markNotificationsRead(
     .where('userId', '=', userId)
     .where('isRead', 'is', false)
     .where((eb) => eb.between('id', fromId, toId))
+    .execute();
+}
+
+/** Deletes the notifications about the borrower's reports and about disputes that no longer exist. */
+export async function deleteReportNotifications({ db }: Context, userId: string): Promise<void> {
+  await db
+    .deleteFrom('notifications')
+    .where('userId', '=', userId)
+    .where(sql`subject ->> 'kind'`, 'in', REPORT_SUBJECT_KINDS)
+    .where(sql<boolean>`not exists (select from disputes where id = (subject ->> 'id')::uuid)`)
     .execute();
 }

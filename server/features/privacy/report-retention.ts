@@ -1,7 +1,7 @@
 import { runInTransaction, type Context } from '../../context.ts';
 import { deleteMonitoringData } from '../alerts/service.ts';
 import { claimExpiredRetention } from '../consents/service.ts';
-import { sendNotification } from '../notifications/service.ts';
+import { deleteReportNotifications, sendNotification } from '../notifications/service.ts';
 import { deleteOfferSearch } from '../offers/service.ts';
 import { deletePlan } from '../plan/service.ts';
 import { deleteBureauData, findLatestSnapshot } from '../report/service.ts';
@@ -15,6 +15,7 @@ async function deleteNextBorrowerReports(context: Context): Promise<boolean> {
   await deleteBureauData(context, userId);
   await deleteMonitoringData(context, userId);
   await deletePlan(context, userId);
+  await deleteReportNotifications(context, userId);
   // A search holds the EMIs of the report that it was based on.
   await deleteOfferSearch(context, userId);
   if (hadReport) {

@@ -4,6 +4,7 @@ import { setConsent } from '@app/dev/borrowers/steps/privacy.ts';
 import { checkScore } from '@app/dev/borrowers/steps/report.ts';
 import { signIn } from '@app/dev/borrowers/steps/sign-in.ts';
 import { sendRenewalReminders } from '@app/server/features/consents/service.ts';
+import { sendNotification } from '@app/server/features/notifications/service.ts';
 import { deleteExpiredReports } from '@app/server/features/privacy/report-retention.ts';
 import { describe, expect, test } from 'vitest';
 import { setUpEnvironment } from '../../support/environment.ts';
@@ -138,6 +139,25 @@ describe('reports', () => {
       'plans',
       'snapshots',
     ]);
+  });
+
+  test('take their notifications with them, except those of an open dispute', async () => {
+    const { borrower, recordIds } = await runFullJourney(environment, admin);
+    const openDispute = { kind: 'dispute', id: recordIds.disputeId };
+    await sendNotification(environment.context, borrower.userId, {
+      template: 'disputes:notifications.overdue',
+      subject: openDispute,
+    });
+    await setConsent(borrower, 'bureau', false);
+
+    environment.clock.advanceDays(30);
+    await deleteExpiredReports(environment.context);
+
+    const { notifications } = await readBorrowerTables(environment, borrower.userId);
+    const reportSubjects = notifications
+      .map(({ subject }) => subject)
+      .filter(({ kind }) => !['application', 'complaint', 'documents', 'privacy'].includes(kind));
+    expect(reportSubjects).toEqual([openDispute]);
   });
 
   test('start from a new baseline when the borrower returns', async () => {
