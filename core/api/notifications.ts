@@ -5,15 +5,14 @@ import { idSchema, timestampSchema } from './fields.ts';
 export const NOTIFICATION_PAGE_SIZE = 50;
 
 /** What a notification opens. */
-export const notificationSubjectSchema = z.union([
-  z.object({ kind: z.enum(['application', 'dispute', 'complaint', 'offer']), id: idSchema }),
+const notificationSubjectSchema = z.union([
+  z.object({ kind: z.enum(['application', 'dispute', 'complaint']), id: idSchema }),
   z.object({
     kind: z.enum([
       'alerts',
       'report',
       'check-score',
       'closed-loans',
-      'plan',
       'documents',
       'profile',
       'privacy',
@@ -22,7 +21,7 @@ export const notificationSubjectSchema = z.union([
 ]);
 export type NotificationSubject = z.infer<typeof notificationSubjectSchema>;
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   /** Increases with each notification. */
   id: z.number(),
   /** The text key that holds `title` and `body`, such as `alerts:notifications.raised`. */

@@ -57,6 +57,14 @@ test('opening a notification lowers the unread count in the inbox and on Home', 
   await getButton(page, 'Notifications, 1 unread').waitFor();
 });
 
+test('a notification of a kind that this version lacks gets a general text', async () => {
+  const { page } = await openInbox([
+    { template: 'savings:notifications.opened', subject: { kind: 'savings' } },
+  ]);
+
+  await waitForText(page, 'You have an update');
+});
+
 test('a parameter is shown as literal text', async () => {
   const { page } = await openInbox([DOCUMENT_NOTIFICATION]);
 

@@ -4,11 +4,11 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Files from 'lucide-react-native/icons/files';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -26,7 +26,8 @@ import {
 } from '../../../ui/index.ts';
 import { useNotificationText } from './use-notification-text.ts';
 
-const SUBJECT_ICONS: Record<NotificationSubject['kind'], IconComponent> = {
+/** Partial, because a newer server can send a kind that this version lacks. */
+const SUBJECT_ICONS: Partial<Record<NotificationSubject['kind'], IconComponent>> = {
   alerts: TriangleAlert,
   application: Landmark,
   'check-score': Gauge,
@@ -34,8 +35,6 @@ const SUBJECT_ICONS: Record<NotificationSubject['kind'], IconComponent> = {
   complaint: LifeBuoy,
   dispute: Scale,
   documents: Files,
-  offer: Landmark,
-  plan: TrendingUp,
   privacy: ShieldCheck,
   profile: UserRound,
   report: FileText,
@@ -54,7 +53,10 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
   return (
     <Card hasChevron={false} onPress={onPress}>
       <Row align="flex-start">
-        <IconCircle icon={SUBJECT_ICONS[subject.kind]} tone={isRead ? 'neutral' : 'action'} />
+        <IconCircle
+          icon={SUBJECT_ICONS[subject.kind] ?? Inbox}
+          tone={isRead ? 'neutral' : 'action'}
+        />
         <Stack gap="xs" flex={1}>
           <Text isBold={!isRead}>{title}</Text>
           <Caption>{body}</Caption>
