@@ -13,13 +13,13 @@ interface LanguageState {
 }
 
 export function useLanguage(): LanguageState {
-  const { session, storedValues } = useServices();
+  const { storedValues } = useServices();
   const { i18n } = useTranslation();
 
   async function setLanguage(language: Language): Promise<void> {
     await i18n.changeLanguage(language);
     await storedValues.setValue(LANGUAGE_KEY, language);
-    if (session.getAccount()) await storedValues.setValue(UNSYNCED_LANGUAGE_KEY, language);
+    await storedValues.setValue(UNSYNCED_LANGUAGE_KEY, language);
   }
 
   return { language: i18n.language as Language, setLanguage };

@@ -1,3 +1,4 @@
+import { signInApi } from '@app/core/api/sign-in.ts';
 import { generateMobile, registerBorrower } from '@app/dev/borrowers/steps/sign-in.ts';
 import type { Page } from 'playwright';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -83,6 +84,19 @@ describe('Welcome', () => {
     await restartApp(page);
 
     await waitForText(page, 'कोड भेजें');
+  });
+
+  test("makes the chosen language that of a returning borrower's mail", async () => {
+    const borrower = await registerBorrower(environment);
+    await borrower.call(signInApi.updatePreferences, { body: { language: 'hi' } });
+    await environment.resetRateLimits();
+    const page = await environment.openApp({ language: 'hi' });
+    await getButton(page, 'English').click();
+
+    await submitWelcomeForm(page, borrower.mobile);
+    await enterLatestCode(page, borrower.mobile);
+
+    await expect.poll(() => borrower.call(signInApi.getAccount)).toMatchObject({ language: 'en' });
   });
 
   test('shows "Sign-in unavailable" while the API is down, and keeps the form', async () => {
