@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Operations console</title>
     <link rel="icon" href="./ui/logo.svg" />
     <script type="module" src="./main.tsx"></script>
   </head>

@@ -108,5 +108,9 @@ export function Layout(): ReactNode {
     );
   }
   if (hasErrorCode(sessionQuery.error, 'unauthenticated')) return <SignInPage />;
-  return <QueryContent query={sessionQuery}>{() => null}</QueryContent>;
+  return (
+    <main>
+      <QueryContent query={sessionQuery}>{() => null}</QueryContent>
+    </main>
+  );
 }
