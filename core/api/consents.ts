@@ -14,7 +14,7 @@ export const NOTICE_VERSION = '2027-01';
 export const RENEWAL_WINDOW_DAYS = 14;
 
 /** `lender-sharing` is given once per application; the other two stand for the whole account. */
-export const consentPurposeSchema = z.enum(['bureau', 'data-use', 'lender-sharing']);
+const consentPurposeSchema = z.enum(['bureau', 'data-use', 'lender-sharing']);
 export type ConsentPurpose = z.infer<typeof consentPurposeSchema>;
 
 export const consentSchema = z.object({
@@ -30,7 +30,7 @@ export const consentSchema = z.object({
 });
 export type Consent = z.infer<typeof consentSchema>;
 
-export const disclosedFieldSchema = z.enum([
+const disclosedFieldSchema = z.enum([
   'name',
   'mobile',
   'email',

@@ -47,7 +47,7 @@ export const accountSchema = preferencesSchema.extend({
 });
 export type Account = z.infer<typeof accountSchema>;
 
-export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
 const signedInSchema = tokensSchema.extend({ account: accountSchema });

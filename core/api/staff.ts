@@ -31,7 +31,7 @@ export const versionedEditSchema = z.object({ expectedVersion: z.int().min(1).ma
 export const staffRoleSchema = z.enum(['reviewer', 'admin']);
 export type StaffRole = z.infer<typeof staffRoleSchema>;
 
-export const staffMemberSchema = z.object({
+const staffMemberSchema = z.object({
   id: idSchema,
   email: z.string(),
   role: staffRoleSchema,
@@ -49,7 +49,7 @@ const staffMemberEditSchema = versionedEditSchema.extend({
 });
 export type StaffMemberEdit = z.infer<typeof staffMemberEditSchema>;
 
-export const auditActionSchema = z.enum([
+const ADMINISTRATIVE_ACTIONS = [
   'signed-in',
   'staff-added-as-admin',
   'staff-added-as-reviewer',
@@ -61,6 +61,10 @@ export const auditActionSchema = z.enum([
   'lender-activated',
   'lender-paused',
   'lender-secret-rotated',
+] as const;
+
+/** Their audit entries name a borrower, who finds them in the data export. */
+const BORROWER_ACTIONS = [
   'borrower-found',
   'borrower-opened',
   'identity-unlocked',
@@ -81,7 +85,10 @@ export const auditActionSchema = z.enum([
   'lender-event-opened',
   'lender-event-retried',
   'lender-event-closed',
-]);
+] as const;
+export type BorrowerAuditAction = (typeof BORROWER_ACTIONS)[number];
+
+const auditActionSchema = z.enum([...ADMINISTRATIVE_ACTIONS, ...BORROWER_ACTIONS]);
 export type AuditAction = z.infer<typeof auditActionSchema>;
 
 const auditPageSchema = z.object({

@@ -1,4 +1,7 @@
-import { defineText } from './define-text.ts';
+import { defineText, type Language } from './define-text.ts';
+
+/** Not translated: a reader must recognise their language whichever one is active. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', hi: 'हिंदी' };
 
 export const settingsText = defineText({
   en: {

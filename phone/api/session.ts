@@ -10,7 +10,7 @@ const TOKENS_KEY = 'tokens';
 /** Holds a signed-out session's refresh token until `revokeSignedOutSession` has used it. */
 export const UNREVOKED_TOKEN_KEY = 'unrevokedRefreshToken';
 
-export interface StoredTokens extends Tokens {
+interface StoredTokens extends Tokens {
   /** By the phone's clock, in epoch milliseconds. */
   receivedAt: number;
 }

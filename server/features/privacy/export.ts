@@ -6,7 +6,7 @@ import type { FileStream } from '../../http/route.ts';
 import { readFile } from '../documents/service.ts';
 import { sendNotification } from '../notifications/service.ts';
 import { renderAgreementFile, renderKfsFile } from '../offers/service.ts';
-import { generateHtml } from './export-html.ts';
+import { generatePage } from './export-page/page.ts';
 import { EXPORTED_TABLES, readOwnedRows } from './export-tables.ts';
 
 const EXPORT_LIMIT: RateLimit = {
@@ -35,6 +35,15 @@ async function* generateJson(context: Context, userId: string): AsyncGenerator<s
   yield '\n}\n';
 }
 
+async function isFileRetained({ db }: Context, fileId: string): Promise<boolean> {
+  const file = await db
+    .selectFrom('files')
+    .select('deleteAt')
+    .where('id', '=', fileId)
+    .executeTakeFirst();
+  return file?.deleteAt === null;
+}
+
 /** Each name holds the file's id, which the rows of `documents` and `dispute_proofs` refer to. */
 async function* readUploads(context: Context, userId: string): AsyncGenerator<ArchiveEntry> {
   const files = await context.db
@@ -42,9 +51,10 @@ async function* readUploads(context: Context, userId: string): AsyncGenerator<Ar
     .leftJoin('documents', 'documents.fileId', 'files.id')
     .select(['files.id', 'kind'])
     .where('files.userId', '=', userId)
-    .where('deleteAt', 'is', null)
     .execute();
   for (const { id, kind } of files) {
+    // Checked for each file, because a sweep can delete one while the client downloads the others.
+    if (!(await isFileRetained(context, id))) continue;
     const { contentType, bytes } = await readFile(context, id);
     const [, extension] = contentType.split('/');
     yield { name: `documents/${kind ?? 'dispute-proof'}-${id}.${extension}`, input: bytes };
@@ -81,7 +91,7 @@ async function* generateEntries(
   userId: string,
   language: Language,
 ): AsyncGenerator<ArchiveEntry> {
-  yield { name: 'my-data.html', input: generateHtml(context, userId, language), compress: true };
+  yield { name: 'my-data.html', input: generatePage(context, userId, language), compress: true };
   yield { name: 'my-data.json', input: generateJson(context, userId), compress: true };
   yield* readUploads(context, userId);
   yield* renderLoanDocuments(context, userId, language);

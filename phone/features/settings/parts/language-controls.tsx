@@ -1,12 +1,10 @@
-import { LANGUAGES, type Language } from '@app/core/text/define-text.ts';
+import { LANGUAGES } from '@app/core/text/define-text.ts';
+import { LANGUAGE_NAMES } from '@app/core/text/settings.ts';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../api/use-language.ts';
 import { Button, SegmentedControl, useErrorToast } from '../../../ui/index.ts';
-
-/** Not translated: a reader must recognise their language whichever one is active. */
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', hi: 'हिंदी' };
 
 export function LanguageSelector(): ReactNode {
   const { t } = useTranslation('settings');
