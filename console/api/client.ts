@@ -1,25 +1,21 @@
 import {
-  buildPath,
+  buildRelativeUrl,
   fileDownloadSchema,
+  parseFileName,
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
   type FileDownload,
+  type RequestParts,
 } from '@app/core/api/endpoint.ts';
-import { ApiError, errorResponseSchema, type ErrorCode } from '@app/core/api/errors.ts';
+import { errorResponseSchema, toApiError } from '@app/core/api/errors.ts';
 import { CSRF_HEADER } from '@app/core/api/staff.ts';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 
-interface RequestParts {
-  params?: Record<string, unknown>;
-  query?: Record<string, string | undefined>;
-  body?: unknown;
-}
-
 async function readFile(response: Response): Promise<FileDownload> {
   const blob = await response.blob();
-  const [, fileName = ''] = response.headers.get('content-disposition')?.split('"') ?? [];
+  const fileName = parseFileName(response.headers.get('content-disposition'));
   return { fileName, contentType: blob.type, bytes: new Uint8Array(await blob.arrayBuffer()) };
 }
 
@@ -28,21 +24,16 @@ export async function callApi<Definition extends Endpoint>(
   endpoint: Definition,
   input?: EndpointInput<Definition>,
 ): Promise<EndpointResponse<Definition>> {
-  const { params, query = {}, body } = (input ?? {}) as RequestParts;
-  const url = new URL(buildPath(endpoint, params), location.origin);
-  for (const [name, value] of Object.entries(query)) {
-    if (value !== undefined) url.searchParams.set(name, value);
-  }
-  const response = await fetch(url, {
+  const parts = (input ?? {}) as RequestParts;
+  const response = await fetch(buildRelativeUrl(endpoint, parts), {
     method: endpoint.method.toUpperCase(),
     headers: { 'content-type': 'application/json', [CSRF_HEADER]: '1' },
-    body: JSON.stringify(body),
+    body: JSON.stringify(parts.body),
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
   if (response.ok) {
     const result = endpoint.response === fileDownloadSchema ? readFile(response) : response.json();
     return result as Promise<EndpointResponse<Definition>>;
   }
-  const { error } = errorResponseSchema.parse(await response.json());
-  throw new ApiError(error.code as ErrorCode, error.params, error.fields);
+  throw toApiError(errorResponseSchema.parse(await response.json()));
 }

@@ -1,9 +1,11 @@
 import {
-  buildPath,
+  buildRelativeUrl,
+  parseFileName,
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
   type FileDownload,
+  type RequestParts,
 } from '@app/core/api/endpoint.ts';
 import { ApiError } from '@app/core/api/errors.ts';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
@@ -14,12 +16,6 @@ import { createUploadAdapter } from './upload-adapter.ts';
 
 /** For downloads, and for writes, which can wait on several 20-second calls to the bureau. */
 const LONG_TIMEOUT_MS = 65_000;
-
-interface RequestParts {
-  params?: Record<string, unknown>;
-  query?: unknown;
-  body?: unknown;
-}
 
 interface UploadInput {
   file: PickedFile;
@@ -56,11 +52,11 @@ export function createApiClient({ apiUrl, uploadFile }: Ports, session: Session)
 
   async function sendRequest<Data>(
     endpoint: Endpoint,
-    { params, query, body }: RequestParts = {},
+    input: RequestParts = {},
     overrides?: AxiosRequestConfig,
   ): Promise<AxiosResponse<Data>> {
     const { method, access } = endpoint;
-    const config = { method, url: buildPath(endpoint, params), params: query, data: body };
+    const config = { method, url: buildRelativeUrl(endpoint, input), data: input.body };
     if (access === 'public') return publicHttp.request<Data>({ ...config, ...overrides });
 
     const userId = session.getAccount()?.id;
@@ -86,7 +82,7 @@ export function createApiClient({ apiUrl, uploadFile }: Ports, session: Session)
       timeout: LONG_TIMEOUT_MS,
     });
     return {
-      fileName: /filename="(.+)"/.exec(String(headers['content-disposition']))?.[1] ?? 'download',
+      fileName: parseFileName(String(headers['content-disposition'])),
       contentType: String(headers['content-type']),
       bytes: new Uint8Array(data),
     };

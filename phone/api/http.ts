@@ -1,9 +1,4 @@
-import {
-  ApiError,
-  errorResponseSchema,
-  hasErrorCode,
-  type ErrorCode,
-} from '@app/core/api/errors.ts';
+import { ApiError, errorResponseSchema, hasErrorCode, toApiError } from '@app/core/api/errors.ts';
 import { signInApi, type Account, type Tokens } from '@app/core/api/sign-in.ts';
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
@@ -32,10 +27,10 @@ function checkResponse(response: AxiosResponse<unknown>): AxiosResponse<unknown>
   }
   const refusal = errorResponseSchema.safeParse(readErrorBody(response));
   if (!refusal.success) reportUnreachable(`HTTP ${response.status} without an API error body`);
-  const { code, params, fields } = refusal.data.error;
+  const { code } = refusal.data.error;
   if (code === 'service-unavailable') reportUnreachable(code);
   onlineManager.setOnline(true);
-  throw new ApiError(code as ErrorCode, params, fields);
+  throw toApiError(refusal.data);
 }
 
 function createAxios(apiUrl: string): AxiosInstance {
