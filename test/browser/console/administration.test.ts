@@ -1,4 +1,5 @@
 import { staffLendersApi } from '@app/core/api/staff-lenders.ts';
+import { staffApi } from '@app/core/api/staff.ts';
 import { startLender } from '@app/dev/stand-ins/lenders/lender.ts';
 import { SAMPLE_LENDERS } from '@app/dev/stand-ins/lenders/sample-lenders.ts';
 import { AxeBuilder } from '@axe-core/playwright';
@@ -171,8 +172,8 @@ test('the pages have no accessibility violation', async () => {
     'staff',
     'audit-log',
   ]) {
-    await page.goto(path, { waitUntil: 'networkidle' });
-    // A slow machine can be idle on the network before the page has rendered.
+    await page.goto(path);
+    // Not `networkidle`, which also occurs while the script is parsed, before any API request.
     await page.getByRole('main').getByRole('heading', { level: 1 }).waitFor();
     await page.getByRole('status', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
     const { violations } = await new AxeBuilder({ page }).analyze();
@@ -181,4 +182,18 @@ test('the pages have no accessibility violation', async () => {
       path,
     ).toEqual([]);
   }
+});
+
+test('the page has a title and a main landmark before the session has loaded', async () => {
+  const page = await openConsole(environment);
+  await page.route(staffApi.getSession.path, () => undefined);
+  await page.goto('./');
+
+  await page.getByRole('main').getByRole('status', { name: 'Loading' }).waitFor();
+  expect(await page.title()).toBe('Operations console');
+});
+
+test('a loaded page has its own title', async () => {
+  const page = await openConsole(environment);
+  await expect.poll(() => page.title()).toBe('Overview · Operations console');
 });
