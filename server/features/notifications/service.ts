@@ -125,3 +125,16 @@ export async function deleteReportNotifications({ db }: Context, userId: string)
     .where(sql<boolean>`not exists (select from disputes where id = (subject ->> 'id')::uuid)`)
     .execute();
 }
+
+/** For a record that is being deleted, because its notifications can quote it. */
+export async function deleteSubjectNotifications(
+  { db }: Context,
+  userId: string,
+  subject: Notification['subject'],
+): Promise<void> {
+  await db
+    .deleteFrom('notifications')
+    .where('userId', '=', userId)
+    .where(sql<boolean>`subject = ${JSON.stringify(subject)}::jsonb`)
+    .execute();
+}

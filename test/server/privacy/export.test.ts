@@ -36,6 +36,8 @@ const TABLES_WITHOUT_BORROWER_ROWS = [
   'worker_heartbeats',
 ];
 
+const KFS_ITEM_NUMERAL = /\([iv]+\)/g;
+
 describe('the export of a borrower who used every feature', () => {
   let borrower;
   let otherBorrower;
@@ -133,6 +135,7 @@ describe('the export of a borrower who used every feature', () => {
     const { html } = await downloadExport(borrower, 'hi');
     const textWithoutTypedValues = html
       .replace(/<style>.*<\/style>|<[^>]+>/gs, ' ')
+      .replace(KFS_ITEM_NUMERAL, '')
       .replace(/\S+@\S+|Please look into this|Sample phone|Sample repo rate/g, '');
 
     expect(textWithoutTypedValues.match(/\b[a-z][\w.-]+/g)).toEqual([
