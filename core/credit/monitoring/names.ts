@@ -1,3 +1,4 @@
+import { getSpellingKey } from './name-spellings.ts';
 import { splitWords } from './words.ts';
 
 // prettier-ignore
@@ -5,73 +6,59 @@ const TITLES = new Set([
   'MR', 'MRS', 'MS', 'MISS', 'MX', 'DR', 'PROF', 'SHRI', 'SHREE', 'SRI', 'SH', 'SMT', 'SHRIMATI',
   'SUSHRI', 'KUM', 'KUMARI', 'KM', 'THIRU', 'TMT', 'SELVI', 'ADV', 'CA', 'ER', 'CAPT', 'COL', 'MAJ',
 ]);
-const MOHAMMED_SPELLING = /^(MD|MOHD|M[OU]HAMM?[AE]D)$/;
 /** "Son of", "daughter of", "wife of" or "care of", and the relative's name after it. */
 const RELATIVE_SUFFIX = /\s[SDWC]\s?\/\s?O\b.*$/i;
 const MAX_JOINED_INITIAL_COUNT = 4;
 
-/** Latin spellings of one sound in Indian names. They apply in this order. */
-const TRANSLITERATION_RULES: [variant: RegExp, replacement: string][] = [
-  [/X/g, 'KS'], // LAXMI, LAKSHMI
-  [/PH/g, 'F'], // PHATIMA, FATIMA
-  [/Z/g, 'J'], // ZAKIR, JAKIR
-  [/Q/g, 'K'], // QURESHI, KURESHI
-  [/EE|Y$/g, 'I'], // SANDEEP, SANDIP
-  [/OO/g, 'U'], // POOJA, PUJA
-  [/O[UW]/g, 'AU'], // GOWRI, GAURI
-  [/W/g, 'V'], // TIWARI, TIVARI
-  [/([^AEIOU])H/g, '$1'], // ANITHA, ANITA
-  [/ER(?=[^AEIOU])/g, 'AR'], // VERMA, VARMA
-  [/(.)\1/g, '$1'], // AGGARWAL, AGARWAL
-  [/\BA\B/g, ''], // AGARWAL, AGRAWAL
-];
-
-function normalizeSpelling(word: string): string {
-  return TRANSLITERATION_RULES.reduce(
-    (spelling, [variant, replacement]) => spelling.replace(variant, replacement),
-    word,
-  );
-}
-
-function includesWord(words: string[], word: string): boolean {
-  return words.map(normalizeSpelling).includes(normalizeSpelling(word));
+interface NameWord {
+  text: string;
+  spellingKey: string;
 }
 
 function splitName(name: string): string[] {
-  const words = splitWords(name.replace(RELATIVE_SUFFIX, ''))
-    .filter((word) => /^[A-Z]+$/.test(word))
-    .map((word) => (MOHAMMED_SPELLING.test(word) ? 'MOHAMMED' : word));
-  const wordsWithoutTitles = words.filter((word) => !TITLES.has(word));
-  return wordsWithoutTitles.length > 0 ? wordsWithoutTitles : words;
+  return splitWords(name.replace(RELATIVE_SUFFIX, '')).filter((word) => /^[A-Z]+$/.test(word));
 }
 
-/** Joins adjacent `words` that `otherWords` spells as one: RAM KUMAR and RAMKUMAR. */
-function joinCompoundWords(words: string[], otherWords: string[]): string[] {
-  const joinedWords: string[] = [];
+function toNameWord(text: string): NameWord {
+  return { text, spellingKey: getSpellingKey(text) };
+}
+
+function includesWord(words: NameWord[], { spellingKey }: NameWord): boolean {
+  return words.some((word) => word.spellingKey === spellingKey);
+}
+
+/** Joins adjacent `words` that `otherWords` spells as one: SRI DEVI and SRIDEVI. */
+function joinCompoundWords(words: NameWord[], otherWords: NameWord[]): NameWord[] {
+  const joinedWords: NameWord[] = [];
   for (const word of words) {
-    const compound = `${joinedWords.at(-1) ?? ''}${word}`;
-    if (includesWord(otherWords, compound)) joinedWords.splice(-1, 1, compound);
+    const previousWord = joinedWords.at(-1);
+    const compound = previousWord && toNameWord(previousWord.text + word.text);
+    if (compound && includesWord(otherWords, compound)) joinedWords.splice(-1, 1, compound);
     else joinedWords.push(word);
   }
   return joinedWords;
 }
 
-/** One letter, consonants alone (RK), or the first letters of `otherWords` (APJ). */
-function isInitials(word: string, otherWords: string[]): boolean {
-  if (word.length > MAX_JOINED_INITIAL_COUNT) return false;
-  const abbreviatesOtherWords = word
-    .split('')
-    .every((letter) => otherWords.some((other) => other.startsWith(letter)));
-  return word.length === 1 || !/[AEIOU]/.test(word) || abbreviatesOtherWords;
+/** Leaves out titles, unless the name has nothing else: KUMARI is also a name. */
+function listUnsharedWords(words: NameWord[], otherWords: NameWord[]): string[] {
+  const wordsWithoutTitles = words.filter(({ text }) => !TITLES.has(text));
+  return (wordsWithoutTitles.length > 0 ? wordsWithoutTitles : words)
+    .filter((word) => !includesWord(otherWords, word))
+    .map(({ text }) => text);
 }
 
-function hasUnsharedWord(words: string[], otherWords: string[]): boolean {
+/** One letter, consonants alone (RK), or the first letters of adjacent `otherWords` (APJ). */
+function isInitials(word: string, otherWords: string[]): boolean {
+  if (word.length > MAX_JOINED_INITIAL_COUNT) return false;
+  const firstLetters = otherWords.map((other) => other.charAt(0)).join('');
+  return word.length === 1 || !/[AEIOU]/.test(word) || firstLetters.includes(word);
+}
+
+/** Whether one of `words` is spelled out, and has no initial among `otherWords`. */
+function hasUnabbreviatedWord(words: string[], otherWords: string[]): boolean {
   const otherInitials = otherWords.filter((word) => isInitials(word, words)).join('');
   return words.some(
-    (word) =>
-      !includesWord(otherWords, word) &&
-      !isInitials(word, otherWords) &&
-      !otherInitials.includes(word.charAt(0)),
+    (word) => !isInitials(word, otherWords) && !otherInitials.includes(word.charAt(0)),
   );
 }
 
@@ -80,8 +67,17 @@ function hasUnsharedWord(words: string[], otherWords: string[]): boolean {
  * in another script has no Latin word to compare, so it does not differ.
  */
 export function isSameName(firstName: string, secondName: string): boolean {
-  const firstWords = joinCompoundWords(splitName(firstName), splitName(secondName));
-  const secondWords = joinCompoundWords(splitName(secondName), firstWords);
-  if (firstWords.join('') === secondWords.join('')) return true;
-  return !hasUnsharedWord(firstWords, secondWords) || !hasUnsharedWord(secondWords, firstWords);
+  const firstTexts = splitName(firstName);
+  const secondTexts = splitName(secondName);
+  if (firstTexts.join('') === secondTexts.join('')) return true;
+
+  const separateSecondWords = secondTexts.map(toNameWord);
+  const firstWords = joinCompoundWords(firstTexts.map(toNameWord), separateSecondWords);
+  const secondWords = joinCompoundWords(separateSecondWords, firstWords);
+  const onlyInFirst = listUnsharedWords(firstWords, secondWords);
+  const onlyInSecond = listUnsharedWords(secondWords, firstWords);
+  return (
+    !hasUnabbreviatedWord(onlyInFirst, onlyInSecond) ||
+    !hasUnabbreviatedWord(onlyInSecond, onlyInFirst)
+  );
 }
