@@ -3,7 +3,7 @@ import type { ReportAccount, ReportIdentity } from '../report.ts';
 import { isSameAddress, isSamePhone } from './contacts.ts';
 import type { DisputedItem, DisputeReason } from './dispute-reasons.ts';
 import {
-  listLateMonths,
+  listPastDueMonths,
   type AccountItem,
   type BorrowerIdentity,
   type IdentityItem,
@@ -40,7 +40,7 @@ function checkAccount(
       return toCorrection(isClosedAccount(account));
     case 'paid-on-time':
       return toCorrection(
-        !listLateMonths(account).some((month) => item.lateMonths.includes(month)),
+        !listPastDueMonths(account).some((month) => item.lateMonths.includes(month)),
       );
     case 'duplicate':
       // The bureau may remove either entry, and only a detected duplicate names the other.

@@ -57,7 +57,7 @@ export type IdentityItem = z.infer<typeof identityItemSchema>;
 export const reportItemSchema = z.union([accountItemSchema, enquiryItemSchema, identityItemSchema]);
 export type ReportItem = z.infer<typeof reportItemSchema>;
 
-export function listLateMonths({ history }: Pick<ReportAccount, 'history'>): Month[] {
+export function listPastDueMonths({ history }: Pick<ReportAccount, 'history'>): Month[] {
   return history.filter((entry) => (getDaysPastDue(entry) ?? 0) > 0).map(({ month }) => month);
 }
 
@@ -68,7 +68,7 @@ export function toAccountItem(
   return accountItemSchema.parse({
     ...account,
     kind: 'account',
-    lateMonths: listLateMonths(account),
+    lateMonths: listPastDueMonths(account),
     duplicateIds: [],
     ...overrides,
   });

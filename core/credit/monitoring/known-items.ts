@@ -1,6 +1,6 @@
 import type { Month } from '../../calendar.ts';
 import { isSameAddress, isSamePhone } from './contacts.ts';
-import { listLateMonths, type MonitoredSnapshot } from './items.ts';
+import { listPastDueMonths, type MonitoredSnapshot } from './items.ts';
 
 /** What any earlier report held, so an entry that skips a month is not new on return. */
 export interface KnownItems {
@@ -20,6 +20,8 @@ export function listUnknownValues(
 ): string[] {
   const unknownValues: string[] = [];
   for (const value of values) {
+    // Nearly every value repeats exactly, and `isSame` parses both of its arguments.
+    if (knownValues.includes(value)) continue;
     const isMatch = (other: string): boolean => isSame(value, other);
     if (!knownValues.some(isMatch) && !unknownValues.some(isMatch)) unknownValues.push(value);
   }
@@ -33,7 +35,7 @@ export function extendKnownItems(
   const lateMonthsById = new Map(accounts);
   for (const account of report.accounts) {
     const knownMonths = lateMonthsById.get(account.id) ?? [];
-    lateMonthsById.set(account.id, [...new Set([...knownMonths, ...listLateMonths(account)])]);
+    lateMonthsById.set(account.id, [...new Set([...knownMonths, ...listPastDueMonths(account)])]);
   }
   return {
     accounts: [...lateMonthsById],
