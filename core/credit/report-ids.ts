@@ -1,11 +1,13 @@
 // A bureau gives an account no stable id: lenders change their short names and account numbers,
 // and the order of a list changes. These rules recognise an item from one report to the next.
-import { isCard } from './codes.ts';
+import { getDaysPastDue, isCard } from './codes.ts';
+import { getSanctionedAmount } from './monitoring/duplicates.ts';
 import type {
   BureauAccount,
   BureauEnquiry,
   BureauReport,
   CreditReport,
+  ReportAccount,
   ReportItems,
 } from './report.ts';
 
@@ -23,17 +25,24 @@ interface Matcher<Item> {
   measureDistance(first: Item, second: Item): number;
 }
 
-/** A card's `highCredit` is its peak balance, which changes with use. */
-function getSanctionedAmount(account: BureauAccount): number | null {
-  return isCard(account) ? null : account.highCredit;
-}
-
 function requireValues(required: unknown[], optional: unknown[] = []): unknown[] | null {
   return required.includes(null) ? null : [...required, ...optional];
 }
 
 function countDifferences<Item>(first: Item, second: Item, fields: (keyof Item)[]): number {
   return fields.filter((field) => first[field] !== second[field]).length;
+}
+
+/** Whether one account is late in a month that the other reports as on time. */
+function haveConflictingHistories(first: BureauAccount, second: BureauAccount): boolean {
+  const firstDpdByMonth = new Map(
+    first.history.map((entry) => [entry.month, getDaysPastDue(entry)]),
+  );
+  return second.history.some((entry) => {
+    const firstDpd = firstDpdByMonth.get(entry.month) ?? null;
+    const secondDpd = getDaysPastDue(entry);
+    return firstDpd !== null && secondDpd !== null && (firstDpd === 0) !== (secondDpd === 0);
+  });
 }
 
 const ACCOUNT_MATCHER: Matcher<BureauAccount> = {
@@ -76,8 +85,9 @@ const ACCOUNT_MATCHER: Matcher<BureauAccount> = {
       'closedOn',
     ]);
     const balanceGap = Math.abs((first.balance ?? 0) - (second.balance ?? 0));
-    // The second term is below 1, so the balance only breaks ties.
-    return differenceCount + balanceGap / (balanceGap + 1);
+    const historyDifference = haveConflictingHistories(first, second) ? 1 : 0;
+    // The last term is below 1, so the balance only breaks ties.
+    return differenceCount + historyDifference + balanceGap / (balanceGap + 1);
   },
 };
 
@@ -108,15 +118,15 @@ function listCandidatePairs<Item>(
 ): { item: Identified<Item>; known: Identified<Item> }[] {
   const itemsByKey = Map.groupBy(items, (item) => getMatchKey(rule, item));
   itemsByKey.delete(null);
-  return [...knownItems]
-    .flatMap((known) =>
-      (itemsByKey.get(getMatchKey(rule, known)) ?? []).map((item) => ({
-        item,
-        known,
-        distance: matcher.measureDistance(known, item),
-      })),
-    )
-    .sort((first, second) => first.distance - second.distance);
+  const knownItemsByKey = Map.groupBy(knownItems, (known) => getMatchKey(rule, known));
+  return [...knownItemsByKey].flatMap(([key, knownGroup]) => {
+    const itemGroup = itemsByKey.get(key) ?? [];
+    const pairs = knownGroup.flatMap((known) => itemGroup.map((item) => ({ item, known })));
+    if (pairs.length <= 1) return pairs;
+    return pairs
+      .map((pair) => ({ ...pair, distance: matcher.measureDistance(pair.known, pair.item) }))
+      .sort((first, second) => first.distance - second.distance);
+  });
 }
 
 interface Matching<Item> {
@@ -137,6 +147,7 @@ function matchItems<Item>(
   const knownKeyByDuplicateKey = new Map<string | null, string | null>();
 
   for (const rule of matcher.rules) {
+    if (unmatchedItems.size === 0 || unmatchedKnownItems.size === 0) break;
     const pairs = listCandidatePairs(matcher, rule, unmatchedItems, unmatchedKnownItems);
     for (const { item, known } of pairs) {
       if (!unmatchedItems.has(item) || !unmatchedKnownItems.has(known)) continue;
@@ -152,6 +163,50 @@ function matchItems<Item>(
     }
   }
   return { items, newItems: [...unmatchedItems], absentItems: [...unmatchedKnownItems] };
+}
+
+/** Equals no reported `last4`, not even a null one, so only the rules for a new number match it. */
+const UNKNOWN_NUMBER = 'unknown';
+
+/** For each known card that `accounts` newly shows as closed, what its replacement would look like. */
+function listExpectedReplacements(
+  accounts: BureauAccount[],
+  knownAccounts: ReportAccount[],
+  generateId: () => string,
+): ReportAccount[] {
+  const closedCards = accounts.filter((account) => isCard(account) && account.status === 'closed');
+  return closedCards.flatMap(({ lender, last4, openedOn }) => {
+    const card = knownAccounts.find(
+      (known) => known.last4 === last4 && known.openedOn === openedOn,
+    );
+    return card?.status === 'active'
+      ? { ...card, lender, last4: UNKNOWN_NUMBER, id: generateId() }
+      : [];
+  });
+}
+
+/**
+ * A reissued card can appear as a second entry beside the closed one. It is matched with its
+ * expected replacement, so that it cannot take the id of a same-day card that skips the month.
+ */
+function matchAccounts(
+  accounts: BureauAccount[],
+  knownAccounts: ReportAccount[],
+  generateId: () => string,
+): Matching<BureauAccount> {
+  const replacements = listExpectedReplacements(accounts, knownAccounts, generateId);
+  const replacementIds = new Set(replacements.map(({ id }) => id));
+  const { items, newItems, absentItems } = matchItems(
+    ACCOUNT_MATCHER,
+    accounts,
+    [...replacements, ...knownAccounts],
+    generateId,
+  );
+  return {
+    items,
+    newItems: [...newItems, ...items.filter(({ id }) => replacementIds.has(id))],
+    absentItems: absentItems.filter(({ id }) => !replacementIds.has(id)),
+  };
 }
 
 export interface IdAssignment {
@@ -171,7 +226,7 @@ export function assignReportIds(
   const knownItems = previous ? [previous.report, previous.absentItems] : [];
   const knownAccounts = knownItems.flatMap((items) => items.accounts);
   const knownEnquiries = knownItems.flatMap((items) => items.enquiries);
-  const accounts = matchItems(ACCOUNT_MATCHER, report.accounts, knownAccounts, generateId);
+  const accounts = matchAccounts(report.accounts, knownAccounts, generateId);
   const enquiries = matchItems(ENQUIRY_MATCHER, report.enquiries, knownEnquiries, generateId);
   return {
     report: { ...report, accounts: accounts.items, enquiries: enquiries.items },

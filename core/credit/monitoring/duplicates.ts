@@ -1,5 +1,10 @@
 import { isCard } from '../codes.ts';
-import type { ReportAccount } from '../report.ts';
+import type { BureauAccount, ReportAccount } from '../report.ts';
+
+/** A card's `highCredit` is its peak balance, which changes with use. */
+export function getSanctionedAmount(account: BureauAccount): number | null {
+  return isCard(account) ? null : account.highCredit;
+}
 
 /**
  * Two entries that share a key describe one account. Two loans taken from one lender on one day
@@ -7,9 +12,7 @@ import type { ReportAccount } from '../report.ts';
  */
 function listDuplicateKeys(account: ReportAccount): string[] {
   const { lender, last4, typeCode, openedOn, status, balance } = account;
-  // A card's high credit is its peak balance, which a stale copy reports differently.
-  const sanctionedAmount = isCard(account) ? null : account.highCredit;
-  const terms = [last4, typeCode, openedOn, sanctionedAmount].join('|');
+  const terms = [last4, typeCode, openedOn, getSanctionedAmount(account)].join('|');
   if (last4 === null) {
     // Without a number, only the same unpaid balance tells a copy from a second loan.
     return openedOn !== null && balance ? [`${terms}|${lender}|${balance}`] : [];

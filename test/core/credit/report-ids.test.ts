@@ -114,6 +114,36 @@ describe('accounts', () => {
   });
 });
 
+describe('two cards that one lender opened on one day', () => {
+  const otherCard = { ...card, last4: '4418' };
+  const closedCard = { ...card, status: 'closed', closedOn: TODAY, balance: 0 };
+  const reissuedCard = { ...card, last4: '9001' };
+
+  test('a replacement beside its closed card does not take the id of the absent one', () => {
+    const first = assignIds({ accounts: [card, otherCard] });
+    const second = assignIds({ accounts: [closedCard, reissuedCard] }, first);
+    expect(second.newItems.accounts).toMatchObject([{ last4: '9001' }]);
+    expect(second.absentItems.accounts).toMatchObject([{ last4: '4418' }]);
+  });
+
+  test('one that is renumbered as the other closes keeps its id', () => {
+    const largerCard = { ...otherCard, creditLimit: 90_000 };
+    const first = assignIds({ accounts: [card, largerCard] });
+    const second = assignIds({ accounts: [closedCard, { ...largerCard, last4: '9001' }] }, first);
+    expect(listIds(second)).toEqual(listIds(first));
+  });
+
+  test('a renumbered one is recognised by its late month before its balance', () => {
+    const lateCard = buildCard(TODAY, { statusByMonth: { '2026-05': 30 }, balance: 3000 });
+    const first = assignIds({ accounts: [otherCard, lateCard] });
+    const second = assignIds(
+      { accounts: [{ ...lateCard, last4: '9001', balance: otherCard.balance }] },
+      first,
+    );
+    expect(second.absentItems.accounts).toMatchObject([{ last4: '4418' }]);
+  });
+});
+
 describe('enquiries', () => {
   test.each([
     ['with a control number', enquiry],

@@ -6,13 +6,26 @@ import type { BureauEnquiry } from '@app/core/credit/report.ts';
 import { buildCard, buildEnquiry, buildLoan } from '@app/dev/stand-ins/bureau/report-builders.ts';
 
 const LENDERS = ['PEEPAL BANK', 'PEEPAL CARD', 'KOEL FIN', 'SARUS CAP'];
-const NAME_SPELLINGS = ['ASHA VERMA', 'VERMA ASHA', 'SMT ASHA VERMA', 'A VERMA', 'ASHA K. VERMA'];
+const NAME_SPELLINGS = [
+  'ASHA VERMA',
+  'VERMA ASHA',
+  'SMT ASHA VERMA',
+  'A VERMA',
+  'ASHA K. VERMA',
+  'AASHA VARMA',
+];
 const ADDRESS_SPELLINGS = [
   'FLAT 12, GULMOHAR APARTMENTS, M G ROAD, BENGALURU, 560001',
   'NO 12 GULMOHAR APTS MG RD BANGALORE, 560001',
   '#12, Gulmohar Apt., M.G. Road, near Trinity, Bengaluru, 560001',
 ];
 const PHONE_SPELLINGS = ['9845012345', '919845012345', '09845012345', '+91 98450-12345'];
+const SECOND_CARD_DIFFERENCES = [
+  {},
+  { balance: 3000 },
+  { creditLimit: 120_000 },
+  { statusByMonth: { '2026-03': 30 } },
+];
 
 interface SimulatedAccount {
   isCard: boolean;
@@ -62,13 +75,19 @@ function issueSerialNumber(simulation: Simulation) {
   return String(simulation.serialNumber);
 }
 
-function takeAccount(simulation: Simulation, choice: number, isCard?: boolean) {
-  const candidates = simulation.availableAccounts.filter(
-    (account) => account.isCard === (isCard ?? account.isCard),
-  );
+function takeAccount(
+  simulation: Simulation,
+  choice: number,
+  isCandidate: (account: SimulatedAccount) => boolean = () => true,
+) {
+  const candidates = simulation.availableAccounts.filter(isCandidate);
   const account: SimulatedAccount | undefined = pickItem(candidates, choice);
   simulation.availableAccounts = simulation.availableAccounts.filter((other) => other !== account);
   return account;
+}
+
+function takeCard(simulation: Simulation, choice: number) {
+  return takeAccount(simulation, choice, ({ isCard }) => isCard);
 }
 
 function createAccountError(
@@ -87,6 +106,16 @@ function createAccountError(
 function closeAccount(account: SimulatedAccount, today: Day, balance: number) {
   account.isReserved = true;
   Object.assign(account.options, { status: 'closed', closedOn: addDays(today, -15), balance });
+}
+
+function renumberAccount(simulation: Simulation, account: SimulatedAccount) {
+  account.options.last4 = issueSerialNumber(simulation);
+}
+
+function reissueAsSecondEntry(simulation: Simulation, card: SimulatedAccount) {
+  const options = { ...card.options, last4: issueSerialNumber(simulation) };
+  simulation.accounts.push({ isCard: true, options });
+  closeAccount(card, simulation.today, 0);
 }
 
 function setLatestStatus({ options }: SimulatedAccount, today: Day, status: number | string) {
@@ -162,16 +191,23 @@ export const HARMLESS_EVENTS: Record<string, (simulation: Simulation, choice: nu
   },
   renumberAccount(simulation, choice) {
     const account = takeAccount(simulation, choice);
-    if (account) account.options.last4 = issueSerialNumber(simulation);
+    if (account) renumberAccount(simulation, account);
   },
   reissueCardAsSecondEntry(simulation, choice) {
-    const card = takeAccount(simulation, choice, true);
+    const card = takeCard(simulation, choice);
+    if (card) reissueAsSecondEntry(simulation, card);
+  },
+  reissueCardAndSkipSameDayCard(simulation, choice) {
+    const card = takeCard(simulation, choice);
     if (!card) return;
-    simulation.accounts.push({
-      isCard: true,
-      options: { ...card.options, last4: issueSerialNumber(simulation) },
-    });
-    closeAccount(card, simulation.today, 0);
+    const sameDayCard = takeAccount(
+      simulation,
+      choice,
+      ({ isCard, options }) => isCard && options.openedOn === card.options.openedOn,
+    );
+    if (sameDayCard) sameDayCard.isSkippedThisMonth = true;
+    if (choice % 3 === 0) renumberAccount(simulation, card);
+    else reissueAsSecondEntry(simulation, card);
   },
   repayAccount(simulation, choice) {
     const account = takeAccount(simulation, choice);
@@ -186,7 +222,7 @@ export const HARMLESS_EVENTS: Record<string, (simulation: Simulation, choice: nu
     if (account) setLatestStatus(account, simulation.today, pickItem(['XXX', 'STD'], choice));
   },
   spendOnCard(simulation, choice) {
-    const card = takeAccount(simulation, choice, true);
+    const card = takeCard(simulation, choice);
     if (card)
       Object.assign(card.options, { balance: choice * 50, creditLimit: 50_000 + choice * 100 });
   },
@@ -197,6 +233,11 @@ export const HARMLESS_EVENTS: Record<string, (simulation: Simulation, choice: nu
     account.options.lender = `REVIEWER ${issueSerialNumber(simulation)}`;
     simulation.enquiries.push(
       buildEnquiry(simulation.today, { lender: account.options.lender, purposeCode: '90' }),
+    );
+  },
+  dropRepaidAccounts(simulation) {
+    simulation.accounts = simulation.accounts.filter(
+      ({ options }) => options.status !== 'closed' || options.balance !== 0,
     );
   },
   dropOldEnquiries(simulation) {
@@ -213,12 +254,19 @@ export const HARMLESS_EVENTS: Record<string, (simulation: Simulation, choice: nu
   },
 };
 
-/** Starts with four cards, and four pairs of real loans that differ only in their numbers. */
+/**
+ * Each lender opened two cards and two loans on one day. The loans differ only in their numbers,
+ * and the cards also in the lender's entry of SECOND_CARD_DIFFERENCES.
+ */
 export function startSimulation(today: Day, mobile: string): Simulation {
   const accounts = LENDERS.flatMap((lender, index) => {
     const openedOn = addMonths('2025-01-05', index);
     return [
       { isCard: true, options: { lender, last4: `C10${index}`, openedOn } },
+      {
+        isCard: true,
+        options: { lender, last4: `D10${index}`, openedOn, ...SECOND_CARD_DIFFERENCES[index] },
+      },
       { isCard: false, options: { lender, last4: `A10${index}`, openedOn } },
       { isCard: false, options: { lender, last4: `B10${index}`, openedOn } },
     ];
