@@ -13,6 +13,7 @@ export const disputeLetterText = defineText({
       birthDate: 'Date of birth',
       mobile: 'Mobile',
       pan: 'PAN (write it in)',
+      replyAddress: 'E-mail or address for the reply (write it in)',
     },
     closedOn: 'I closed the account on {{day, day}}.',
     closing: 'Yours faithfully,',
@@ -58,7 +59,13 @@ export const disputeLetterText = defineText({
     senderHeading: 'मेरी जानकारी',
     itemHeading: 'रिपोर्ट में दर्ज एंट्री',
     requestHeading: 'मेरा अनुरोध',
-    sender: { fullName: 'नाम', birthDate: 'जन्म तिथि', mobile: 'मोबाइल', pan: 'पैन (खुद लिखें)' },
+    sender: {
+      fullName: 'नाम',
+      birthDate: 'जन्म तिथि',
+      mobile: 'मोबाइल',
+      pan: 'पैन (खुद लिखें)',
+      replyAddress: 'जवाब के लिए ईमेल या पता (खुद लिखें)',
+    },
     closedOn: 'मैंने यह खाता {{day, day}} को बंद किया था।',
     closing: 'सादर,',
     bureau: {

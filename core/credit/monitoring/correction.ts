@@ -1,5 +1,5 @@
 import { isClosedAccount } from '../obligations.ts';
-import type { ReportAccount, ReportIdentity } from '../report.ts';
+import type { CreditReport, ReportAccount, ReportIdentity } from '../report.ts';
 import { isSameAddress, isSamePhone } from './contacts.ts';
 import type { DisputedItem, DisputeReason } from './dispute-reasons.ts';
 import {
@@ -63,16 +63,33 @@ function isIdentityCorrected(
   identity: ReportIdentity,
   borrower: BorrowerIdentity,
 ): boolean {
+  const { name, birthDate } = identity;
   switch (kind) {
+    // A disputed value can already match the profile, as a misspelled name does.
     case 'name':
-      return identity.name !== null && isSameName(identity.name, borrower.fullName);
+      return name !== null && name !== value && isSameName(name, borrower.fullName);
     case 'birth-date':
-      return identity.birthDate === borrower.birthDate;
+      return birthDate !== value && birthDate === borrower.birthDate;
     case 'address':
       return !identity.addresses.some((address) => isSameAddress(address, value));
     case 'phone':
       return !identity.phones.some((phone) => isSamePhone(phone, value));
   }
+}
+
+/**
+ * Lenders sometimes skip a month, so an account's first absence proves nothing, unless the dispute
+ * asks for its removal.
+ */
+export function isInconclusiveAbsence(
+  { reason, item }: DisputedItem,
+  report: CreditReport,
+  previousReport: CreditReport,
+): boolean {
+  if (item.kind !== 'account' || reason === 'not-mine' || reason === 'duplicate') return false;
+  const hasAccount = ({ accounts }: CreditReport): boolean =>
+    accounts.some(({ id }) => id === item.id);
+  return hasAccount(previousReport) && !hasAccount(report);
 }
 
 /** Judges whether a later `snapshot` still shows what was wrong with `item`. */

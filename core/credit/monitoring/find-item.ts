@@ -11,6 +11,16 @@ import {
 
 export type ItemReference = { kind: 'account' | 'enquiry'; id: string } | IdentityItem;
 
+/** Prefers `value` itself, since a similar entry can be the borrower's real one. */
+function findContact(
+  value: string,
+  contacts: string[],
+  isSame: (first: string, second: string) => boolean,
+): string | null {
+  if (contacts.includes(value)) return value;
+  return contacts.find((contact) => isSame(contact, value)) ?? null;
+}
+
 function findIdentityValue({ kind, value }: IdentityItem, identity: ReportIdentity): string | null {
   switch (kind) {
     case 'name':
@@ -18,9 +28,9 @@ function findIdentityValue({ kind, value }: IdentityItem, identity: ReportIdenti
     case 'birth-date':
       return identity.birthDate;
     case 'address':
-      return identity.addresses.find((address) => isSameAddress(address, value)) ?? null;
+      return findContact(value, identity.addresses, isSameAddress);
     case 'phone':
-      return identity.phones.find((phone) => isSamePhone(phone, value)) ?? null;
+      return findContact(value, identity.phones, isSamePhone);
   }
 }
 

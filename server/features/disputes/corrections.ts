@@ -1,4 +1,4 @@
-import { checkCorrection } from '@app/core/credit/monitoring/correction.ts';
+import { checkCorrection, isInconclusiveAbsence } from '@app/core/credit/monitoring/correction.ts';
 import type { Context } from '../../context.ts';
 import { sendNotification } from '../notifications/service.ts';
 import type { SnapshotEvent } from '../report/service.ts';
@@ -11,7 +11,7 @@ import { updateDispute } from './store.ts';
  */
 export async function checkDisputedItems(
   context: Context,
-  { userId, profile, current }: SnapshotEvent,
+  { userId, profile, current, previous }: SnapshotEvent,
 ): Promise<void> {
   const latestDisputes = await context.db
     .selectFrom('disputes')
@@ -27,9 +27,12 @@ export async function checkDisputedItems(
   for (const dispute of latestDisputes) {
     const { id, reason } = dispute;
     const { item } = decryptDetails(context, dispute);
+    if (previous && isInconclusiveAbsence({ reason, item }, current.report, previous.report))
+      continue;
     const correction = checkCorrection({ reason, item }, current, profile);
-    const isAwaited = dispute.status === 'resolved' || dispute.correction !== null;
-    if (correction === dispute.correction || !(isAwaited || correction === 'corrected')) continue;
+    if (correction === dispute.correction) continue;
+    const isCorrectionExpected = dispute.status === 'resolved' || dispute.correction !== null;
+    if (correction !== 'corrected' && !isCorrectionExpected) continue;
 
     await updateDispute(context, id, {
       correction,

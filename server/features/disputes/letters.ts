@@ -17,7 +17,8 @@ import { getTranslator } from '../../translator.ts';
 import { getDispute } from './queries.ts';
 
 /** Filled in by hand. The server never sends a full PAN back. */
-const BLANK_LINE = '_'.repeat(24);
+const BLANK_LINE = '_'.repeat(60);
+const SIGNATURE_LINE = '_'.repeat(36);
 
 interface LetterInput {
   dispute: Dispute;
@@ -87,6 +88,7 @@ function composeLetter(
     { label: t('letter.sender.birthDate'), value: formatDay(sender.birthDate, language) },
     { label: t('letter.sender.mobile'), value: sender.mobile ?? BLANK_LINE },
     { label: t('letter.sender.pan'), value: BLANK_LINE },
+    { label: t('letter.sender.replyAddress'), value: BLANK_LINE },
     ...wording.extraSenderFacts,
   ];
   return {
@@ -104,7 +106,7 @@ function composeLetter(
       toParagraph(wording.deadline),
       { kind: 'heading', text: t('letter.senderHeading') },
       { kind: 'facts', rows: senderFacts },
-      toParagraph(`${t('letter.closing')}\n\n${BLANK_LINE} (${sender.fullName})`),
+      toParagraph(`${t('letter.closing')}\n\n${SIGNATURE_LINE} (${sender.fullName})`),
     ],
   };
 }

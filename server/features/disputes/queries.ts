@@ -4,10 +4,16 @@ import {
   computeDisputeClock,
   findOmbudsmanDeadline,
 } from '@app/core/credit/monitoring/dispute-clock.ts';
+import type { DisputedItem } from '@app/core/credit/monitoring/dispute-reasons.ts';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { getToday, type Context } from '../../context.ts';
 import { prepareRead } from '../../db/batched-read.ts';
 import type { Placeholders } from '../../db/prepared-query.ts';
+
+export interface OpenDispute extends DisputedItem {
+  id: string;
+  itemId: string;
+}
 
 export function decryptDetails(
   { keyring }: Context,
@@ -88,4 +94,23 @@ export async function getDispute(
   const [dispute] = await listDisputes(context, userId, disputeId);
   if (!dispute) throw new ApiError('not-found');
   return dispute;
+}
+
+export async function listOpenDisputes(context: Context, userId: string): Promise<OpenDispute[]> {
+  const rows = await context.db
+    .selectFrom('disputes')
+    .select(['id', 'itemId', 'reason', 'detailsEncrypted'])
+    .where('userId', '=', userId)
+    .where('closedOn', 'is', null)
+    .execute();
+  return rows.map((row) => ({ ...row, item: decryptDetails(context, row).item }));
+}
+
+export async function getDisputeOwnerId({ db }: Context, disputeId: string): Promise<string> {
+  const { userId } = await db
+    .selectFrom('disputes')
+    .select('userId')
+    .where('id', '=', disputeId)
+    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+  return userId;
 }

@@ -1,35 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { DisputeDetails, DisputeInput } from '@app/core/api/disputes.ts';
 import { ApiError } from '@app/core/api/errors.ts';
-import {
-  listDisputeReasons,
-  type DisputedItem,
-} from '@app/core/credit/monitoring/dispute-reasons.ts';
+import { listDisputeReasons } from '@app/core/credit/monitoring/dispute-reasons.ts';
 import { findReportItem, type ItemReference } from '@app/core/credit/monitoring/find-item.ts';
 import type { ReportItem } from '@app/core/credit/monitoring/items.ts';
 import { getNow, type Context } from '../../context.ts';
 import { findLatestSnapshotWithIdentity } from '../report/service.ts';
-import { decryptDetails } from './queries.ts';
+import type { OpenDispute } from './queries.ts';
 import { deleteProofs, lockOpenDispute } from './store.ts';
-
-export interface OpenDispute extends DisputedItem {
-  id: string;
-  itemId: string;
-}
 
 /** An identity item has no id of its own, and its value must not be stored in the clear. */
 export function getItemId({ keyring }: Context, item: ItemReference): string {
   return 'id' in item ? item.id : keyring.hash(`report-${item.kind}`, item.value);
-}
-
-export async function listOpenDisputes(context: Context, userId: string): Promise<OpenDispute[]> {
-  const rows = await context.db
-    .selectFrom('disputes')
-    .select(['id', 'itemId', 'reason', 'detailsEncrypted'])
-    .where('userId', '=', userId)
-    .where('closedOn', 'is', null)
-    .execute();
-  return rows.map((row) => ({ ...row, item: decryptDetails(context, row).item }));
 }
 
 function narrowToDisputedMonths(

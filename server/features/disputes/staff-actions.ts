@@ -7,7 +7,7 @@ import { getToday, runInTransaction, type Context } from '../../context.ts';
 import { sendNotification } from '../notifications/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { assertTimelineDay, saveFiling } from './filing.ts';
-import { getDispute } from './queries.ts';
+import { getDispute, getDisputeOwnerId } from './queries.ts';
 import { updateDispute } from './store.ts';
 
 interface DisputeVersion {
@@ -26,11 +26,7 @@ function changeOpenDispute(
   change: (context: Context, userId: string, dispute: Dispute) => Promise<void>,
 ): Promise<string> {
   return runInTransaction(context, async (context) => {
-    const { userId } = await context.db
-      .selectFrom('disputes')
-      .select('userId')
-      .where('id', '=', disputeId)
-      .executeTakeFirstOrThrow(() => new ApiError('not-found'));
+    const userId = await getDisputeOwnerId(context, disputeId);
     await lockBorrower(context, userId);
     const dispute = await getDispute(context, userId, disputeId);
     if (dispute.version !== expectedVersion) throw new ApiError('edit-conflict');

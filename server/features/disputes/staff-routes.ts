@@ -1,6 +1,5 @@
-import { ApiError } from '@app/core/api/errors.ts';
 import { staffRecordsApi } from '@app/core/api/staff-records.ts';
-import { getToday, type Context } from '../../context.ts';
+import { getToday } from '../../context.ts';
 import { implementEndpoint, type Route } from '../../http/route.ts';
 import { rebuildPlan } from '../plan/service.ts';
 import {
@@ -10,21 +9,9 @@ import {
   runAuditedChange,
 } from '../staff/service.ts';
 import { renderLetter } from './letters.ts';
-import {
-  getDispute,
-  readProof,
-  recordStaffFiling,
-  rejectDispute,
-  resolveDispute,
-} from './service.ts';
-
-function getDisputeOwner({ db }: Context, disputeId: string): Promise<{ userId: string }> {
-  return db
-    .selectFrom('disputes')
-    .select('userId')
-    .where('id', '=', disputeId)
-    .executeTakeFirstOrThrow(() => new ApiError('not-found'));
-}
+import { readProof } from './proofs.ts';
+import { getDispute, getDisputeOwnerId } from './queries.ts';
+import { recordStaffFiling, rejectDispute, resolveDispute } from './staff-actions.ts';
 
 /** The borrower's plan depends on the state of their disputes. */
 const runDisputeChange: typeof runAuditedChange = (context, entry, changeDispute) =>
@@ -36,7 +23,7 @@ const runDisputeChange: typeof runAuditedChange = (context, entry, changeDispute
 
 export const disputesStaffRoutes: Route[] = [
   implementEndpoint(staffRecordsApi.openDispute, async (context, { staffId, params }) => {
-    const { userId } = await getDisputeOwner(context, params.recordId);
+    const userId = await getDisputeOwnerId(context, params.recordId);
     await recordOpening(context, { ...params, staffId, userId, action: 'dispute-opened' }, [
       ...CONTACT_FIELDS,
       'dispute',
@@ -49,7 +36,7 @@ export const disputesStaffRoutes: Route[] = [
   }),
   implementEndpoint(staffRecordsApi.viewDisputeProof, async (context, { staffId, params }) => {
     const { recordId, proofId } = params;
-    const { userId } = await getDisputeOwner(context, recordId);
+    const userId = await getDisputeOwnerId(context, recordId);
     const proof = await readProof(context, userId, { disputeId: recordId, proofId });
     await recordOpening(context, { recordId, staffId, userId, action: 'dispute-proof-viewed' }, [
       'dispute',
@@ -59,7 +46,7 @@ export const disputesStaffRoutes: Route[] = [
   }),
   implementEndpoint(staffRecordsApi.viewDisputeLetter, async (context, { staffId, params }) => {
     const disputeId = params.recordId;
-    const { userId } = await getDisputeOwner(context, disputeId);
+    const userId = await getDisputeOwnerId(context, disputeId);
     const letter = await renderLetter(context, userId, {
       disputeId,
       recipient: 'bureau',

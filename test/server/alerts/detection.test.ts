@@ -204,7 +204,7 @@ test('identity data is never stored in the clear', async () => {
 test('deleting the monitoring data leaves no alert and no closed dispute', async () => {
   const borrower = await startMonitoring(environment, { accounts: [CLOSED_WITH_BALANCE] });
   await borrower.answerAlert(await borrower.getOnlyAlert(), 'disputed');
-  await borrower.pullNextMonth({ accounts: [] });
+  await borrower.pullNextMonth({ accounts: [{ ...CLOSED_WITH_BALANCE, balance: 0 }] });
 
   await deleteMonitoringData(environment.context, borrower.userId);
 

@@ -2,8 +2,9 @@ import { closedLoansApi } from '@app/core/api/closed-loans.ts';
 import { disputesApi, MAX_PROOF_COUNT, type LetterRecipient } from '@app/core/api/disputes.ts';
 import type { DisputeReason } from '@app/core/credit/monitoring/dispute-reasons.ts';
 import { createSamplePdf } from '@app/dev/borrowers/sample-files.ts';
+import { buildLoan } from '@app/dev/stand-ins/bureau/report-builders.ts';
 import { deleteMonitoringData } from '@app/server/features/alerts/service.ts';
-import { rejectDispute } from '@app/server/features/disputes/service.ts';
+import { rejectDispute } from '@app/server/features/disputes/staff-actions.ts';
 import { deleteUnusedFiles } from '@app/server/features/documents/service.ts';
 import { extractText } from 'unpdf';
 import { assert, describe, expect, test } from 'vitest';
@@ -76,7 +77,13 @@ describe('proof', () => {
           rejectReason: 'Confirmed',
         }),
     ],
-    ['a report shows the correction', ({ borrower }) => borrower.pullNextMonth({ accounts: [] })],
+    [
+      'a report shows the correction',
+      ({ borrower }) =>
+        borrower.pullNextMonth({
+          accounts: [buildLoan('2027-02-12', { status: 'closed', balance: 0 })],
+        }),
+    ],
   ])('it leaves the file store when %s', async (_name, endRetention) => {
     const dispute = await raiseDispute();
     const { proofId } = await dispute.uploadProof();

@@ -7,7 +7,7 @@ import {
   recordStaffFiling,
   rejectDispute,
   resolveDispute,
-} from '@app/server/features/disputes/service.ts';
+} from '@app/server/features/disputes/staff-actions.ts';
 import { deleteBureauData } from '@app/server/features/report/service.ts';
 import { describe, expect, test } from 'vitest';
 import { setUpEnvironment } from '../../support/environment.ts';
@@ -105,6 +105,19 @@ describe('raising', () => {
     await expect(
       borrower.call(disputesApi.raiseDispute, { body: { item, reason: 'not-mine' } }),
     ).rejects.toThrow('item-not-on-report');
+  });
+
+  test('of two similar addresses, the dispute names the one that was chosen', async () => {
+    const item = { kind: 'address', value: '12, 7 GULMOHAR ROAD, PUNE, 411001' } as const;
+    const borrower = await startMonitoring(environment, {
+      identity: { addresses: ['12 GULMOHAR ROAD, PUNE, 411001', item.value] },
+    });
+
+    const dispute = await borrower.call(disputesApi.raiseDispute, {
+      body: { item, reason: 'not-mine' },
+    });
+
+    expect(dispute.item).toEqual(item);
   });
 
   test.each(['getDispute', 'cancelDispute', 'removeOwnFiling'] as const)(
@@ -276,6 +289,19 @@ describe('later reports', () => {
       closedBy: 'report',
       correction: 'corrected',
     });
+  });
+
+  test('a dispute of a balance closes on the second report without its account, not the first', async () => {
+    const borrower = await startMonitoring(environment);
+    const { id } = await borrower.disputeLoan('wrong-balance');
+    const statuses = [];
+
+    for (const file of [WITHOUT_LOAN, WITHOUT_LOAN]) {
+      await borrower.pullNextMonth(file);
+      statuses.push((await borrower.getDispute(id)).status);
+    }
+
+    expect(statuses).toEqual(['raised', 'resolved']);
   });
 
   test('the borrower is told when a removed account comes back', async () => {

@@ -51,3 +51,14 @@ test.each([
 
   expect(checkCorrection(dispute, buildSnapshot([], { name }), BORROWER)).toBe(expectedCorrection);
 });
+
+test.each([
+  [{ kind: 'name', value: 'AASHA VARMA' }],
+  [{ kind: 'birth-date', value: BORROWER.birthDate }],
+] as const)('%j is not corrected while it is unchanged, though it matches the profile', (item) => {
+  const snapshot = buildSnapshot([], { name: 'AASHA VARMA', birthDate: BORROWER.birthDate });
+
+  expect(checkCorrection({ reason: 'wrong-identity', item }, snapshot, BORROWER)).toBe(
+    'not-corrected',
+  );
+});
