@@ -36,7 +36,7 @@ export const claimInputSchema = z.discriminatedUnion('source', [
 ]);
 export type ClaimInput = z.infer<typeof claimInputSchema>;
 
-export const claimSchema = z.object({
+const claimSchema = z.object({
   id: idSchema,
   accountId: idSchema.nullable(),
   lender: z.string(),
@@ -51,7 +51,7 @@ export type Claim = z.infer<typeof claimSchema>;
 
 const claimListSchema = z.object({
   claims: z.array(claimSchema.extend({ openDisputeId: idSchema.nullable() })),
-  /** Null while no refresh is scheduled. */
+  /** Null while no refresh is scheduled, or the scheduled one is overdue. */
   nextCheckOn: daySchema.nullable(),
 });
 export type ClaimList = z.infer<typeof claimListSchema>;

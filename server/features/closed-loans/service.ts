@@ -49,12 +49,14 @@ const queryClaims = prepareRead((context, { userId }: BorrowerPlaceholders) => {
     .where(selectHasConsent(context, userId, { purpose: 'bureau' }));
   return db.selectNoFrom([
     jsonArrayFrom(claimsQuery).as('claims'),
-    nextCheckQuery.as('nextCheckOn'),
+    nextCheckQuery.as('refreshDueOn'),
   ]);
 });
 
 export async function listClaims(context: Context, userId: string): Promise<ClaimList> {
-  return requireRow(await queryClaims(context, { userId }));
+  const { claims, refreshDueOn } = requireRow(await queryClaims(context, { userId }));
+  const isUpcoming = refreshDueOn !== null && refreshDueOn >= getToday(context);
+  return { claims, nextCheckOn: isUpcoming ? refreshDueOn : null };
 }
 
 function buildClaim(input: ClaimInput, snapshot: Snapshot | null): Omit<Claim, 'id'> {

@@ -44,6 +44,14 @@ test('a claim that the lender has not reported on is pending, with the next chec
   expect(await borrower.listAlerts()).toEqual([]);
 });
 
+test('an overdue refresh gives no next check date', async () => {
+  const { borrower } = await claimLoan(AFTER_LAST_REPORT);
+
+  environment.clock.advanceDays(32);
+
+  expect((await borrower.call(closedLoansApi.listClaims)).nextCheckOn).toBeNull();
+});
+
 test('a claim that the report already contradicts alerts at once', async () => {
   const { borrower, claim } = await claimLoan(BEFORE_LAST_REPORT);
 
