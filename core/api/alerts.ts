@@ -15,7 +15,7 @@ export const alertsErrors = {
 /** In addition to those that need an answer, which are all listed. */
 export const MAX_LISTED_ALERTS = 200;
 
-export const alertSchema = z.object({
+const alertSchema = z.object({
   id: idSchema,
   kind: z.enum(ALERT_KINDS),
   cause: z.enum(ALERT_CAUSES),

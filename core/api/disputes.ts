@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HISTORY_MONTH_COUNT } from '../credit/codes.ts';
 import { CORRECTIONS } from '../credit/monitoring/correction.ts';
 import { DISPUTE_STATUSES } from '../credit/monitoring/dispute-clock.ts';
 import { DISPUTE_REASONS } from '../credit/monitoring/dispute-reasons.ts';
@@ -30,7 +31,6 @@ export const disputesErrors = {
 export const MAX_LISTED_DISPUTES = 200;
 export const MAX_PROOF_COUNT = 3;
 export const MAX_NOTE_LENGTH = 1000;
-const MAX_HISTORY_MONTHS = 36;
 
 /** A form sends an untouched text field as blank, which counts as absent. */
 function allowBlank(field: z.ZodString): z.ZodOptional<z.ZodType<string | undefined, string>> {
@@ -45,7 +45,7 @@ export const disputeFormSchema = z
   .object({
     reason: z.enum(DISPUTE_REASONS, 'dispute-reason-required'),
     /** With `paid-on-time`: the months to dispute. The default is every late month. */
-    lateMonths: z.array(monthSchema).max(MAX_HISTORY_MONTHS).optional(),
+    lateMonths: z.array(monthSchema).max(HISTORY_MONTH_COUNT).optional(),
     note: allowBlank(createParagraphField(MAX_NOTE_LENGTH)),
   })
   .refine(({ reason, note }) => reason !== 'other' || note !== undefined, {
@@ -113,7 +113,7 @@ export const disputeSchema = disputeDetailsSchema.extend({
 });
 export type Dispute = z.infer<typeof disputeSchema>;
 
-export const letterRecipientSchema = z.enum(['bureau', 'lender']);
+const letterRecipientSchema = z.enum(['bureau', 'lender']);
 export type LetterRecipient = z.infer<typeof letterRecipientSchema>;
 
 const disputeParams = z.object({ disputeId: idSchema });

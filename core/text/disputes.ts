@@ -66,7 +66,6 @@ export const disputesText = defineText({
       noteHint: 'Optional. It goes into the letter to CIBIL.',
       next: 'Our staff will file this with CIBIL, free of charge. On the next screen you can add proof, or get a letter to file it sooner yourself.',
       submit: 'Raise dispute',
-      missingTitle: 'This is not on your latest report',
     },
     proofs: {
       title: 'Proof',
@@ -77,6 +76,10 @@ export const disputesText = defineText({
       addedOn: 'Added on {{day, day}}',
       open: 'Open proof {{number}}',
       remove: 'Remove proof {{number}}',
+      removal: {
+        title: 'Remove proof {{number}}?',
+        message: 'We will delete our copy of this file.',
+      },
     },
     cancel: {
       action: 'Cancel dispute',
@@ -167,7 +170,6 @@ export const disputesText = defineText({
       noteHint: 'ज़रूरी नहीं। यह CIBIL को जाने वाले पत्र में लिखा जाएगा।',
       next: 'हमारी टीम इसे मुफ़्त में CIBIL को भेजेगी। अगली स्क्रीन पर आप सबूत जोड़ सकते हैं, या पत्र लेकर इसे खुद जल्दी भेज सकते हैं।',
       submit: 'विवाद दर्ज करें',
-      missingTitle: 'यह आपकी नई रिपोर्ट में नहीं है',
     },
     proofs: {
       title: 'सबूत',
@@ -178,6 +180,7 @@ export const disputesText = defineText({
       addedOn: '{{day, day}} को जोड़ा',
       open: 'सबूत {{number}} खोलें',
       remove: 'सबूत {{number}} हटाएँ',
+      removal: { title: 'सबूत {{number}} हटा दें?', message: 'हम इस फ़ाइल की अपनी कॉपी मिटा देंगे।' },
     },
     cancel: {
       action: 'विवाद रद्द करें',

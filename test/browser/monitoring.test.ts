@@ -185,6 +185,20 @@ test('a proof appears on the dispute once it is uploaded', async () => {
   await waitForText(page, 'Proof 1');
 });
 
+test('a proof is removed once the borrower confirms', async () => {
+  const borrower = await startMonitoring(environment);
+  const { id: disputeId } = await borrower.disputeLoan('not-mine');
+  const bytes = await createSamplePdf('No-dues letter');
+  await borrower.call(disputesApi.uploadProof, { params: { disputeId }, bytes });
+  const page = await environment.openApp({ borrower, path: `/disputes/${disputeId}` });
+
+  await getButton(page, 'Remove proof 1').click();
+  await getButton(page.getByRole('dialog'), 'Remove').click();
+
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  expect((await borrower.getDispute(disputeId)).proofs).toEqual([]);
+});
+
 test('a dispute that was opened online opens offline after a cold start', async () => {
   const page = await openRaisedDispute();
   await waitForText(page, 'This has not reached CIBIL yet');
@@ -229,6 +243,19 @@ test.each([
 
   await page.getByRole('button', { name: buttonName }).click();
   await getButton(page, 'Raise dispute').click();
+
+  await waitForText(page, 'This has not reached CIBIL yet');
+});
+
+test('a personal detail that is already disputed leads to its dispute', async () => {
+  const borrower = await startMonitoring(environment);
+  await borrower.call(disputesApi.raiseDispute, {
+    body: { item: { kind: 'name', value: 'ASHA VERMA' }, reason: 'wrong-identity' },
+  });
+  const page = await environment.openApp({ borrower, path: '/report' });
+  await page.getByRole('radio', { name: 'Personal' }).click();
+
+  await page.getByRole('button', { name: /^View dispute/ }).click();
 
   await waitForText(page, 'This has not reached CIBIL yet');
 });

@@ -19,6 +19,14 @@ function getQueueName(dispute: OpenedDispute | undefined): QueueName {
   return dispute?.receivedOn ? 'disputes-with-bureau' : 'disputes-to-file';
 }
 
+/** Staff learn the day of the bureau's answer only for a dispute that they file or close. */
+function formatCompensation({ clock, filedBy, closedBy }: OpenedDispute): string | null {
+  if (!clock?.compensation) return null;
+  const amount = formatRupees(clock.compensation);
+  const isExact = closedBy === null ? filedBy === 'staff' : closedBy === 'staff';
+  return isExact ? amount : `Up to ${amount}`;
+}
+
 function ProgressCard({ dispute }: { dispute: OpenedDispute }): ReactNode {
   const { clock, filedBy, correction } = dispute;
   return (
@@ -30,7 +38,7 @@ function ProgressCard({ dispute }: { dispute: OpenedDispute }): ReactNode {
           'Filed by': filedBy && formatCode(filedBy),
           "Bureau's dispute ID": dispute.bureauReference,
           Deadline: clock && formatDate(clock.deadlineOn),
-          'Compensation due': clock?.compensation ? formatRupees(clock.compensation) : null,
+          'Compensation due': formatCompensation(dispute),
           Closed: formatDate(dispute.closedOn),
           'Rejected because': dispute.rejectReason,
           'In later reports': correction && formatCode(correction),

@@ -9,7 +9,7 @@ export const ALERT_KINDS = [
   'closure-mismatch',
   'report-error',
 ] as const;
-export type AlertKind = (typeof ALERT_KINDS)[number];
+type AlertKind = (typeof ALERT_KINDS)[number];
 
 export const ALERT_STATUSES = ['open', 'confirmed', 'disputed', 'dismissed'] as const;
 export type AlertStatus = (typeof ALERT_STATUSES)[number];

@@ -1,3 +1,4 @@
+import { countMonthsBetween, type Month } from '../../calendar.ts';
 import type { Fact } from '../../document.ts';
 import { formatRupees } from '../../money.ts';
 import type { Language } from '../../text/define-text.ts';
@@ -17,6 +18,23 @@ function formatTypeCode(code: string, language: Language): string {
   return namesByKey[getTypeNameKey(code)] ?? code;
 }
 
+/** Shows adjacent `months`, given newest first, as one range: "Sep 2026, Apr 2026 – Jun 2026". */
+function formatMonthRanges(months: Month[], language: Language): string {
+  const ranges: { first: Month; last: Month }[] = [];
+  for (const month of months) {
+    const range = ranges.at(-1);
+    if (range && countMonthsBetween(month, range.first) === 1) range.first = month;
+    else ranges.push({ first: month, last: month });
+  }
+  return ranges
+    .map(({ first, last }) =>
+      first === last
+        ? formatMonth(first, language)
+        : `${formatMonth(first, language)} – ${formatMonth(last, language)}`,
+    )
+    .join(', ');
+}
+
 function formatAccount(item: AccountItem, language: Language): FieldValues {
   return {
     lender: item.lender,
@@ -27,7 +45,7 @@ function formatAccount(item: AccountItem, language: Language): FieldValues {
     overdueAmount: item.overdueAmount ? formatRupees(item.overdueAmount) : null,
     openedOn: item.openedOn && formatDay(item.openedOn, language),
     closedOn: item.closedOn && formatDay(item.closedOn, language),
-    lateMonths: item.lateMonths.map((month) => formatMonth(month, language)).join(', ') || null,
+    lateMonths: formatMonthRanges(item.lateMonths, language) || null,
   };
 }
 

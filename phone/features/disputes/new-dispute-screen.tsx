@@ -1,9 +1,9 @@
 import { findReportItem } from '@app/core/credit/monitoring/find-item.ts';
 import { useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, QueryScreen } from '../../ui/index.ts';
+import { Card, QueryScreen } from '../../ui/index.ts';
+import { MissingItem } from '../report/parts/missing-item.tsx';
 import { useReportQuery } from '../report/queries.ts';
 import { DisputeForm } from './parts/dispute-form.tsx';
 import { ItemName } from './parts/item-details.tsx';
@@ -18,15 +18,7 @@ export function NewDisputeScreen(): ReactNode {
     <QueryScreen title={t('form.title')} query={query}>
       {({ snapshot }) => {
         const item = snapshot && reference && findReportItem(snapshot, reference);
-        if (!item) {
-          return (
-            <EmptyState
-              icon={SearchX}
-              title={t('form.missingTitle')}
-              message={t('errors.item-not-on-report')}
-            />
-          );
-        }
+        if (!item) return <MissingItem isFetching={query.isFetching} />;
         return (
           <>
             <Card>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Card, Note, QueryContent, Section, Text } from '../../../ui/index.ts';
+import { Caption, Card, Note, QueryContent, Section, Stack, Text } from '../../../ui/index.ts';
 import { DisputeBadge } from '../../disputes/parts/dispute-badge.tsx';
 import { useItemName } from '../../disputes/parts/item-details.tsx';
 import { openDispute } from '../../disputes/parts/navigation.ts';
@@ -33,7 +33,10 @@ function FlaggedError({ alert: { cause, item, dispute } }: { alert: Alert }): Re
       onPress={() => (dispute ? openDispute(dispute.id) : openAlerts())}
     >
       <Text isBold>{t(`causes.${cause}.title`)}</Text>
-      <Caption>{[title, subtitle].join(' · ')}</Caption>
+      <Stack gap="none">
+        <Caption>{title}</Caption>
+        <Caption>{subtitle}</Caption>
+      </Stack>
       {dispute && <DisputeBadge status={dispute.status} />}
     </Card>
   );

@@ -8,14 +8,48 @@ import { useApi } from '../../../api/use-api.ts';
 import {
   Caption,
   Card,
+  ConfirmDialog,
   Heading,
   IconButton,
   ListRow,
   Row,
-  useErrorToast,
   useFileShare,
+  useOpenState,
 } from '../../../ui/index.ts';
 import { UploadButton } from '../../documents/parts/upload-button.tsx';
+
+interface RemoveProofButtonProps {
+  disputeId: string;
+  proofId: string;
+  number: number;
+}
+
+function RemoveProofButton({ number, ...params }: RemoveProofButtonProps): ReactNode {
+  const { t } = useTranslation(['disputes', 'common']);
+  const dialog = useOpenState();
+  const mutation = useApiMutation(disputesApi.removeProof, { onSuccess: dialog.close });
+  return (
+    <>
+      <IconButton
+        icon={Trash}
+        color="muted"
+        label={t('proofs.remove', { number })}
+        onPress={dialog.open}
+      />
+      <ConfirmDialog
+        isDestructive
+        isOpen={dialog.isOpen}
+        onClose={dialog.close}
+        title={t('proofs.removal.title', { number })}
+        message={t('proofs.removal.message')}
+        confirmLabel={t('common:remove')}
+        isBusy={mutation.isPending}
+        error={mutation.error}
+        onConfirm={() => mutation.mutate({ params })}
+      />
+    </>
+  );
+}
 
 interface ProofRowProps {
   disputeId: string;
@@ -30,7 +64,6 @@ function ProofRow({ disputeId, proof, number }: ProofRowProps): ReactNode {
   const { shareFile, isSharing } = useFileShare(() =>
     api.download(disputesApi.downloadProof, { params }),
   );
-  const removal = useApiMutation(disputesApi.removeProof, { onError: useErrorToast() });
   return (
     <ListRow
       title={t('proofs.name', { number })}
@@ -44,13 +77,7 @@ function ProofRow({ disputeId, proof, number }: ProofRowProps): ReactNode {
             isDisabled={isSharing}
             onPress={shareFile}
           />
-          <IconButton
-            icon={Trash}
-            color="muted"
-            label={t('proofs.remove', { number })}
-            isDisabled={removal.isPending}
-            onPress={() => removal.mutate({ params })}
-          />
+          <RemoveProofButton {...params} number={number} />
         </Row>
       }
     />

@@ -1,3 +1,4 @@
+import { isDisputeOpen } from '@app/core/credit/monitoring/dispute-clock.ts';
 import { formatIdentityValue } from '@app/core/credit/monitoring/item-facts.ts';
 import type { IdentityItem } from '@app/core/credit/monitoring/items.ts';
 import { CONTACT_FIELDS } from '@app/core/credit/report-changes.ts';
@@ -7,19 +8,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../api/use-language.ts';
 import { Button, Caption, ListCard, ListRow, Section, Stack } from '../../../ui/index.ts';
-import { openNewDispute } from '../../disputes/parts/navigation.ts';
+import { openDispute, openNewDispute } from '../../disputes/parts/navigation.ts';
+import { useDisputesQuery } from '../../disputes/queries.ts';
 
 const DISPUTE_KINDS = { addresses: 'address', phones: 'phone' } as const;
 
 function DisputeLink({ item }: { item: IdentityItem }): ReactNode {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation(['report', 'disputes']);
   const { language } = useLanguage();
+  const dispute = useDisputesQuery()
+    .data?.disputes.filter(isDisputeOpen)
+    .find(({ item: other }) => other.kind === item.kind && other.value === item.value);
+  const label = t(dispute ? 'disputes:view' : 'onFile.dispute');
   return (
     <Button
       variant="link"
-      label={t('onFile.dispute')}
-      accessibilityLabel={`${t('onFile.dispute')}: ${formatIdentityValue(item, language)}`}
-      onPress={() => openNewDispute(item)}
+      label={label}
+      accessibilityLabel={`${label}: ${formatIdentityValue(item, language)}`}
+      onPress={() => (dispute ? openDispute(dispute.id) : openNewDispute(item))}
     />
   );
 }

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Caption, Row, Stack, Text, useTheme, type Tone } from '../../../ui/index.ts';
+import { useScoreChangeText } from './use-score-change-text.ts';
 
 const WIDTH = 264;
 const HEIGHT = 146;
@@ -36,15 +37,6 @@ function buildArcPath(fromScore: number, toScore: number): string {
   const start = getPoint(fromScore);
   const end = getPoint(toScore);
   return `M ${start.x} ${start.y} A ${RADIUS} ${RADIUS} 0 0 1 ${end.x} ${end.y}`;
-}
-
-/** Returns a function that gives "up 12", "down 5" or "no change". */
-export function useScoreChangeText(): (scoreChange: number) => string {
-  const { t } = useTranslation('report');
-  return (scoreChange) => {
-    if (scoreChange === 0) return t('score.unchanged');
-    return t(scoreChange > 0 ? 'score.up' : 'score.down', { points: Math.abs(scoreChange) });
-  };
 }
 
 interface ScoreGaugeProps {
