@@ -1,9 +1,9 @@
-// Reduces the Latin spellings of one Indian name to one key. A first or last vowel is kept, since
-// it is often all that tells two names apart: ASHA and USHA, KAMAL and KOMAL, AMIT and AMITA.
+// Reduces the Latin spellings of one Indian name to one key. A first or last vowel mostly stays,
+// since it is often all that tells two names apart: ASHA and USHA, KAMAL and KOMAL, AMIT and AMITA.
 
 /** They apply in this order. */
 const TRANSLITERATION_RULES: [variant: RegExp, replacement: string][] = [
-  [/(.{3})(BHAI|BEN|KUMAR)$/, '$1'], // RAMESHBHAI, RAMESH
+  [/(.{3})(BHAI|BEN)$/, '$1'], // RAMESHBHAI, RAMESH
   [/^(DNY|GN|JN)/, 'GY'], // DNYANESHWAR, GYANESHWAR
   [/X/g, 'KS'], // LAXMI, LAKSHMI
   [/PH/g, 'F'], // PHATIMA, FATIMA
@@ -21,7 +21,7 @@ const TRANSLITERATION_RULES: [variant: RegExp, replacement: string][] = [
   [/(.)[EI]ND(RA|[AE]R)$/, '$1ENDRA'], // RAJINDER, RAJENDRA
   [/E([HR])(?![AEIOU])/g, 'A$1'], // VERMA, VARMA; REHMAN, RAHMAN
   [/([KMT])RU/g, '$1RI'], // AMRUTA, AMRITA
-  [/(OR)E$|(AV)A$/, '$1$2'], // KISHORE, KISHOR; SRIVASTAVA, SRIVASTAV
+  [/(OR|OK)E$|(AV|ES|NARAIN)A$/, '$1$2'], // KISHORE, KISHOR; SRIVASTAVA, SRIVASTAV
   [/^PAR(?=[^AEIOU])/, 'PRA'], // PARKASH, PRAKASH
   [/(?<=[AEIOU][^AEIOU]+)A(?=[^AEIOU])/g, ''], // AGARWAL, AGRAWAL
 ];
@@ -31,8 +31,10 @@ const TRANSLITERATION_RULES: [variant: RegExp, replacement: string][] = [
  * for all the spellings that the rules reduce to it.
  */
 const NAME_FORMS: [usualForm: string, ...otherForms: string[]][] = [
+  ['ACHARYA', 'ACHARJEE'],
   ['AHMAD', 'AHMED'],
   ['ANAND', 'ANANDA'],
+  ['AYESHA', 'AISHA'],
   ['BANERJEE', 'BANDYOPADHYAY', 'BANDOPADHYAY'],
   ['BASU', 'BOSE'],
   ['BEGUM', 'BEGAM'],
@@ -57,8 +59,10 @@ const NAME_FORMS: [usualForm: string, ...otherForms: string[]][] = [
   ['MOHANTY', 'MAHANTY'],
   ['MOHAPATRA', 'MAHAPATRA'],
   ['MUKHERJEE', 'MUKHOPADHYAY'],
+  ['NAIDU', 'NAYUDU'],
   ['PAL', 'PAUL'],
   ['PATRA', 'PATRO'],
+  ['PAWAR', 'POWAR'],
   ['PRAMOD', 'PROMOD'],
   ['PRASHANT', 'PRASANTA'],
   ['QURESHI', 'QURAISHI'],
@@ -69,6 +73,8 @@ const NAME_FORMS: [usualForm: string, ...otherForms: string[]][] = [
   ['SUBRAMANIAN', 'SUBRAMANIAM', 'SUBRAHMANYAN', 'SUBRAHMANYAM'],
   ['SUSHANT', 'SUSANTA'],
   ['SYED', 'SAYYED', 'SAYYAD'],
+  ['TIWARI', 'TEWARI'],
+  ['UPADHYAY', 'UPADHYAYA'],
   ['USMAN', 'OSMAN'],
   ['YUSUF', 'YOUSUF', 'YOUSAF'],
 ];

@@ -8,6 +8,8 @@ const TITLES = new Set([
 ]);
 /** "Son of", "daughter of", "wife of" or "care of", and the relative's name after it. */
 const RELATIVE_SUFFIX = /\s[SDWC]\s?\/\s?O\b.*$/i;
+/** It is often joined to the first name, and as often left out: RAMESHKUMAR and RAMESH. */
+const COMMON_MIDDLE_NAME = 'KUMAR';
 const MAX_JOINED_INITIAL_COUNT = 4;
 
 interface NameWord {
@@ -44,7 +46,8 @@ function listUnsharedWords(words: NameWord[], otherWords: NameWord[]): string[] 
   const wordsWithoutTitles = words.filter(({ text }) => !TITLES.has(text));
   return (wordsWithoutTitles.length > 0 ? wordsWithoutTitles : words)
     .filter((word) => !includesWord(otherWords, word))
-    .map(({ text }) => text);
+    .map(({ text }) => text)
+    .filter((text) => !includesWord(otherWords, toNameWord(text + COMMON_MIDDLE_NAME)));
 }
 
 /** One letter, consonants alone (RK), or the first letters of adjacent `otherWords` (APJ). */
