@@ -1,13 +1,16 @@
 import { countDaysInMonth, joinDay, type Day } from './calendar.ts';
 import { MONTH_NAMES } from './text/format.ts';
 
-export type InputProblem =
+type InputProblem =
   | 'required'
   | 'not-a-number'
   | 'negative-number'
   | 'number-too-large'
   | 'misplaced-comma'
   | 'whole-rupees'
+  | 'ambiguous-amount'
+  | 'not-monthly'
+  | 'not-a-lump-sum'
   | 'whole-months'
   | 'mobile-length'
   | 'mobile-not-indian'
@@ -39,8 +42,9 @@ export function normalizeTypedText(text: string): string {
 }
 
 const RUPEE_UNITS: [pattern: RegExp, exponent: number][] = [
-  [/ ?(k|thousand|हज\u093c?ार)$/, 3],
-  [/ ?(l|lakhs?|lacs?|लाख)$/, 5],
+  [/ ?(hundred|sau|सौ)$/, 2],
+  [/ ?(k|thousands?|ha[jz]aa?r|हज\u093c?ार)$/, 3],
+  [/ ?(l|laa?khs?|lacs?|लाख)$/, 5],
   [/ ?(cr|crores?|करोड\u093c?)$/, 7],
 ];
 const CURRENCY = '(₹|rupees?|rs|inr|र[ुू]प(ये|या|ए)|र[ुू])[.:]?';
@@ -48,16 +52,28 @@ const CURRENCY_PREFIX = new RegExp(`^${CURRENCY} ?`);
 const CURRENCY_SUFFIX = new RegExp(` ?(${CURRENCY})? ?(/[-=]?)?( only| मात्र)?$`);
 const GROUPED_INTEGER = /^(\d*|\d{1,3}([, ]\d{3})+|\d{1,2}([, ]\d{2})+[, ]\d{3})$/;
 
-export function readRupees(text: string): Reading<number> {
-  const amountText = normalizeTypedText(text)
-    .toLowerCase()
-    .replace(CURRENCY_PREFIX, '')
-    .replace(CURRENCY_SUFFIX, '');
-  if (amountText === '') return rejectInput('required');
-  if (amountText.startsWith('-')) return rejectInput('negative-number');
+const PER = '(/|per|an?|every|प्रति|हर) ?';
+const MONTHLY_SUFFIX = new RegExp(
+  ` ?((${PER})?(month|mahin[ae]|मह[ीि]न[ाे]|माह)|/ ?mo?|monthly|मासिक|p[./]? ?m)\\.?$`,
+);
+const OTHER_PERIOD_SUFFIX = new RegExp(
+  `(${PER}(year|yr|annum|week|day|साल|वर्ष|दिन)|yearly|annual(ly)?|weekly|daily|सालाना|ctc|p\\.? ?a)\\.?$`,
+);
 
-  const [unitPattern, exponent] = RUPEE_UNITS.find(([unit]) => unit.test(amountText)) ?? ['', 0];
-  const numberText = amountText.replace(unitPattern, '');
+const CONJUNCTION = '(?:,| and| और)? ?';
+/** Matches the last letter of a unit and what separates it from the next number. */
+const TERM_BOUNDARY = new RegExp(`([^\\d ,.])${CONJUNCTION}(?=\\d)`, 'g');
+
+/** One number and its unit, such as `50 thousand`. */
+interface RupeeTerm {
+  rupees: number;
+  /** The unit as a power of ten. */
+  exponent: number;
+}
+
+function readRupeeTerm(termText: string): Reading<RupeeTerm> {
+  const [unitPattern, exponent] = RUPEE_UNITS.find(([unit]) => unit.test(termText)) ?? ['', 0];
+  const numberText = termText.replace(unitPattern, '');
   if (!/^[\d, ]*(\.\d*)?$/.test(numberText) || !/\d/.test(numberText)) {
     return rejectInput('not-a-number');
   }
@@ -68,8 +84,62 @@ export function readRupees(text: string): Reading<number> {
 
   // Scaling by exponent keeps 1.1 lakh exact; multiplying gives 110000.00000000001.
   const rupees = Number(`${numberText.replace(/[, ]/g, '')}e${exponent}`);
+  return acceptValue({ rupees, exponent });
+}
+
+/** A term must fit inside the unit before it. In speech, `1 lakh 50` can mean ₹1,50,000. */
+function canFollowTerm(term: RupeeTerm, previous: RupeeTerm): boolean {
+  const previousUnit = 10 ** previous.exponent;
+  return (
+    previous.rupees % previousUnit === 0 &&
+    term.exponent < previous.exponent &&
+    term.rupees < previousUnit &&
+    term.rupees >= 100
+  );
+}
+
+/** Reads an amount of one or more terms, such as `1 lakh 50 thousand`. */
+function sumRupeeTerms(amountText: string): Reading<number> {
+  if (amountText === '') return rejectInput('required');
+  if (amountText.startsWith('-')) return rejectInput('negative-number');
+
+  let rupees = 0;
+  let previousTerm: RupeeTerm | undefined;
+  for (const termText of amountText.replace(TERM_BOUNDARY, '$1\n').split('\n')) {
+    const reading = readRupeeTerm(termText);
+    if (!reading.ok) return reading;
+    const term = reading.value;
+    if (previousTerm && !canFollowTerm(term, previousTerm)) return rejectInput('ambiguous-amount');
+    rupees += term.rupees;
+    previousTerm = term;
+  }
   if (rupees > Number.MAX_SAFE_INTEGER) return rejectInput('number-too-large');
   return Number.isInteger(rupees) ? acceptValue(rupees) : rejectInput('whole-rupees');
+}
+
+function stripCurrency(text: string): string {
+  return normalizeTypedText(text)
+    .toLowerCase()
+    .replace(CURRENCY_PREFIX, '')
+    .replace(CURRENCY_SUFFIX, '');
+}
+
+/**
+ * Reads an amount that may be marked as monthly, such as an income or an EMI. A yearly amount is
+ * refused, not divided by 12, because a yearly salary is usually stated before deductions.
+ */
+export function readRupees(text: string): Reading<number> {
+  const amountText = stripCurrency(text);
+  if (OTHER_PERIOD_SUFFIX.test(amountText)) return rejectInput('not-monthly');
+  // The currency can stand on either side of the period, as in `45,000/- per month only`.
+  return sumRupeeTerms(amountText.replace(MONTHLY_SUFFIX, '').replace(CURRENCY_SUFFIX, ''));
+}
+
+/** Reads an amount that is paid once, such as a loan, where `5,000 per month` is a mistake. */
+export function readLumpSum(text: string): Reading<number> {
+  const amountText = stripCurrency(text);
+  const hasPeriod = MONTHLY_SUFFIX.test(amountText) || OTHER_PERIOD_SUFFIX.test(amountText);
+  return hasPeriod ? rejectInput('not-a-lump-sum') : sumRupeeTerms(amountText);
 }
 
 /** Reads a small non-negative number. Some keypads offer a comma as the decimal separator. */
@@ -89,12 +159,20 @@ export function readPercent(text: string): Reading<number> {
   return readDecimal(normalizeTypedText(text).toLowerCase().replace(PERCENT_SUFFIX, ''));
 }
 
-const MONTHS_SUFFIX = / ?(m|mos?|months?|emis?|महीने|महीना|माह)$/;
-const YEARS_SUFFIX = / ?(y|yrs?|years?|साल|वर्ष)$/;
+const MONTH_UNIT = '(m|mos?|months?|emis?|महीने|महीना|माह)';
+const YEAR_UNIT = '(y|yrs?|years?|साल|वर्ष)';
+const MONTHS_SUFFIX = new RegExp(` ?${MONTH_UNIT}$`);
+const YEARS_SUFFIX = new RegExp(` ?${YEAR_UNIT}$`);
+const YEARS_AND_MONTHS = new RegExp(
+  `^(?<years>\\d{1,2}) ?${YEAR_UNIT}${CONJUNCTION}(?<months>\\d|1[01]) ?${MONTH_UNIT}$`,
+);
 
-/** Reads a duration such as `18`, `18 months` or `1.5 years`, and returns it in months. */
+/** Reads a duration such as `18`, `18 months`, `1.5 years` or `1 year 6 months`, in months. */
 export function readMonthCount(text: string): Reading<number> {
   const durationText = normalizeTypedText(text).toLowerCase();
+  const parts = YEARS_AND_MONTHS.exec(durationText)?.groups;
+  if (parts) return acceptValue(Number(parts.years) * 12 + Number(parts.months));
+
   const isInYears = YEARS_SUFFIX.test(durationText);
   const reading = readDecimal(durationText.replace(isInYears ? YEARS_SUFFIX : MONTHS_SUFFIX, ''));
   if (!reading.ok) return reading;

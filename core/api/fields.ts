@@ -5,6 +5,7 @@ import { LANGUAGES } from '../text/define-text.ts';
 import {
   normalizeTypedText,
   readDate,
+  readLumpSum,
   readMobile,
   readMonthCount,
   readPan,
@@ -29,6 +30,7 @@ function createTransform<Value>(read: (text: string) => Reading<Value>) {
 }
 
 export const rupeesField = typedNumber.transform(createTransform(readRupees));
+export const lumpSumField = typedNumber.transform(createTransform(readLumpSum));
 export const percentField = typedNumber.transform(createTransform(readPercent));
 export const monthCountField = typedNumber.transform(createTransform(readMonthCount));
 export const mobileField = typedText.transform(createTransform(readMobile));

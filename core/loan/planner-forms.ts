@@ -1,12 +1,12 @@
 // Input rules of the planner's tools.
 import { z } from 'zod';
-import { monthCountField, percentField, rupeesField } from '../api/fields.ts';
+import { lumpSumField, monthCountField, percentField, rupeesField } from '../api/fields.ts';
 import { repaysPrincipal } from './external-quote.ts';
 import { chargesField, feePctField, limitField, ratePaField, tenureMonthsField } from './fields.ts';
 import { PLANNER_LIMITS } from './limits.ts';
 import { PREPAYMENT_FREQUENCIES, PREPAYMENT_REDUCTIONS } from './prepayment.ts';
 
-const amountField = limitField(rupeesField, PLANNER_LIMITS.amount, 'planner-amount-range');
+const amountField = limitField(lumpSumField, PLANNER_LIMITS.amount, 'planner-amount-range');
 const paymentField = limitField(rupeesField, PLANNER_LIMITS.payment, 'planner-payment-range');
 const monthsField = limitField(monthCountField, PLANNER_LIMITS.months, 'planner-months-range');
 const rateField = limitField(percentField, PLANNER_LIMITS.ratePa, 'planner-rate-range');

@@ -48,11 +48,31 @@ async function assertRoundTrip(readText, valueArbitrary, formatters) {
   await fc.assert(property, PROPERTY_OPTIONS);
 }
 
+/** Writes 1,23,456 as `1 lakh 23 thousand 456`. */
+function formatInUnits(amount) {
+  const terms = [
+    [Math.floor(amount / 10_000_000), 'crore'],
+    [Math.floor(amount / 100_000) % 100, 'lakh'],
+    [Math.floor(amount / 1_000) % 100, 'thousand'],
+    [amount % 1_000, ''],
+  ];
+  return terms
+    .filter(([count]) => count !== 0)
+    .flat()
+    .join(' ');
+}
+
+test('readRupees sums an amount written in several units', async () => {
+  const amountArbitrary = fc.integer({ min: 1, max: 10_000_000 }).map((count) => count * 100);
+  await assertRoundTrip(readRupees, amountArbitrary, [formatInUnits]);
+});
+
 test('readRupees reads every notation of an amount', async () => {
   await assertRoundTrip(readRupees, fc.nat(1_000_000_000), [
     String,
     formatRupees,
     (amount) => `Rs. ${amount.toLocaleString('en-US')}.00/-`,
+    (amount) => `${amount}/month`,
     (amount) => `${amount / 1_000}k`,
     (amount) => `${amount / 100_000} lakh`,
   ]);

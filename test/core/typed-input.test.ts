@@ -1,5 +1,6 @@
 import {
   readDate,
+  readLumpSum,
   readMobile,
   readMonthCount,
   readPan,
@@ -30,10 +31,15 @@ describeReader(readRupees, {
     [100_000, ['100000', '1,00,000', '100,000', '₹ 1,00,000', '1 00 000', '1 Lac', '१ लाख रुपये']],
     [25_000, ['Rs. 25,000/-', '25000.00', '२५०००', '২৫০০০', '２５０００', 'INR 25000', '₨25000']],
     [25_000, ['Rupees 25,000 only', 'Rs: 25000', '25 हज़ार', '25000 रूपए', '25000.', '025000']],
-    [150_000, ['1.5 lakh']],
+    [150_000, ['1.5 lakh', '1 lakh 50 thousand', '1 लाख 50 हज़ार', '1L50k', '1 laakh 50 hazaar']],
+    [150_000, ['1 lakh and 50 thousand', '1 lakh, 50 thousand', 'Rs 1 lakh 50,000/-']],
+    [2_500, ['2 thousand 500', '2 हजार 5 सौ', '25 hundred']],
+    [45_000, ['45000/month', '45,000 per month', '45k pm', '45000 P.M.', '45k/mo', '45k monthly']],
+    [45_000, ['Rs. 45,000/- per month only', '45000/-pm', '45 thousand rupees a month']],
+    [45_000, ['45 हज़ार रुपये महीना', '45000 प्रति माह', '45000 हर महीने']],
     [110_000, ['1.1 lakhs']],
     [200_000, ['2L']],
-    [50_000, ['50k', '.5L']],
+    [50_000, ['50k', '.5L', '50000/-']],
     [12_500_000, ['1.25 cr']],
     [0, ['0']],
   ],
@@ -41,10 +47,19 @@ describeReader(readRupees, {
     ['required', ['', ' ', '₹']],
     ['negative-number', ['-5000', '−₹5,000', '₹-5000']],
     ['not-a-number', ['1e5', '0x10', 'Infinity', 'lakh', '1.00.000', '$500', '20-25k']],
+    ['not-a-number', ['45m', '12 months', '20k-25k', '1 lakh or 2', '5 hundred thousand']],
+    ['ambiguous-amount', ['1 lakh 50', '2k5', '20k 25k', '50 thousand 1 lakh', '1 lakh 0.5 lakh']],
+    ['ambiguous-amount', ['1.5 lakh 20 thousand', '1 lakh 150 thousand']],
+    ['not-monthly', ['6 lakh per year', '6 LPA', '600000 p.a.', '6 लाख सालाना', '800/day']],
     ['whole-rupees', ['25000.50', '1.2345k', '25.000']],
     ['misplaced-comma', ['25,00', '1,5 lakh', ',500', '1,,000']],
     ['number-too-large', ['9'.repeat(20)]],
   ],
+});
+
+describeReader(readLumpSum, {
+  values: [[150_000, ['₹1,50,000/-', '1 lakh 50 thousand']]],
+  problems: [['not-a-lump-sum', ['5000/month', '5k pm', '5000 महीना', '1 lakh a year']]],
 });
 
 describeReader(readPercent, {
@@ -62,12 +77,15 @@ describeReader(readPercent, {
 });
 
 describeReader(readMonthCount, {
-  values: [[18, ['18', '18.0', '18 Months', '18m', '१८ महीने', '1.5 years', '1,5 yr', '1.5 साल']]],
+  values: [
+    [18, ['18', '18.0', '18 Months', '18m', '१८ महीने', '1.5 years', '1,5 yr', '1.5 साल']],
+    [18, ['1 year 6 months', '1y6m', '1 साल और 6 महीने']],
+  ],
   problems: [
     ['required', ['']],
     ['negative-number', ['-6']],
     ['whole-months', ['12.5', '1.1 years']],
-    ['not-a-number', ['twelve', '90 days']],
+    ['not-a-number', ['twelve', '90 days', '1 year 6', '1 year 12 months']],
   ],
 });
 

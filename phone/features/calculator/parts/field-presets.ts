@@ -1,6 +1,6 @@
 import { LOAN_LIMITS } from '@app/core/loan/limits.ts';
 import { groupDigits } from '@app/core/money.ts';
-import { readMonthCount, readPercent, readRupees } from '@app/core/typed-input.ts';
+import { readLumpSum, readMonthCount, readPercent } from '@app/core/typed-input.ts';
 
 /** Props of a `SliderField` for each loan input. */
 export const LOAN_SLIDERS = {
@@ -8,7 +8,7 @@ export const LOAN_SLIDERS = {
     ...LOAN_LIMITS.amount,
     step: 5_000,
     prefix: '₹',
-    readValue: readRupees,
+    readValue: readLumpSum,
     formatValue: groupDigits,
   },
   tenureMonths: {

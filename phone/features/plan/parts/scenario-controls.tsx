@@ -9,7 +9,7 @@ import type { Scenario } from '@app/core/credit/model/simulator.ts';
 import type { ReportAccount } from '@app/core/credit/report.ts';
 import { LOAN_LIMITS } from '@app/core/loan/limits.ts';
 import { groupDigits } from '@app/core/money.ts';
-import { readMonthCount, readRupees } from '@app/core/typed-input.ts';
+import { readLumpSum, readMonthCount } from '@app/core/typed-input.ts';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,12 @@ import {
 } from '../../../ui/index.ts';
 import { useAccountName } from '../../report/parts/use-account-name.ts';
 
-const RUPEE_SLIDER_PROPS = { prefix: '₹', min: 0, readValue: readRupees, formatValue: groupDigits };
+const RUPEE_SLIDER_PROPS = {
+  prefix: '₹',
+  min: 0,
+  readValue: readLumpSum,
+  formatValue: groupDigits,
+};
 const PAYMENT_STEP = 500;
 
 interface ControlProps {
