@@ -19,7 +19,7 @@ import { IndicativeNote } from './parts/indicative-note.tsx';
 import { LiveResult } from './parts/live-result.tsx';
 import { LoanSlider } from './parts/loan-fields.tsx';
 import { ToolLayout } from './parts/tool-layout.tsx';
-import { openCalculator, useScenarioParams } from './parts/route-params.ts';
+import { useCalculatorOpener, useScenarioParams } from './parts/route-params.ts';
 
 const DEFAULT_EMI = '5,000';
 
@@ -36,6 +36,7 @@ function AmountNote({ amount }: { amount: number }): ReactNode {
 function AffordabilityResult({ values }: { values: EmiBudget }): ReactNode {
   const { t } = useTranslation('calculator');
   const { feePct, hasGst } = useScenarioParams();
+  const openCalculator = useCalculatorOpener();
   const { ratePa, tenureMonths } = values;
   const amount = computeAffordableAmount(values);
   const { totalInterest } = quoteLoan({ amount, ratePa, tenureMonths, upfrontCharges: 0 });

@@ -16,7 +16,7 @@ import {
   Text,
   useTheme,
 } from '../../../ui/index.ts';
-import { openCalculator } from './route-params.ts';
+import { useCalculatorOpener } from './route-params.ts';
 import type { SavedScenario } from '../use-saved-scenarios.ts';
 
 interface ComparisonTableProps {
@@ -38,6 +38,7 @@ const MEASURES = [
 export function ComparisonTable({ savedScenarios, onRemove }: ComparisonTableProps): ReactNode {
   const { t } = useTranslation('calculator');
   const { tints } = useTheme();
+  const openCalculator = useCalculatorOpener();
   const columns = savedScenarios.map((saved) => ({
     ...saved,
     ...saved.scenario,

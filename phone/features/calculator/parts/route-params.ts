@@ -1,8 +1,9 @@
 import { createLineField } from '@app/core/api/fields.ts';
 import { EXAMPLE_SCENARIO, type ScenarioInput } from '@app/core/loan/scenario.ts';
 import { groupDigits } from '@app/core/money.ts';
-import { readRupees } from '@app/core/typed-input.ts';
+import { readLumpSum } from '@app/core/typed-input.ts';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useId } from 'react';
 import { z } from 'zod';
 
 type PlannerPath =
@@ -16,7 +17,7 @@ type PlannerPath =
 const MAX_LENDER_NAME_LENGTH = 100;
 
 function groupRupeeText(text: string): string {
-  const reading = readRupees(text);
+  const reading = readLumpSum(text);
   return reading.ok ? groupDigits(reading.value) : text;
 }
 
@@ -44,7 +45,13 @@ export function openPlannerTool(pathname: PlannerPath, scenario: ScenarioInput):
   router.navigate({ pathname, params: toRouteParams(scenario) });
 }
 
-export function openCalculator(scenario: ScenarioInput, lenderName?: string): void {
-  // eslint-disable-next-line no-restricted-properties -- an open calculator keeps its own input
-  router.push({ pathname: '/emi-calculator', params: { ...toRouteParams(scenario), lenderName } });
+/** Returns a function that opens a new calculator, so that an open one keeps its own input. */
+export function useCalculatorOpener(): (scenario: ScenarioInput, lenderName?: string) => void {
+  const openerId = useId();
+  return (scenario, lenderName) =>
+    router.navigate(
+      { pathname: '/emi-calculator', params: { ...toRouteParams(scenario), lenderName, openerId } },
+      // A second tap repeats these params. `openerId` tells them from an earlier calculator's.
+      { dangerouslySingular: (_name, params) => JSON.stringify(params) },
+    );
 }

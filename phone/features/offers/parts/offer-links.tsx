@@ -4,15 +4,18 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow, ListCard } from '../../../ui/index.ts';
-import { openCalculator } from '../../calculator/parts/route-params.ts';
-
-function openOfferInCalculator({ lender, terms, price }: Offer): void {
-  const scenario = createScenario(terms, price.processingFee, terms.amount - price.netDisbursed);
-  openCalculator(scenario, lender.name);
-}
+import { useCalculatorOpener } from '../../calculator/parts/route-params.ts';
 
 export function OfferLinks({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation(['offers', 'kfs']);
+  const openCalculator = useCalculatorOpener();
+
+  function openOfferInCalculator(): void {
+    const { lender, terms, price } = offer;
+    const scenario = createScenario(terms, price.processingFee, terms.amount - price.netDisbursed);
+    openCalculator(scenario, lender.name);
+  }
+
   return (
     <ListCard>
       <ActionRow
@@ -23,7 +26,7 @@ export function OfferLinks({ offer }: { offer: Offer }): ReactNode {
         label={t('agreement.title')}
         onPress={() => router.navigate(`/offers/${offer.id}/agreement`)}
       />
-      <ActionRow label={t('detail.calculator')} onPress={() => openOfferInCalculator(offer)} />
+      <ActionRow label={t('detail.calculator')} onPress={openOfferInCalculator} />
     </ListCard>
   );
 }
