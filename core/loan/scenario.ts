@@ -76,8 +76,10 @@ export function createScenario(
   return { amount, tenureMonths, ratePa, hasGst: true, ...charges };
 }
 
+const SCENARIO_KEYS = scenarioSchema.keyof().options;
+
 export function isSameScenario(first: Scenario, second: Scenario): boolean {
-  return scenarioSchema.keyof().options.every((key) => first[key] === second[key]);
+  return SCENARIO_KEYS.every((key) => first[key] === second[key]);
 }
 
 /** Returns the indexes of the lowest `measure`, or none when all quotes are equal in it. */

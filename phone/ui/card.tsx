@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Row, Stack } from './layout.tsx';
 import { RADII, SPACING, useTheme, type Spacing, type Tone } from './theme.ts';
@@ -24,23 +24,20 @@ export function Card({
   testID,
 }: CardProps): ReactNode {
   const { colors, tints } = useTheme();
-  const surfaceStyle = {
-    padding: SPACING.lg,
-    borderRadius: RADII.card,
-    borderWidth: 1,
+  const colorStyle = {
     borderColor: tone ? tints[tone] : colors.line,
     backgroundColor: tone ? tints[tone] : colors.card,
   };
 
   if (!onPress) {
     return (
-      <Stack gap={gap} style={[surfaceStyle, style]} testID={testID}>
+      <Stack gap={gap} style={[styles.card, colorStyle, style]} testID={testID}>
         {children}
       </Stack>
     );
   }
   return (
-    <Touchable onPress={onPress} style={[surfaceStyle, style]} testID={testID}>
+    <Touchable onPress={onPress} style={[styles.card, colorStyle, style]} testID={testID}>
       <Row gap="sm">
         <Stack gap={gap} flex={1}>
           {children}
@@ -50,3 +47,7 @@ export function Card({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.lg, borderRadius: RADII.card, borderWidth: 1 },
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getToneColor, RADII, useTheme, type ColorName, type Tone } from './theme.ts';
 
@@ -12,14 +12,18 @@ interface IconProps {
 }
 
 /** Decorative: the text or the control's label beside it carries the meaning. */
-export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 22,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
 interface IconCircleProps {
   icon: IconComponent;

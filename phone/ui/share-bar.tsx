@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from './layout.tsx';
-import type { TermName } from './term.tsx';
 import { RADII, useTheme, type Tone } from './theme.ts';
 import { ValueRow } from './value-row.tsx';
 
@@ -11,8 +10,12 @@ export interface Share {
   /** `amount` as the legend shows it. */
   value: string;
   tone: Tone;
-  term?: TermName;
 }
+
+const Swatch = memo(function Swatch({ tone }: { tone: Tone }): ReactNode {
+  const { fills } = useTheme();
+  return <View style={[styles.swatch, { backgroundColor: fills[tone] }]} />;
+});
 
 /** A stacked bar of the parts of a whole, with a legend that carries the same facts as text. */
 export function ShareBar({ shares }: { shares: Share[] }): ReactNode {
@@ -27,11 +30,11 @@ export function ShareBar({ shares }: { shares: Share[] }): ReactNode {
           ))}
       </View>
       <Stack gap="xs">
-        {shares.map(({ label, value, tone, term }) => (
+        {shares.map(({ label, value, tone }) => (
           <Row key={label} gap="sm">
-            <View style={[styles.swatch, { backgroundColor: fills[tone] }]} />
+            <Swatch tone={tone} />
             <Stack flex={1}>
-              <ValueRow label={label} value={value} term={term} />
+              <ValueRow label={label} value={value} />
             </Stack>
           </Row>
         ))}

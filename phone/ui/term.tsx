@@ -1,6 +1,6 @@
 import type { glossaryText } from '@app/core/text/glossary.ts';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from './icon.tsx';
@@ -51,14 +51,18 @@ interface TermLabelProps extends LabelStyleProps {
 }
 
 /** A label of the same height with or without a `term`, so that neighbours align. */
-export function TermLabel({ term, label, ...textProps }: TermLabelProps): ReactNode {
+export const TermLabel = memo(function TermLabel({
+  term,
+  label,
+  ...textProps
+}: TermLabelProps): ReactNode {
   if (term) return <Term name={term} label={label} {...textProps} />;
   return (
     <Text style={{ lineHeight: LINE_HEIGHT }} {...textProps}>
       {label}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   term: {

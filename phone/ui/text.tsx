@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { FONTS, TYPE_SCALE, useTheme, type ColorName, type TextVariant } from './theme.ts';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isBold?: boolean;
-  align?: 'left' | 'center' | 'right';
+  align?: keyof typeof alignStyles;
 }
 
 /** Large figures scale less, so that an amount never breaks across lines. */
@@ -17,7 +17,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   isBold = false,
@@ -30,15 +30,17 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
-        TYPE_SCALE[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
-        isBold && { fontFamily: FONTS.semibold },
+        styles.text,
+        variantStyles[variant],
+        isBold && styles.bold,
+        align && alignStyles[align],
+        { color: colors[color] },
         style,
       ]}
       {...props}
     />
   );
-}
+});
 
 /** Small, muted, supporting text. */
 export function Caption(props: TextProps): ReactNode {
@@ -49,3 +51,16 @@ export function Caption(props: TextProps): ReactNode {
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }): ReactNode {
   return <Text role="heading" aria-level={level} variant="heading" isBold {...props} />;
 }
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  bold: { fontFamily: FONTS.semibold },
+});
+
+const variantStyles = StyleSheet.create(TYPE_SCALE);
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { Row, Stack } from './layout.tsx';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from './layout.tsx';
 import { TermLabel, type TermName } from './term.tsx';
 import { Caption, Text } from './text.tsx';
 import { SPACING, type ColorName } from './theme.ts';
@@ -16,7 +17,7 @@ interface ValueRowProps {
 }
 
 /** The value moves under its label when the two do not fit on one line. */
-export function ValueRow({
+export const ValueRow = memo(function ValueRow({
   label,
   value,
   note,
@@ -25,14 +26,19 @@ export function ValueRow({
   valueColor,
 }: ValueRowProps): ReactNode {
   return (
-    <Row accessible={!term} canWrap gap="none" style={{ columnGap: SPACING.md }}>
+    <Row accessible={!term} canWrap gap="none" style={styles.row}>
       <TermLabel term={term} label={label} color={isTotal ? 'text' : 'muted'} isBold={isTotal} />
-      <Stack gap="none" style={{ flexGrow: 1, maxWidth: '100%' }}>
+      <View style={styles.value}>
         <Text isBold color={valueColor} align="right">
           {value}
         </Text>
         {note !== undefined && <Caption align="right">{note}</Caption>}
-      </Stack>
+      </View>
     </Row>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  row: { columnGap: SPACING.md },
+  value: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -103,6 +103,20 @@ describe('the simulator', () => {
     await waitForText(page, 'Correct the marked number to see an estimate.');
   });
 
+  test('Reset clears every input and its problem', async () => {
+    const page = await openAsPersona('defaulted', '/simulator');
+    const checkbox = page.getByRole('checkbox', { name: 'ending 6612' });
+    await checkbox.click();
+    await page.getByRole('textbox', { name: 'Months to wait' }).fill('99');
+    await waitForText(page, 'Enter up to 24 months.');
+
+    await page.getByRole('button', { name: 'Reset' }).click();
+
+    await waitForText(page, 'No change');
+    expect(await checkbox.isChecked()).toBe(false);
+    expect(await page.getByRole('alert').count()).toBe(0);
+  });
+
   test('works from a cold start with the server down', async () => {
     const page = await openAsPersona('stretched', '/plan');
     await waitForText(page, CARD_STEP);

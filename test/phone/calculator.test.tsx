@@ -30,3 +30,32 @@ test('the schedule passes a calendar file to the share sheet', async () => {
     expect.objectContaining({ fileName: 'emi-due-dates.ics', contentType: 'text/calendar' }),
   );
 });
+
+describe('a keystroke', () => {
+  /** A native element gets a new `props` object only when React renders it. */
+  async function listRenderedElements(path, amountText) {
+    await renderApp({ path });
+    const input = await screen.findByLabelText('Loan amount');
+    const previousProps = new Set(screen.container.queryAll(() => true).map(({ props }) => props));
+    await fireEvent.changeText(input, amountText);
+    return screen.container.queryAll(({ props }) => !previousProps.has(props));
+  }
+
+  test('renders only the texts that it changes', async () => {
+    const elements = await listRenderedElements('/emi-calculator', '200000');
+
+    const texts = elements
+      .filter(({ type }) => type === 'Text')
+      .flatMap(({ children }) => children);
+    expect(texts).toEqual(['₹17,770', '₹1,95,280', '₹13,237', '₹4,720', '₹2,13,237']);
+  });
+
+  test.each([
+    ['/emi-calculator', 36],
+    ['/simulator', 20],
+  ])('at %s renders at most %i native elements', async (path, maxCount) => {
+    const elements = await listRenderedElements(path, '200000');
+
+    expect(elements.length).toBeLessThanOrEqual(maxCount);
+  });
+});

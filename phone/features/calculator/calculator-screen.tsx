@@ -38,7 +38,6 @@ export function CalculatorScreen({ kind }: Pick<FrameProps, 'kind'>): ReactNode 
   const form = useLiveForm({
     schema: scenarioSchema,
     defaultValues,
-    dependentField: 'otherCharges',
   });
   // The schedule needs a valid loan. handleSubmit focuses the first invalid field otherwise.
   const openSchedule = form.handleSubmit((scenario) =>

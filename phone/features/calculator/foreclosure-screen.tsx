@@ -46,7 +46,6 @@ export function ForeclosureScreen(): ReactNode {
   const form = useLiveForm({
     schema: foreclosureFormSchema,
     defaultValues: { amount, tenureMonths, ratePa, ...DEFAULT_FORECLOSURE },
-    dependentField: 'afterInstalment',
   });
   return (
     <ToolLayout

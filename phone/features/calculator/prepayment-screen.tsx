@@ -80,7 +80,6 @@ export function PrepaymentScreen(): ReactNode {
   const form = useLiveForm({
     schema: prepaymentFormSchema,
     defaultValues: { amount, tenureMonths, ratePa, ...DEFAULT_PREPAYMENT },
-    dependentField: 'afterInstalment',
   });
   const { control } = form;
   const frequencyOptions = PREPAYMENT_FREQUENCIES.map((value) => ({

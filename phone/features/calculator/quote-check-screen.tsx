@@ -30,12 +30,10 @@ export function QuoteCheckScreen(): ReactNode {
   const flatRateForm = useLiveForm({
     schema: flatRateFormSchema,
     defaultValues: { amount, tenureMonths, flatRatePa: ratePa, upfrontCharges: '0' },
-    dependentField: 'upfrontCharges',
   });
   const instalmentsForm = useLiveForm({
     schema: instalmentsFormSchema,
     defaultValues: DEFAULT_INSTALMENTS,
-    dependentField: 'emi',
   });
 
   const kindOptions = QUOTE_KINDS.map((value) => ({

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { Icon } from '../icon.tsx';
 import { Row, Stack } from '../layout.tsx';
 import { Caption, Text } from '../text.tsx';
@@ -42,20 +42,25 @@ export function Field({
 }
 
 /** The outlined box of a text input or select. */
-export function useControlStyle(state: { hasError: boolean; isFocused: boolean }): ViewStyle {
+export function useControlStyle(state: {
+  hasError: boolean;
+  isFocused: boolean;
+}): ViewProps['style'] {
   const { colors } = useTheme();
   const validColor = state.isFocused ? colors.action : colors.outline;
   const borderColor = state.hasError ? colors.bad : validColor;
-  return {
+  const boxShadow = state.isFocused ? `0 0 0 1px ${borderColor}` : undefined;
+  return [styles.control, { borderColor, backgroundColor: colors.card, boxShadow }];
+}
+
+const styles = StyleSheet.create({
+  control: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
     borderWidth: 1,
-    borderColor,
     borderRadius: RADII.control,
-    backgroundColor: colors.card,
-    boxShadow: state.isFocused ? `0 0 0 1px ${borderColor}` : undefined,
-  };
-}
+  },
+});

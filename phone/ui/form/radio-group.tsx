@@ -5,7 +5,7 @@ import { Field, type FieldProps } from './field.tsx';
 
 export type OptionValue = string | number | boolean;
 
-export interface Option<Value extends OptionValue> {
+interface Option<Value extends OptionValue> {
   value: Value;
   label: string;
   description?: string;

@@ -10,12 +10,16 @@ import {
   Select,
   SliderField,
   SubmitButton,
+  Text,
   TextField,
+  useLiveForm,
+  useParsedValues,
   useSchemaForm,
 } from '@app/phone/ui/index.ts';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { z } from 'zod';
 
 async function renderPart(part) {
   await render(
@@ -69,15 +73,43 @@ describe('useSchemaForm', () => {
   });
 });
 
+describe('useLiveForm', () => {
+  const isValidRate = jest.fn((text) => readPercent(text).ok);
+  const schema = z.object({ rate: z.string().refine(isValidRate, 'not-a-number') });
+
+  function RateForm() {
+    const form = useLiveForm({ schema, defaultValues: { rate: '12' } });
+    return (
+      <>
+        <FormTextField control={form.control} name="rate" label="Rate" />
+        <Text>Result {useParsedValues(form)?.rate}</Text>
+      </>
+    );
+  }
+
+  test.each([
+    ['13', 'Result 13'],
+    ['x', 'Enter a number, using digits.'],
+  ])('parses %j once to show %j', async (text, expectedText) => {
+    await renderPart(<RateForm />);
+    isValidRate.mockClear();
+
+    await fireEvent.changeText(screen.getByLabelText('Rate'), text);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(isValidRate).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('SliderField', () => {
-  async function moveSlider(typedText, stepIndex) {
+  async function moveSlider(typedText, stepIndex, step = 0.1) {
     const onChange = jest.fn();
     await renderPart(
       <SliderField
         label="Rate"
         min={0}
         max={36}
-        step={0.1}
+        step={step}
         readValue={readPercent}
         value={typedText}
         onChange={onChange}
@@ -89,6 +121,10 @@ describe('SliderField', () => {
 
   test('writes a dragged value without floating-point error', async () => {
     expect(await moveSlider('12', 3)).toHaveBeenCalledWith('0.3');
+  });
+
+  test('moves back one step from a maximum that is not a multiple of the step', async () => {
+    expect(await moveSlider('36', 7, 5)).toHaveBeenCalledWith('35');
   });
 
   test.each([

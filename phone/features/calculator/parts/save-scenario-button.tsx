@@ -7,25 +7,11 @@ import {
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Caption,
-  ListCard,
-  ListRow,
-  Sheet,
-  useOpenState,
-  useParsedValues,
-} from '../../../ui/index.ts';
+import { useStore } from 'zustand';
+import { Button, Caption, ListCard, ListRow, Sheet, useOpenState } from '../../../ui/index.ts';
 import { useScenarioParams } from './route-params.ts';
 import { useSavedScenarios } from '../use-saved-scenarios.ts';
 import type { ScenarioForm } from './scenario-fields.tsx';
-
-/** Returns the route's lender name only while `scenario` still has the terms of that offer. */
-function useOfferLenderName(scenario: Scenario | undefined): string | undefined {
-  const params = useScenarioParams();
-  const offer = scenarioSchema.safeParse(params).data;
-  return scenario && offer && isSameScenario(scenario, offer) ? params.lenderName : undefined;
-}
 
 function ReplacementList({ onSelect }: { onSelect: (id: number) => void }): ReactNode {
   const { t } = useTranslation('calculator');
@@ -49,19 +35,36 @@ function ReplacementList({ onSelect }: { onSelect: (id: number) => void }): Reac
 
 export function SaveScenarioButton({ form }: { form: ScenarioForm }): ReactNode {
   const { t } = useTranslation('calculator');
-  const scenario = useParsedValues(form);
-  const lenderName = useOfferLenderName(scenario);
+  const params = useScenarioParams();
+  const openedScenario = scenarioSchema.safeParse(params).data;
   const { savedScenarios, unusedId, saveScenario } = useSavedScenarios();
   const replaceSheet = useOpenState();
-  const isSaved =
-    scenario !== undefined &&
-    savedScenarios.some(
-      (saved) => saved.lenderName === lenderName && isSameScenario(saved.scenario, scenario),
+
+  /** The lender's name applies only while `scenario` still has the terms of that offer. */
+  function getLenderName(scenario: Scenario): string | undefined {
+    return openedScenario && isSameScenario(scenario, openedScenario)
+      ? params.lenderName
+      : undefined;
+  }
+
+  function isScenarioSaved(scenario: Scenario): boolean {
+    return savedScenarios.some(
+      (saved) =>
+        isSameScenario(saved.scenario, scenario) && saved.lenderName === getLenderName(scenario),
     );
+  }
+
+  // Selecting booleans keeps a keystroke from rendering the button.
+  const isValid = useStore(form.resultStore, ({ success }) => success);
+  const isSaved = useStore(
+    form.resultStore,
+    ({ data }) => data !== undefined && isScenarioSaved(data),
+  );
 
   function saveWithId(id: number): void {
     replaceSheet.close();
-    if (scenario) saveScenario(id, scenario, lenderName);
+    const scenario = form.resultStore.getState().data;
+    if (scenario) saveScenario(id, scenario, getLenderName(scenario));
   }
 
   return (
@@ -69,7 +72,7 @@ export function SaveScenarioButton({ form }: { form: ScenarioForm }): ReactNode 
       <Button
         label={isSaved ? t('scenarios.saved') : t('scenarios.save')}
         icon={isSaved ? Check : undefined}
-        isDisabled={isSaved || scenario === undefined}
+        isDisabled={isSaved || !isValid}
         onPress={() => (unusedId === undefined ? replaceSheet.open() : saveWithId(unusedId))}
       />
       <Sheet

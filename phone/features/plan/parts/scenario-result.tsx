@@ -29,7 +29,7 @@ export function ScenarioResult({ score, points }: ScenarioResultProps): ReactNod
   if (!points) return <Text>{t('invalid')}</Text>;
   const isChanged = points.min !== points.max;
   return (
-    <Stack accessible role="status" aria-live="polite" gap="none">
+    <Stack accessible role="status" aria-live="polite" gap="none" testID="live-result">
       <Caption>{isChanged ? t('estimate', { score }) : t('now')}</Caption>
       <Row gap="sm" canWrap style={{ rowGap: 0 }}>
         <Text variant="title">
