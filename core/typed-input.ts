@@ -249,3 +249,8 @@ export function readDate(text: string): Reading<Day> {
   }
   return acceptValue(joinDay({ year, month, dayOfMonth }));
 }
+
+/** Formats `day` as the initial text of a date field, which `readDate` reads back. */
+export function formatDateInput(day: Day): string {
+  return day.split('-').reverse().join('/');
+}

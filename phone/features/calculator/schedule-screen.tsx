@@ -1,21 +1,13 @@
 import { addMonths, toDay } from '@app/core/calendar.ts';
 import type { LoanTerms } from '@app/core/loan/annuity.ts';
 import { scenarioSchema } from '@app/core/loan/scenario.ts';
-import { readDate } from '@app/core/typed-input.ts';
+import { formatDateInput, readDate } from '@app/core/typed-input.ts';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProblemText } from '../../api/use-error-text.ts';
-import {
-  Button,
-  Card,
-  DateField,
-  EmptyState,
-  formatDateInput,
-  Heading,
-  Screen,
-} from '../../ui/index.ts';
+import { Button, Card, DateField, EmptyState, Heading, Screen } from '../../ui/index.ts';
 import { IndicativeNote } from './parts/indicative-note.tsx';
 import { ScheduleTable } from './parts/schedule-table.tsx';
 import { ShareScheduleButtons } from './parts/share-schedule-buttons.tsx';

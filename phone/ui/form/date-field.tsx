@@ -1,13 +1,7 @@
-import type { Day } from '@app/core/calendar.ts';
 import { readDate } from '@app/core/typed-input.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from './text-field.tsx';
-
-/** Formats `day` as the initial value of a `DateField`. */
-export function formatDateInput(day: Day): string {
-  return day.split('-').reverse().join('/');
-}
 
 /** The number pad has no slash, so one is inserted before the first digit of month and year. */
 function insertDateSeparator(text: string): string {

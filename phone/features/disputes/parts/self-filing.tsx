@@ -1,6 +1,7 @@
 import { disputesApi, filingSchema, type Dispute } from '@app/core/api/disputes.ts';
 import type { Day } from '@app/core/calendar.ts';
 import { CIBIL_URL } from '@app/core/complaints.ts';
+import { formatDateInput } from '@app/core/typed-input.ts';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import {
   Card,
   ErrorBanner,
   ExternalLinkRow,
-  formatDateInput,
   FormDateField,
   FormTextField,
   Heading,

@@ -6,16 +6,11 @@ import {
   findFormEligibilityGaps,
   type ProfileFormValues,
 } from '@app/core/profile-form.ts';
+import { formatDateInput } from '@app/core/typed-input.ts';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  DiscardGuard,
-  formatDateInput,
-  Section,
-  SubmitButton,
-  useSchemaForm,
-} from '../../../ui/index.ts';
+import { DiscardGuard, Section, SubmitButton, useSchemaForm } from '../../../ui/index.ts';
 import { useSaveProfileMutation, type ProfileResponse } from '../queries.ts';
 import { EligibilityGapList } from './eligibility-gaps.tsx';
 import { IdentityFields } from './identity-fields.tsx';
