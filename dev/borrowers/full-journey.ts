@@ -13,6 +13,7 @@ import type { JourneyEnvironment, JourneyState } from './full-journey/state.ts';
 import { createSamplePdf } from './sample-files.ts';
 import { setConsent } from './steps/privacy.ts';
 import {
+  changeMobile,
   generateMobile,
   registerBorrower,
   signIn,
@@ -41,12 +42,7 @@ async function setUpAccount(
   const borrower = await registerBorrower(environment, profile);
   await verifyEmail(environment, borrower, `${randomUUID().slice(0, 8)}@borrower.example`);
   const mobile = generateMobile();
-  const { requestId } = await borrower.call(signInApi.requestMobileChangeCode, {
-    body: { mobile, pan: borrower.profile.pan },
-  });
-  const account = await borrower.call(signInApi.changeMobile, {
-    body: { requestId, code: environment.inbox.getLatestCode(mobile) },
-  });
+  const account = await changeMobile(environment, borrower, mobile);
   return { ...borrower, mobile, account };
 }
 

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { profileApi, type ProfileInput } from '@app/core/api/profile.ts';
-import { signInApi, type SignedIn } from '@app/core/api/sign-in.ts';
+import { signInApi, type Account, type SignedIn } from '@app/core/api/sign-in.ts';
 import type { StandInOptions } from '../../stand-ins/options.ts';
 import { createApiClient, type ApiClient } from '../api-client.ts';
 
@@ -78,5 +78,18 @@ export async function verifyEmail(
   const { requestId } = await borrower.call(signInApi.requestEmailCode, { body: { email } });
   await borrower.call(signInApi.verifyEmail, {
     body: { requestId, code: inbox.getLatestCode(email) },
+  });
+}
+
+export async function changeMobile(
+  { inbox }: StepEnvironment,
+  borrower: Borrower,
+  mobile: string,
+): Promise<Account> {
+  const { requestId } = await borrower.call(signInApi.requestMobileChangeCode, {
+    body: { mobile, pan: borrower.profile.pan },
+  });
+  return borrower.call(signInApi.changeMobile, {
+    body: { requestId, code: inbox.getLatestCode(mobile) },
   });
 }
