@@ -8,9 +8,10 @@ import {
   queryDatabase,
   replaceDatabaseName,
 } from './database.ts';
+import { REPOSITORY_DIRECTORY } from './paths.ts';
 import { openStateFile } from './state-file.ts';
 
-const LOCAL_DIRECTORY = join(import.meta.dirname, '..', '.local');
+const LOCAL_DIRECTORY = join(REPOSITORY_DIRECTORY, '.local');
 
 /** Its message is one sentence with the fix, printed without a stack trace. */
 export class PreflightError extends Error {}

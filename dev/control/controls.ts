@@ -1,5 +1,6 @@
 import type { Environment } from '../environment.ts';
 import type { PhoneServer } from '../phone-server.ts';
+import { GATEWAY_MODES } from '../stand-ins/browser-gateway.ts';
 import { BUREAU_MODES } from '../stand-ins/bureau/behaviour.ts';
 import { CHALLENGE_KINDS } from '../stand-ins/bureau/challenges.ts';
 import type { LenderStandIn } from '../stand-ins/lenders/lender.ts';
@@ -12,7 +13,6 @@ import {
 /** Longer than the 3 seconds that a lender has for a quote. */
 const SLOW_LENDER_DELAY_MS = 5000;
 const COUNTER_OFFER_SHARE = 0.75;
-const GATEWAY_MODES = ['normal', 'down', 'hanging'] as const;
 
 export interface ControlTargets {
   environment: Environment;
@@ -70,7 +70,10 @@ function listBureauRows({ bureau }: Environment): ControlRow[] {
   const { behaviour } = bureau;
   const findsNoRecord = behaviour.failureCode === 'NO_HIT';
   const customersByPan = new Map(
-    bureau.listCustomers().map((customer) => [customer.pan, customer]),
+    bureau
+      .listCustomers()
+      .toSorted((left, right) => left.mobile.localeCompare(right.mobile))
+      .map((customer) => [customer.pan, customer]),
   );
   return [
     {

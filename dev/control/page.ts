@@ -3,7 +3,7 @@ import { html, raw } from 'hono/html';
 import { PERSONAS } from '../stand-ins/bureau/personas.ts';
 import type { InboxMessage } from '../stand-ins/inbox.ts';
 import { ACCEPTANCE_CHECKS } from './acceptance-checks.ts';
-import { listControls, type ControlRow, type ControlTargets } from './controls.ts';
+import { listControls, type Control, type ControlRow, type ControlTargets } from './controls.ts';
 import { SAMPLE_UPLOADS } from './sample-uploads.ts';
 
 const MAX_SHOWN_MESSAGES = 30;
@@ -12,13 +12,15 @@ type Html = ReturnType<typeof html>;
 
 const STYLE = `
   body { font: 15px/1.45 system-ui, sans-serif; color: #12211f; margin: 0; }
-  body:has(main) { background: #f5f7f6; padding: 8px 24px 24px; }
+  body:has(main) { background: #f5f7f6; padding: 8px 24px 64px; }
   main { display: grid; gap: 0 16px; grid-template-columns: repeat(auto-fit, minmax(340px, 1fr)); }
   section { background: #fff; border: 1px solid #dde4e1; border-radius: 16px; padding: 16px; margin-bottom: 16px; }
   h1 { font-size: 22px; } h2 { font-size: 17px; margin: 0 0 8px; } a { color: #0b6b5d; }
   small { color: #55635f; display: block; } p { margin: 0 0 10px; } ol, ul { margin: 0; padding-left: 24px; }
-  form { display: flex; flex-wrap: wrap; align-items: center; gap: 6px; padding: 8px 0; border-top: 1px solid #dde4e1; }
-  form span { flex: 1 0 190px; }
+  form, form div { display: flex; flex-wrap: wrap; align-items: center; gap: 6px; }
+  form { padding: 8px 0; border-top: 1px solid #dde4e1; }
+  form span { flex: 1 0 140px; }
+  output:not(:empty) { position: fixed; left: 24px; bottom: 24px; max-width: 40vw; padding: 10px 16px; border-radius: 12px; background: #12211f; color: #fff; }
   button { font: inherit; color: #0b6b5d; background: none; border: 1px solid; border-radius: 12px; padding: 5px 12px; cursor: pointer; }
   button::first-letter { text-transform: uppercase; }
   button[aria-pressed='true'] { background: #0b6b5d; color: #fff; }
@@ -35,24 +37,28 @@ function renderDocument(body: Html): Html {
     </html>`;
 }
 
+function getSectionId(title: string): string {
+  return title.toLowerCase().replaceAll(' ', '-');
+}
+
 function renderSection(title: string, content: Html | Html[]): Html {
-  return html`<section>
+  return html`<section id="${getSectionId(title)}">
     <h2>${title}</h2>
     ${content}
   </section>`;
 }
 
-function renderRow({ name, detail, controls }: ControlRow): Html {
-  const buttons = controls.map(
-    ({ label, isActive }) =>
-      html`<button name="label" value="${label}" aria-pressed="${String(isActive)}">
-        ${label}
-      </button>`,
-  );
-  return html`<form method="post" action="/" aria-label="${name}">
+function renderButton({ label, isActive }: Control): Html {
+  const pressedAttribute = isActive === undefined ? '' : raw(`aria-pressed="${isActive}"`);
+  return html`<button name="label" value="${label}" ${pressedAttribute}>${label}</button>`;
+}
+
+/** The fragment survives the redirect, so the page returns to the section. */
+function renderRow({ name, detail, controls }: ControlRow, sectionTitle: string): Html {
+  return html`<form method="post" action="/#${getSectionId(sectionTitle)}" aria-label="${name}">
     <input type="hidden" name="row" value="${name}" />
     <span>${name}<small>${detail}</small></span>
-    ${buttons}
+    <div>${controls.map(renderButton)}</div>
   </form>`;
 }
 
@@ -73,7 +79,9 @@ export function renderControlPage(targets: ControlTargets, notice: string | unde
   const controlSections = Object.entries(listControls(targets)).map(([title, rows]) =>
     renderSection(
       title,
-      rows.length > 0 ? rows.map(renderRow) : html`<small>None yet. Reload to look again.</small>`,
+      rows.length > 0
+        ? rows.map((row) => renderRow(row, title))
+        : html`<small>None yet. Reload to look again.</small>`,
     ),
   );
   const borrowers = Object.values(PERSONAS).map(

@@ -3,10 +3,12 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { proxy } from 'hono/proxy';
 
+/** `down` answers as a load balancer with no server behind it. `hanging` never answers. */
+export const GATEWAY_MODES = ['normal', 'down', 'hanging'] as const;
+
 export interface BrowserGateway {
   app: Hono;
-  /** `down` answers as a load balancer with no server behind it. `hanging` never answers. */
-  mode: 'normal' | 'down' | 'hanging';
+  mode: (typeof GATEWAY_MODES)[number];
   /** Oldest first, each as `GET /v1/home`. */
   requests: string[];
 }

@@ -44,6 +44,12 @@ test.each(Object.keys(PERSONAS))(
   },
 );
 
+test('only a toggle has a pressed state', async () => {
+  const page = await (await controlApp.request('/')).text();
+  expect(page).toMatch(/value="Hold"\s+aria-pressed="false"/);
+  expect(page).toMatch(/value="Reset"\s*>/);
+});
+
 test('the inbox shows a sign-in code', async () => {
   const { mobile } = await signIn(environment);
   expect(await (await controlApp.request('/inbox')).text()).toContain(
