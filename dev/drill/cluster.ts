@@ -14,7 +14,7 @@ import { startBalancer, type Balancer } from './balancer.ts';
 
 const ROLES = ['api', 'api', 'worker', 'worker'] as const;
 
-/** With the queue's and the file store's pools, the four processes hold at most 38 connections. */
+/** With the queue's and the file store's pools, the four processes hold at most 40 connections. */
 const DATABASE_POOL_SIZE = '4';
 const OBSERVER_POOL_SIZE = 2;
 

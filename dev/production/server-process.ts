@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { closeSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { parseEnv } from 'node:util';
 import manifest from '../../package.json' with { type: 'json' };
 import { buildConsole } from '../console-build.ts';
 import { killChildOnCrash } from '../crash-cleanup.ts';
@@ -22,6 +23,16 @@ export interface ServerProcess {
   sendSignal(signal: NodeJS.Signals): void;
   /** Resolves to the exit code, or to null if the signal ended the process. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** Returns the variables and the Node options that `npm start` sets. */
+export function parseStartScript(): { env: Record<string, string>; execArgv: string[] } {
+  const words = manifest.scripts.start.split(' ');
+  const assignments = words.filter((word) => /^\w+=/.test(word));
+  return {
+    env: parseEnv(assignments.join('\n')) as Record<string, string>,
+    execArgv: words.filter((word) => word.startsWith('--')),
+  };
 }
 
 export function generateProductionSecrets(): Record<string, string> {

@@ -1,11 +1,23 @@
 import { Logger, type RunnerOptions, type Task } from 'graphile-worker';
+import type pg from 'pg';
 import type { Context } from '../context.ts';
+import { createPool } from '../db/database.ts';
 import type { Job, PoolName } from './job.ts';
 
 const CONCURRENCY_SETTINGS = {
   general: 'WORKER_CONCURRENCY',
   deliveries: 'DELIVERY_CONCURRENCY',
 } as const;
+
+/** Unbatched, a failure to record a job's result is an unhandled rejection that ends the process. */
+const BATCHED_RESULTS_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+
+/** The connection pool that graphile-worker would create has no timeouts. */
+export function createQueuePgPool({ settings }: Context): pg.Pool {
+  // Each worker pool holds one connection to listen for new jobs.
+  const listenerCount = Object.keys(CONCURRENCY_SETTINGS).length;
+  return createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE + listenerCount);
+}
 
 function createTask(context: Context, job: Job): Task {
   return async (payload, { job: { id, attempts, max_attempts: maxAttempts } }) => {
@@ -27,13 +39,14 @@ function createTask(context: Context, job: Job): Task {
 
 export function createWorkerOptions(
   context: Context,
+  pgPool: pg.Pool,
   jobs: Job[],
   poolName: PoolName = 'general',
 ): RunnerOptions {
   return {
-    connectionString: context.settings.DATABASE_URL,
+    pgPool,
+    preset: BATCHED_RESULTS_PRESET,
     concurrency: context.settings[CONCURRENCY_SETTINGS[poolName]],
-    maxPoolSize: context.settings.DATABASE_POOL_SIZE,
     noHandleSignals: true,
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job)])),
     logger: new Logger(() => (level, message, meta) => {

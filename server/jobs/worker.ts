@@ -9,10 +9,9 @@ import {
 } from 'graphile-worker';
 import pTimeout from 'p-timeout';
 import type { Context } from '../context.ts';
-import { createPool } from '../db/database.ts';
 import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockAbandonedJobs } from './heartbeat.ts';
 import type { Job } from './job.ts';
-import { createWorkerOptions } from './worker-options.ts';
+import { createQueuePgPool, createWorkerOptions } from './worker-options.ts';
 
 const SWEEP_SCHEDULE = '*/5 * * * *';
 const RESTART_DELAY_MS = 1000;
@@ -22,9 +21,6 @@ const DRAIN_TIMEOUT_MS = 35_000;
 
 /** After any of these the pool may hold a lock on a job that none of its workers is running. */
 const LOST_JOB_EVENTS = ['worker:getJob:error', 'worker:fatalError', 'pool:fatalError'] as const;
-
-/** Unbatched, a failure to record a job's result is an unhandled rejection that ends the process. */
-const BATCHED_RESULTS_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 function scheduleSweeps(jobs: Job[]): ParsedCronItem[] {
   const sweeps = jobs.filter((job) => job.isSweep);
@@ -54,7 +50,7 @@ async function runWorkerPools(
   resources: AsyncDisposableStack,
   stopSignal: AbortSignal,
 ): Promise<void> {
-  const { db, logger, settings } = context;
+  const { db, logger } = context;
   const poolFailure = new AbortController();
   const signal = AbortSignal.any([stopSignal, poolFailure.signal]);
   const events: WorkerEvents = new EventEmitter();
@@ -62,19 +58,14 @@ async function runWorkerPools(
   events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
   for (const event of LOST_JOB_EVENTS) events.on(event, () => poolFailure.abort());
 
-  // The pool that graphile-worker would create has no timeouts.
-  // Each worker pool keeps one connection listening, hence the extra one.
-  const pgPool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE + 1);
+  const pgPool = createQueuePgPool(context);
   resources.defer(() => pgPool.end());
   const runners: Runner[] = [];
   resources.defer(() => drainRunners(runners));
   for (const [poolName, poolJobs] of Map.groupBy(jobs, (job) => job.poolName)) {
     const runner = await run({
-      ...createWorkerOptions(context, poolJobs, poolName),
-      connectionString: undefined,
-      pgPool,
+      ...createWorkerOptions(context, pgPool, poolJobs, poolName),
       events,
-      preset: BATCHED_RESULTS_PRESET,
       parsedCronItems: scheduleSweeps(poolJobs),
     });
     runners.push(runner);

@@ -1,10 +1,10 @@
 import { recordHeartbeat, unlockAbandonedJobs } from '@app/server/jobs/heartbeat.ts';
 import { defineJobType, enqueueJob, implementJob } from '@app/server/jobs/job.ts';
-import { createWorkerOptions } from '@app/server/jobs/worker-options.ts';
+import { createQueuePgPool, createWorkerOptions } from '@app/server/jobs/worker-options.ts';
 import { startWorker } from '@app/server/jobs/worker.ts';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 import { setUpEnvironment } from '../../support/environment.ts';
 
@@ -53,6 +53,23 @@ async function enqueueLockedJob(poolId) {
   await enqueueJob(environment.context, recordLabelJob, { label: 'interrupted' });
   await lockJobs(poolId);
 }
+
+test('a worker with both pools runs jobs when DATABASE_POOL_SIZE is 1', async () => {
+  const { context, logLines } = environment;
+  const runJob = vi.fn();
+  const jobs = [
+    implementJob(recordLabelJob, runJob),
+    implementJob({ ...recordLabelJob, name: 'deliver' }, vi.fn(), { poolName: 'deliveries' }),
+  ];
+  const worker = startWorker(
+    { ...context, settings: { ...context.settings, DATABASE_POOL_SIZE: 1 } },
+    jobs,
+  );
+  onTestFinished(() => worker.stop());
+  await expect.poll(() => logLines.join(), POLL_OPTIONS).toContain('worker pool started');
+  await enqueueJob(context, recordLabelJob, { label: '' });
+  await expect.poll(() => runJob, POLL_OPTIONS).toHaveBeenCalledOnce();
+});
 
 test("a dead pool's job resumes, even from its last attempt", async () => {
   await enqueueLockedJob('dead-pool');
@@ -103,7 +120,9 @@ test('a named queue moves on after a pool that was taken for dead completes its 
     runs.push({ label, finish: resolve });
     return label === 'next' ? Promise.resolve() : promise;
   });
-  const runPool = () => runOnce({ ...createWorkerOptions(context, [job]), concurrency: 1 });
+  const pgPool = createQueuePgPool(context);
+  onTestFinished(() => pgPool.end());
+  const runPool = () => runOnce({ ...createWorkerOptions(context, pgPool, [job]), concurrency: 1 });
   await enqueueJob(context, recordLabelJob, { label: 'slow' }, { queueName: 'queue' });
   const stalledPool = runPool();
   await expect.poll(() => runs, POLL_OPTIONS).toHaveLength(1);
