@@ -21,7 +21,7 @@ export interface SmsSender {
   send(sms: Sms): Promise<void>;
 }
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;
@@ -40,6 +40,9 @@ export interface FileStore {
   delete(key: string): Promise<void>;
   close(): Promise<void>;
 }
+
+/** The file store failed or did not answer, so the same call can succeed later. */
+export class FileStoreUnavailableError extends Error {}
 
 export interface Ports {
   clock: Clock;

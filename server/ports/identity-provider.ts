@@ -5,7 +5,7 @@ export interface SignInAttempt {
   codeVerifier: string;
 }
 
-export type IdentityResult =
+type IdentityResult =
   | { outcome: 'verified'; email: string }
   | { outcome: 'email-unverified' }
   | { outcome: 'refused'; cause: Error };

@@ -68,6 +68,16 @@ export async function readFile(
   return { contentType, bytes: decryptBytes(key, fileId, encrypted) };
 }
 
+export async function listRetainedFileIds({ db }: Pick<Context, 'db'>): Promise<string[]> {
+  const files = await db
+    .selectFrom('files')
+    .select('id')
+    .where('deleteAt', 'is', null)
+    .where('userId', 'is not', null)
+    .execute();
+  return files.map(({ id }) => id);
+}
+
 /** Deletes the files that were released, never retained, or whose user has been purged. */
 export async function deleteUnusedFiles({ db, ports }: Context): Promise<void> {
   let files: { id: string }[];

@@ -6,7 +6,14 @@ import { sendNotification } from '../notifications/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { retainFile, storeFile } from './files.ts';
 
-export { deleteUnusedFiles, readFile, releaseFiles, retainFile, storeFile } from './files.ts';
+export {
+  deleteUnusedFiles,
+  listRetainedFileIds,
+  readFile,
+  releaseFiles,
+  retainFile,
+  storeFile,
+} from './files.ts';
 export { holdDocuments, listHeldDocuments, releaseHeldDocuments } from './holds.ts';
 
 export type DocumentReview = { expectedVersion: number } & (
