@@ -6,9 +6,10 @@ import { createValidationError, sendError } from './errors.ts';
 import { serveHealthChecks } from './health.ts';
 import { identifyClient } from './identify-client.ts';
 import { JsonText } from './json-text.ts';
-import { limitBodySize, selectRateLimit } from './limits.ts';
 import { observeRequests } from './observe-requests.ts';
 import { describeEndpoint, serveOpenApiDocument } from './openapi.ts';
+import { selectRateLimit } from './rate-limits.ts';
+import { limitBodySize } from './request-body.ts';
 import type {
   Authenticators,
   Caller,

@@ -3,6 +3,8 @@ import { HTTPException } from 'hono/http-exception';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 import { isUnavailableError } from '../db/errors.ts';
+import { FileStoreUnavailableError } from '../ports.ts';
+import { discardBody } from './request-body.ts';
 import type { HttpContext } from './route.ts';
 
 const MAX_REPORTED_FIELDS = 50;
@@ -26,7 +28,7 @@ function toApiError(logger: Logger, error: Error, http: HttpContext): ApiError {
     return new ApiError('invalid-request', {}, { body: 'Connection closed before the body ended' });
   }
   const details = { err: error, requestId: http.get('requestId') };
-  if (isUnavailableError(error)) {
+  if (isUnavailableError(error) || error instanceof FileStoreUnavailableError) {
     logger.warn(details, 'storage unavailable');
     return new ApiError('service-unavailable');
   }
@@ -34,8 +36,13 @@ function toApiError(logger: Logger, error: Error, http: HttpContext): ApiError {
   return new ApiError('internal-error');
 }
 
-export function sendError(logger: Logger, error: Error, http: HttpContext): Response {
+export async function sendError(
+  logger: Logger,
+  error: Error,
+  http: HttpContext,
+): Promise<Response> {
   const { code, params, fields } = toApiError(logger, error, http);
+  await discardBody(http.env.incoming);
   if (params.retryAfterSeconds) http.header('Retry-After', String(params.retryAfterSeconds));
   const response: ErrorResponse = { error: { code, params, fields } };
   return http.json(response, ERROR_STATUSES[code]);

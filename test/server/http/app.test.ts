@@ -63,6 +63,16 @@ describe('request bodies', () => {
   ])('%s is refused', async (_description, body, expectedStatus) => {
     expect((await postCodeRequest().type('json').send(body)).status).toBe(expectedStatus);
   });
+
+  test('a body with no declared length is refused after 64 KiB', async () => {
+    const response = await fetch(`${environment.apiUrl}/v1/sign-in/codes`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: ReadableStream.from([Buffer.alloc(5_000_000, ' ')]),
+      duplex: 'half',
+    });
+    expect(response.status).toBe(413);
+  });
 });
 
 describe('rate limits', () => {

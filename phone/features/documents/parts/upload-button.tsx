@@ -55,7 +55,7 @@ export function UploadButton({
 
   const transfer = useMutation({
     async mutationFn(file: PickedFile) {
-      // The server's refusal arrives mid-upload, which a phone may report as a lost connection.
+      // The server would refuse it only after the whole file had used the borrower's mobile data.
       if (file.sizeBytes > MAX_UPLOAD_BYTES) throw new ApiError('body-too-large');
       setProgress(0);
       await upload({ file, onProgress: setProgress });

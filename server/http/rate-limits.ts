@@ -1,21 +1,6 @@
 import type { Endpoint } from '@app/core/api/endpoint.ts';
-import { ApiError } from '@app/core/api/errors.ts';
-import type { MiddlewareHandler } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import type { RateLimit } from '../db/rate-limiter.ts';
 import type { Settings } from '../settings.ts';
-
-const MAX_JSON_BODY_BYTES = 64 * 1024;
-
-export function limitBodySize(endpoint: Endpoint): MiddlewareHandler {
-  const maxBytes = endpoint.rawBody?.maxBytes ?? endpoint.maxBodyBytes ?? MAX_JSON_BODY_BYTES;
-  return bodyLimit({
-    maxSize: maxBytes,
-    onError() {
-      throw new ApiError('body-too-large', { maxBytes });
-    },
-  });
-}
 
 /** Anonymous callers get a higher limit, because a mobile carrier puts many behind one address. */
 export function selectRateLimit(settings: Settings, { method, access }: Endpoint): RateLimit {
