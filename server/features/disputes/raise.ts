@@ -7,7 +7,7 @@ import type { ReportItem } from '@app/core/credit/monitoring/items.ts';
 import { getNow, type Context } from '../../context.ts';
 import { findLatestSnapshotWithIdentity } from '../report/service.ts';
 import type { OpenDispute } from './queries.ts';
-import { deleteProofs, lockOpenDispute } from './store.ts';
+import { deleteDisputes, deleteProofs, lockOpenDispute } from './store.ts';
 
 /** An identity item has no id of its own, and its value must not be stored in the clear. */
 export function getItemId({ keyring }: Context, item: ItemReference): string {
@@ -72,5 +72,5 @@ export async function cancelDispute(
   const { status } = await lockOpenDispute(context, userId, disputeId);
   if (status !== 'raised') throw new ApiError('dispute-already-filed');
   await deleteProofs(context, { disputeId });
-  await context.db.deleteFrom('disputes').where('id', '=', disputeId).execute();
+  await deleteDisputes(context, (eb) => eb('id', '=', disputeId));
 }

@@ -1,9 +1,10 @@
 import type { Dispute } from '@app/core/api/disputes.ts';
 import { ApiError } from '@app/core/api/errors.ts';
-import type { Updateable } from 'kysely';
+import type { ExpressionOrFactory, SqlBool, Updateable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Tables } from '../../db/tables/index.ts';
 import { releaseFiles } from '../documents/service.ts';
+import { deleteSubjectNotifications } from '../notifications/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { getDispute } from './queries.ts';
 
@@ -46,4 +47,19 @@ export async function updateDispute(
     .where('id', '=', disputeId)
     .execute();
   if (changes.closedOn) await deleteProofs(context, { disputeId });
+}
+
+/** Call it in a transaction. It also deletes the notifications, which can quote a dispute. */
+export async function deleteDisputes(
+  context: Context,
+  condition: ExpressionOrFactory<Tables, 'disputes', SqlBool>,
+): Promise<void> {
+  const disputes = await context.db
+    .deleteFrom('disputes')
+    .where(condition)
+    .returning(['id', 'userId'])
+    .execute();
+  for (const { id, userId } of disputes) {
+    await deleteSubjectNotifications(context, userId, { kind: 'dispute', id });
+  }
 }

@@ -363,4 +363,15 @@ describe('after the reports are deleted', () => {
 
     expect(disputeCounts).toEqual([1, 0]);
   });
+
+  test('the notification that quotes a rejection is deleted with its dispute', async () => {
+    const { borrower, rejectAsStaff } = await raiseDisputeAndDeleteReports();
+    await rejectAsStaff('The lender confirmed the account.');
+    environment.clock.advanceDays(91);
+    expect(await borrower.listNotificationNames('disputes')).toEqual(['rejected']);
+
+    await deleteExpiredDisputes(environment.context);
+
+    expect(await borrower.listNotificationNames('disputes')).toEqual([]);
+  });
 });
