@@ -48,7 +48,7 @@ function ApplicationCard({ event }: { event: OpenedLenderEvent }): ReactNode {
           <ConfirmButton
             label="Retry event"
             variant="filled"
-            consequence="The event is applied again, which helps once its cause is fixed. A payout in it replaces the amount on record. If the application changes, the borrower is told."
+            consequence="The event is applied again, which helps once its cause is fixed. A payout in it replaces the amount on record. The borrower is told if the application changes or the event closes."
             nextPath="/lender-events"
             onConfirm={() => retryEvent(event)}
           />

@@ -126,7 +126,10 @@ async function correctDisbursedAmount(
   return { ...application, disbursedAmount };
 }
 
-/** Applies the event again, as after correcting the lender's website. Closes it if no problem remains. */
+/**
+ * Applies the event again, as after correcting the lender's website. If no problem remains, closes
+ * it and notifies the borrower, even when a later event has made it stale.
+ */
 export function retryLenderEvent(
   context: Context,
   target: RowVersion,
@@ -142,7 +145,13 @@ export function retryLenderEvent(
           ? await correctDisbursedAmount(context, application, event)
           : application;
       const result = await applyLenderEvent(context, currentApplication, event);
-      if (!result.problem) await markEventClosed(context, target.id);
+      if (!result.problem) {
+        await markEventClosed(context, target.id);
+        const isUnchanged =
+          result.outcome === 'stale' &&
+          currentApplication.disbursedAmount === application.disbursedAmount;
+        if (isUnchanged) await notifyOfReview(context, application);
+      }
       return { ...result, userId: application.userId };
     },
   );

@@ -76,6 +76,14 @@ describe('an undelivered item', () => {
 });
 
 describe('a kept event', () => {
+  function setWebsiteHost(websiteHost) {
+    return environment.context.db
+      .updateTable('lenders')
+      .set({ websiteHost })
+      .where('id', '=', LENDER_ID)
+      .execute();
+  }
+
   async function createContradictoryEvent() {
     const application = await createDeliveredApplication(environment);
     await application.lender.rejectApplication(application.id);
@@ -95,6 +103,23 @@ describe('a kept event', () => {
     expect(await findRow('lender_events', { id: event.id })).toMatchObject({ closedAt: null });
   });
 
+  test('sends no notification while a retry changes nothing', async () => {
+    const { event, listNotifications } = await createContradictoryEvent();
+    await retryLenderEvent(environment.context, event);
+    expect(await listNotifications()).toMatchObject([{ name: 'rejected' }]);
+  });
+
+  test('notifies the borrower when a retry closes it as stale', async () => {
+    const { id, lender, listNotifications } = await createDeliveredApplication(environment);
+    const nextStep = { kind: 'kyc', url: 'https://moved.example/kyc' };
+    await lender.sendEvent({ applicationId: id, status: 'under-review', nextStep });
+    await lender.approveApplication(id);
+    await setWebsiteHost('moved.example');
+    const event = await findRow('lender_events', { applicationId: id, problem: 'foreign-link' });
+    await retryLenderEvent(environment.context, event);
+    expect((await listNotifications()).at(-1)).toMatchObject({ name: 'event-reviewed' });
+  });
+
   test('can be closed once, which leaves the application as it is', async () => {
     const { event, fetchApplication } = await createContradictoryEvent();
     await closeLenderEvent(environment.context, event);
@@ -109,11 +134,7 @@ describe('a kept event', () => {
     const nextStep = { kind: 'kyc', url: 'https://renamed.example/kyc' };
     await lender.sendEvent({ applicationId: id, status: 'approved', nextStep });
     const event = await findRow('lender_events', { applicationId: id, problem: 'foreign-link' });
-    await environment.context.db
-      .updateTable('lenders')
-      .set({ websiteHost: 'renamed.example' })
-      .where('id', '=', LENDER_ID)
-      .execute();
+    await setWebsiteHost('renamed.example');
     await retryLenderEvent(environment.context, event);
     expect(await fetchApplication()).toMatchObject({ nextStep });
     expect(await findRow('lender_events', { id: event.id })).toMatchObject({
