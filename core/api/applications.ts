@@ -64,7 +64,7 @@ export type ApplicationSummary = z.infer<typeof applicationSummarySchema>;
 /** The active applications, newest first. */
 export const homeApplicationsSchema = z.array(applicationSummarySchema);
 
-export const offerFiguresSchema = offerTermsSchema.extend({
+const offerFiguresSchema = offerTermsSchema.extend({
   id: idSchema,
   emi: z.number(),
   apr: z.number(),
@@ -84,7 +84,7 @@ const disbursalSchema = z.object({
 });
 export type Disbursal = z.infer<typeof disbursalSchema>;
 
-export const applicationSchema = applicationSummarySchema.extend({
+const applicationSchema = applicationSummarySchema.extend({
   lenderId: z.string(),
   lender: lenderDetailsSchema,
   offer: offerFiguresSchema,
@@ -99,7 +99,7 @@ export const applicationSchema = applicationSummarySchema.extend({
 });
 export type Application = z.infer<typeof applicationSchema>;
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   /** Increases with each message. */
   id: z.number(),
   sender: z.enum(['borrower', 'lender']),

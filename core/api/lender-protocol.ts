@@ -28,7 +28,7 @@ export const jsonTextSchema = z.string().transform((text, context): unknown => {
   }
 });
 
-export const quoteRequestSchema = z.object({
+const quoteRequestSchema = z.object({
   /** Random, and used for one request to one lender. */
   reference: idSchema,
   tierCode: tierCodeSchema,
@@ -148,7 +148,7 @@ export type RejectionEvent = z.infer<typeof rejectionEventSchema>;
 export type DisbursalEvent = z.infer<typeof disbursalEventSchema>;
 export type StatusEvent = ProgressEvent | RejectionEvent | DisbursalEvent;
 
-export const eventOutcomeSchema = z.enum(['applied', 'stale', 'contradictory', 'duplicate']);
+const eventOutcomeSchema = z.enum(['applied', 'stale', 'contradictory', 'duplicate']);
 export type EventOutcome = z.infer<typeof eventOutcomeSchema>;
 
 export const lenderProtocolApi = {

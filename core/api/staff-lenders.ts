@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { MAX_SCORE, MIN_SCORE } from '../credit/score-bands.ts';
+import { loanAmountField, tenureMonthsField } from '../loan/fields.ts';
 import {
   catalogueLenderSchema,
   lenderIdSchema,
@@ -7,8 +9,8 @@ import {
 } from '../offers/catalogue.ts';
 import { mismatchSchema } from '../offers/matching.ts';
 import { defineEndpoint, emptyResponseSchema } from './endpoint.ts';
-import { daySchema } from './fields.ts';
-import { trialProfileSchema } from './lenders.ts';
+import { daySchema, pincodeField, rupeesField } from './fields.ts';
+import { employmentTypeSchema } from './profile.ts';
 import { versionedEditSchema } from './staff.ts';
 
 /** Fits a full list of PIN codes for the lender and for each of its tiers. */
@@ -38,12 +40,26 @@ const quoteStatsSchema = z.object({
   lastProblem: z.string().nullable(),
 });
 
+/** A made-up borrower and request, with which staff try the catalogue's rules. */
+export const trialProfileSchema = z.object({
+  score: z.int().min(MIN_SCORE).max(MAX_SCORE).nullable(),
+  monthlyIncome: rupeesField,
+  employmentType: employmentTypeSchema,
+  pincode: pincodeField,
+  worstRecentDpd: z.int().min(0).max(999),
+  existingEmis: rupeesField,
+  amount: loanAmountField,
+  tenureMonths: tenureMonthsField,
+});
+export type TrialProfile = z.infer<typeof trialProfileSchema>;
+
 const trialResultSchema = storedLenderSchema.pick({ id: true, name: true, isActive: true }).extend({
   match: z.union([
     z.object({ isMatch: z.literal(true), tier: tierSchema }),
     z.object({ isMatch: z.literal(false), reasons: z.array(mismatchSchema) }),
   ]),
 });
+export type TrialResult = z.infer<typeof trialResultSchema>;
 
 const LENDER_ENDPOINT = {
   access: 'admin',

@@ -1,5 +1,4 @@
-import { trialProfileSchema } from '@app/core/api/lenders.ts';
-import { staffLendersApi } from '@app/core/api/staff-lenders.ts';
+import { staffLendersApi, trialProfileSchema } from '@app/core/api/staff-lenders.ts';
 import { formatPercent, formatRupees } from '@app/core/money.ts';
 import type { Match, Mismatch } from '@app/core/offers/matching.ts';
 import {

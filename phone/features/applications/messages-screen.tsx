@@ -9,10 +9,10 @@ import { Banner, EmptyState, Frame, getFrameProps, QueryContent, Stack } from '.
 import { useScrollProps } from '../../ui/screen/use-scroll-props.tsx';
 import { MessageBubble } from './parts/message-bubble.tsx';
 import { MessageComposer } from './parts/message-composer.tsx';
-import { useMarkMessagesRead, useThreadQuery } from './queries.ts';
+import { useMarkMessagesReadMutation, useThreadQuery } from './queries.ts';
 
 function useMarkThreadRead(applicationId: string, thread: Thread | undefined): void {
-  const { mutate: markMessagesRead } = useMarkMessagesRead();
+  const { mutate: markMessagesRead } = useMarkMessagesReadMutation();
   const isOnline = useIsOnline();
   const toId = thread?.messages.findLast(({ isRead }) => !isRead)?.id;
   useEffect(() => {

@@ -74,19 +74,19 @@ function useCacheApplication(): (application: Application) => void {
   };
 }
 
-export function useSubmitApplication(): ApiMutation<typeof submitApplication> {
+export function useSubmitApplicationMutation(): ApiMutation<typeof submitApplication> {
   return useApiMutation(submitApplication, { onSuccess: useCacheApplication() });
 }
 
-export function useWithdrawApplication(): ApiMutation<typeof withdrawApplication> {
+export function useWithdrawApplicationMutation(): ApiMutation<typeof withdrawApplication> {
   return useApiMutation(withdrawApplication, { onSuccess: useCacheApplication() });
 }
 
-export function useRetryDeliveries(): ApiMutation<typeof retryDeliveries> {
+export function useRetryDeliveriesMutation(): ApiMutation<typeof retryDeliveries> {
   return useApiMutation(retryDeliveries, { invalidates: [getApplication, getThread] });
 }
 
-export function useSendMessage(): ApiMutation<typeof sendMessage> {
+export function useSendMessageMutation(): ApiMutation<typeof sendMessage> {
   const queryClient = useQueryClient();
   return useApiMutation(sendMessage, {
     invalidates: [getThread],
@@ -96,6 +96,6 @@ export function useSendMessage(): ApiMutation<typeof sendMessage> {
   });
 }
 
-export function useMarkMessagesRead(): ApiMutation<typeof markMessagesRead> {
+export function useMarkMessagesReadMutation(): ApiMutation<typeof markMessagesRead> {
   return useApiMutation(markMessagesRead);
 }

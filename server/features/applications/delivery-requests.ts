@@ -1,4 +1,3 @@
-import type { DeliveryKind } from '@app/core/api/applications.ts';
 import {
   applicantSchema,
   type ApplicationSubmission,
@@ -6,12 +5,7 @@ import {
 } from '@app/core/api/lender-protocol.ts';
 import type { Context } from '../../context.ts';
 import { listHeldDocuments, readFile } from '../documents/service.ts';
-
-export interface OutboxItem {
-  id: string;
-  applicationId: string;
-  kind: DeliveryKind;
-}
+import type { OutboxItem } from './outbox.ts';
 
 async function readDocuments(
   context: Context,

@@ -6,8 +6,8 @@ import type { DeliveryResult, LenderConnection } from '../../ports/lender-gatewa
 import { recordDisclosure, selectHasConsent } from '../consents/service.ts';
 import { getLenderConnection } from '../lenders/service.ts';
 import { stopSharing } from './closure.ts';
-import { buildDeliveryRequest, type OutboxItem } from './delivery-requests.ts';
-import { markDelivered, scheduleDelivery, setDeliveryStatus } from './outbox.ts';
+import { buildDeliveryRequest } from './delivery-requests.ts';
+import { markDelivered, scheduleDelivery, setDeliveryStatus, type OutboxItem } from './outbox.ts';
 import {
   getConsentScope,
   lockApplication,

@@ -19,6 +19,12 @@ export const UNDELIVERED_STATUSES: DeliveryStatus[] = ['pending', 'failed'];
 /** What a borrower sees of an item. */
 export const DELIVERY_COLUMNS = ['status', 'failureCount'] as const;
 
+export interface OutboxItem {
+  id: string;
+  applicationId: string;
+  kind: DeliveryKind;
+}
+
 interface DeliveryFilter {
   applicationId: string;
   id?: string;

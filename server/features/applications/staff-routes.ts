@@ -8,13 +8,8 @@ import {
   recordOpening,
   runAuditedChange,
 } from '../staff/service.ts';
-import {
-  closeDelivery,
-  closeLenderEvent,
-  retryDelivery,
-  retryLenderEvent,
-} from './staff-actions.ts';
-import { getKeptLenderEvent } from './staff-queries.ts';
+import { closeDelivery, retryDelivery } from './staff-deliveries.ts';
+import { closeLenderEvent, getKeptLenderEvent, retryLenderEvent } from './staff-events.ts';
 
 export const applicationsStaffRoutes: Route[] = [
   implementEndpoint(staffRecordsApi.retryDelivery, (context, { staffId, params, body }) =>

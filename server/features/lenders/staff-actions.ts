@@ -1,9 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { ApiError } from '@app/core/api/errors.ts';
-import type { TrialProfile } from '@app/core/api/lenders.ts';
+import type {
+  NewLender,
+  StoredLender,
+  TrialProfile,
+  TrialResult,
+} from '@app/core/api/staff-lenders.ts';
 import { DAY_MS } from '@app/core/calendar.ts';
-import type { CatalogueLender, LenderSettings } from '@app/core/offers/catalogue.ts';
-import { matchLender, type Match } from '@app/core/offers/matching.ts';
+import type { LenderSettings } from '@app/core/offers/catalogue.ts';
+import { matchLender } from '@app/core/offers/matching.ts';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { LendersTables } from '../../db/tables/lenders.ts';
@@ -19,8 +24,6 @@ interface LenderVersion {
   lenderId: string;
   expectedVersion: number;
 }
-
-type StoredLender = Omit<CatalogueLender, 'secret'> & { version: number };
 
 export function generateLenderSecret(): string {
   return `whsec_${randomBytes(32).toString('base64')}`;
@@ -51,10 +54,7 @@ export function listLenderSettings({ db }: Context): Promise<StoredLender[]> {
 }
 
 /** Returns the new lender's secret, which no function returns to staff again. */
-export async function addLender(
-  context: Context,
-  lender: Omit<CatalogueLender, 'secret'>,
-): Promise<string> {
+export async function addLender(context: Context, lender: NewLender): Promise<string> {
   const secret = generateLenderSecret();
   const insertedCount = await insertMissingLenders(context, [{ ...lender, secret }]);
   if (insertedCount === 0) throw new ApiError('lender-exists');
@@ -108,7 +108,7 @@ export async function rotateLenderSecret(
 export async function matchTrialProfile(
   context: Context,
   { amount, tenureMonths, ...facts }: TrialProfile,
-): Promise<(Pick<StoredLender, 'id' | 'name' | 'isActive'> & { match: Match })[]> {
+): Promise<TrialResult[]> {
   const lenders = await listLenderSettings(context);
   return lenders.map(({ id, name, isActive, ...policy }) => ({
     id,

@@ -1,10 +1,12 @@
 import { getThread, sendMessage } from '@app/dev/borrowers/steps/applications.ts';
 import {
   closeDelivery,
-  closeLenderEvent,
   retryDelivery,
+} from '@app/server/features/applications/staff-deliveries.ts';
+import {
+  closeLenderEvent,
   retryLenderEvent,
-} from '@app/server/features/applications/staff-actions.ts';
+} from '@app/server/features/applications/staff-events.ts';
 import { describe, expect, test } from 'vitest';
 import {
   createApplication,

@@ -19,7 +19,7 @@ import {
   Text,
   useSchemaForm,
 } from '../../../ui/index.ts';
-import { useApplicationPreviewQuery, useSubmitApplication } from '../queries.ts';
+import { useApplicationPreviewQuery, useSubmitApplicationMutation } from '../queries.ts';
 
 interface ConsentFormProps {
   offerId: string;
@@ -29,7 +29,7 @@ interface ConsentFormProps {
 function ConsentForm({ offerId, preview }: ConsentFormProps): ReactNode {
   const { t } = useTranslation('applications');
   const { lenderName, documentKinds, isIdentityVerified } = preview;
-  const submitApplication = useSubmitApplication();
+  const submitApplication = useSubmitApplicationMutation();
   const form = useSchemaForm({
     schema: applicationInputSchema,
     defaultValues: { offerId, consent: false },

@@ -15,7 +15,7 @@ import {
   Row,
   Stack,
 } from '../../../ui/index.ts';
-import { useSendMessage } from '../queries.ts';
+import { useSendMessageMutation } from '../queries.ts';
 
 interface MessageComposerProps {
   applicationId: string;
@@ -28,7 +28,7 @@ export function MessageComposer({ applicationId, lenderName }: MessageComposerPr
   const { t } = useTranslation('applications');
   const getProblemText = useProblemText();
   const isOnline = useIsOnline();
-  const sendMessage = useSendMessage();
+  const sendMessage = useSendMessageMutation();
   const [draft, setDraft] = useState('');
   const unconfirmedMessage = useRef<MessageInput>(null);
 

@@ -2,12 +2,12 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, useErrorToast } from '../../../ui/index.ts';
-import { useRetryDeliveries } from '../queries.ts';
+import { useRetryDeliveriesMutation } from '../queries.ts';
 
 /** Queues again every item of the application that failed to reach the lender. */
 export function RetryButton({ applicationId }: { applicationId: string }): ReactNode {
   const { t } = useTranslation('applications');
-  const retryDeliveries = useRetryDeliveries();
+  const retryDeliveries = useRetryDeliveriesMutation();
   const onError = useErrorToast();
   return (
     <Row>

@@ -2,13 +2,13 @@ import type { Application } from '@app/core/api/applications.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, useErrorToast, useOpenState } from '../../../ui/index.ts';
-import { useWithdrawApplication } from '../queries.ts';
+import { useWithdrawApplicationMutation } from '../queries.ts';
 
 export function WithdrawButton({ application }: { application: Application }): ReactNode {
   const { t } = useTranslation('applications', { keyPrefix: 'tracker.withdraw' });
   const { id: applicationId, lenderName } = application;
   const dialog = useOpenState();
-  const withdrawApplication = useWithdrawApplication();
+  const withdrawApplication = useWithdrawApplicationMutation();
   const showError = useErrorToast();
 
   // A toast, because a decision that arrived first unmounts this button and its dialog.

@@ -1,87 +1,35 @@
-// What operations can do about an undelivered item or a lender's event that was kept.
+// What operations can see of, and do about, a lender's event that was kept.
 import { ApiError } from '@app/core/api/errors.ts';
 import type { DisbursalEvent, LenderEvent } from '@app/core/api/lender-protocol.ts';
+import type { OpenedLenderEvent } from '@app/core/api/staff-records.ts';
 import { isAgreedDisbursal } from '@app/core/applications/disbursal.ts';
 import { roundRupees } from '@app/core/money.ts';
+import type { NotNull } from 'kysely';
 import { getNow, type Context } from '../../context.ts';
-import { stopSharing } from './closure.ts';
-import type { OutboxItem } from './delivery-requests.ts';
-import {
-  requeueDeliveries,
-  scheduleDelivery,
-  setDeliveryStatus,
-  UNDELIVERED_STATUSES,
-} from './outbox.ts';
+import { runOnParentApplication, type RowVersion } from './staff-lock.ts';
 import type { EventResult } from './status-events.ts';
-import { notifyBorrower, runOnApplication, type LockedApplication } from './store.ts';
+import { notifyBorrower, type LockedApplication } from './store.ts';
 import { applyLenderEvent } from './webhooks.ts';
 
-/** A row as the staff member last read it. */
-interface RowVersion {
-  id: string;
-  expectedVersion: number;
-}
-
-/** Runs `work` under the lock of the application that the row belongs to. */
-async function runOnParentApplication<Result>(
-  context: Context,
-  table: 'lender_deliveries' | 'lender_events',
-  rowId: string,
-  work: (context: Context, application: LockedApplication) => Promise<Result>,
-): Promise<Result> {
-  const key = await context.db
-    .selectFrom(table)
-    .select('applicationId as id')
-    .where('id', '=', rowId)
+/** An event without a problem has no payload, and is `not-found`. */
+export async function getKeptLenderEvent(
+  { db }: Context,
+  eventId: string,
+): Promise<Omit<OpenedLenderEvent, 'borrower'> & { userId: string }> {
+  const { terms, price, ...event } = await db
+    .selectFrom('lender_events as event')
+    .innerJoin('applications as application', 'application.id', 'event.applicationId')
+    .innerJoin('offers', 'offers.id', 'application.offerId')
+    .innerJoin('lenders', 'lenders.id', 'application.lenderId')
+    .select(['event.id', 'problem', 'payload', 'receivedAt', 'closedAt', 'event.version'])
+    .select(['application.userId', 'application.reference', 'application.status'])
+    .select(['disbursedAmount', 'offers.terms', 'offers.price', 'lenders.name as lenderName'])
+    .where('event.id', '=', eventId)
+    .where('problem', 'is not', null)
+    .$narrowType<{ problem: NotNull; payload: NotNull }>()
     .executeTakeFirstOrThrow(() => new ApiError('not-found'));
-  return runOnApplication(context, key, work);
-}
-
-/** Returns the borrower's id. */
-function runOnUndeliveredItem(
-  context: Context,
-  target: RowVersion,
-  work: (context: Context, application: LockedApplication, item: OutboxItem) => Promise<void>,
-): Promise<string> {
-  return runOnParentApplication(
-    context,
-    'lender_deliveries',
-    target.id,
-    async (context, application) => {
-      const item = await context.db
-        .selectFrom('lender_deliveries')
-        .select(['id', 'applicationId', 'kind'])
-        .where('id', '=', target.id)
-        .where('version', '=', target.expectedVersion)
-        .where('status', 'in', UNDELIVERED_STATUSES)
-        .executeTakeFirstOrThrow(() => new ApiError('edit-conflict'));
-      await work(context, application, item);
-      return application.userId;
-    },
-  );
-}
-
-/** Returns the borrower's id. */
-export function retryDelivery(context: Context, target: RowVersion): Promise<string> {
-  return runOnUndeliveredItem(context, target, async (context, application, item) => {
-    await requeueDeliveries(context, item);
-    if (item.kind !== 'expiry') await notifyBorrower(context, application, 'delivery-retried');
-  });
-}
-
-/** Gives up on the item. An undelivered application is withdrawn. Returns the borrower's id. */
-export function closeDelivery(context: Context, target: RowVersion): Promise<string> {
-  return runOnUndeliveredItem(context, target, async (context, application, item) => {
-    if (item.kind === 'application') {
-      await stopSharing(context, application);
-    } else {
-      await setDeliveryStatus(context, item, 'cancelled');
-      await scheduleDelivery(context, application.id);
-    }
-    if (item.kind !== 'expiry') {
-      await notifyBorrower(context, application, `${item.kind}-cancelled`);
-    }
-  });
+  const { amount, tenureMonths, ratePa } = terms;
+  return { ...event, amount, tenureMonths, ratePa, netDisbursed: price.netDisbursed };
 }
 
 /** Increments the event's version and returns its payload. */
@@ -105,6 +53,18 @@ async function markEventClosed(context: Context, eventId: string): Promise<void>
     .set({ closedAt: getNow(context) })
     .where('id', '=', eventId)
     .execute();
+}
+
+function notifyOfReview(context: Context, application: LockedApplication): Promise<void> {
+  const { amount, disbursedAmount } = application;
+  const { netDisbursed } = application.price;
+  if (disbursedAmount === null || isAgreedDisbursal(disbursedAmount, { amount, netDisbursed })) {
+    return notifyBorrower(context, application, 'event-reviewed');
+  }
+  return notifyBorrower(context, application, 'disbursal-reviewed', {
+    disbursedAmount,
+    netDisbursed,
+  });
 }
 
 /** Only staff can replace a disbursed amount, because webhooks arrive in any order. */
@@ -155,18 +115,6 @@ export function retryLenderEvent(
       return { ...result, userId: application.userId };
     },
   );
-}
-
-function notifyOfReview(context: Context, application: LockedApplication): Promise<void> {
-  const { amount, disbursedAmount } = application;
-  const { netDisbursed } = application.price;
-  if (disbursedAmount === null || isAgreedDisbursal(disbursedAmount, { amount, netDisbursed })) {
-    return notifyBorrower(context, application, 'event-reviewed');
-  }
-  return notifyBorrower(context, application, 'disbursal-reviewed', {
-    disbursedAmount,
-    netDisbursed,
-  });
 }
 
 /** Leaves the application as it is. Returns the borrower's id. */
