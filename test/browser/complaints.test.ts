@@ -54,6 +54,15 @@ test('a failed send is shown and keeps the text', async () => {
   expect(await page.getByLabel('What happened?').inputValue()).toBe(DESCRIPTION);
 });
 
+test('offline, the due date is shown without a count of days that may be stale', async () => {
+  const { id } = await fileComplaint();
+  const page = await environment.openApp({ borrower, path: `/complaints/${id}` });
+  await waitForText(page, '30 days left');
+  await page.context().setOffline(true);
+  await page.getByRole('heading', { name: 'A reply is due by 11 Feb 2027' }).waitFor();
+  expect(await page.getByText('days left').count()).toBe(0);
+});
+
 test('after 30 days without a reply, the RBI route is shown', async () => {
   const { id } = await fileComplaint();
   environment.clock.setTime(getStartOfDay('2027-02-12'));

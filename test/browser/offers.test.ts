@@ -1,11 +1,11 @@
 import { profileApi } from '@app/core/api/profile.ts';
-import { getStartOfDay } from '@app/core/calendar.ts';
+import { DAY_MS, getStartOfDay } from '@app/core/calendar.ts';
 import { searchOffers } from '@app/dev/borrowers/steps/offers.ts';
 import { registerBorrower } from '@app/dev/borrowers/steps/sign-in.ts';
 import { buildLoan } from '@app/dev/stand-ins/bureau/report-builders.ts';
 import type { Page } from 'playwright';
-import { beforeEach, expect, test } from 'vitest';
-import { setUpBrowser, waitForText } from '../support/browser.ts';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { restartApp, setUpBrowser, waitForText } from '../support/browser.ts';
 import { TEST_START_TIME } from '../support/environment.ts';
 import { createReadyBorrower } from '../support/offer-borrower.ts';
 
@@ -143,6 +143,35 @@ test('expired offers say so and can be asked for again', async () => {
   await page.getByRole('button', { name: 'Ask again' }).click();
   await waitForText(page, 'valid until 27 Jan');
   expect(await expiredBadges.count()).toBe(0);
+});
+
+describe('offline, on a phone whose date is years ahead', () => {
+  const FETCHED_AT_MS = Date.parse('2040-06-01T12:00:00+05:30');
+
+  /** The offers have 7 days left when they are fetched. */
+  async function reopenOffline(elapsedDays: number) {
+    const page = await environment.openApp({ borrower: await createBorrowerWithSearch() });
+    await page.clock.setSystemTime(FETCHED_AT_MS);
+    await page.getByRole('button', { name: 'Offers' }).click();
+    await waitForText(page, 'valid until 19 Jan');
+    environment.gateway.mode = 'down';
+    await page.clock.setSystemTime(FETCHED_AT_MS + elapsedDays * DAY_MS);
+    await restartApp(page, '/offers');
+    await waitForText(page, 'You are offline');
+    return page;
+  }
+
+  test('a saved offer is still open on its last day', async () => {
+    const page = await reopenOffline(7);
+    expect(await page.getByRole('button', { name: 'Key facts and apply' }).count()).toBe(6);
+  });
+
+  test('a saved offer is expired after its last day, in the list and on its screen', async () => {
+    const page = await reopenOffline(8);
+    expect(await page.getByText('Expired', { exact: true }).count()).toBe(6);
+    await page.getByRole('button', { name: 'Key facts' }).first().click();
+    await waitForText(page, 'This offer ended on 19 Jan 2027');
+  });
 });
 
 test('a changed profile voids the listed offers', async () => {

@@ -2,6 +2,7 @@ import type { Complaint } from '@app/core/api/complaints.ts';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../api/use-is-online.ts';
 import {
   Banner,
   Caption,
@@ -19,15 +20,21 @@ import { useComplaintQuery, usePartnersQuery } from './queries.ts';
 
 function ReplyStatus({ complaint }: { complaint: Complaint }): ReactNode {
   const { t } = useTranslation('complaints');
+  const isOnline = useIsOnline();
   const { status, reply, repliedOn, dueOn, daysLeft } = complaint;
   if (status === 'overdue') return <Banner tone="warning" title={t('detail.overdue', { dueOn })} />;
   if (repliedOn === null) {
     return (
       <Card>
-        <Figure
-          label={t('detail.due', { dueOn })}
-          value={t('detail.daysLeft', { count: daysLeft })}
-        />
+        {/* A cached count of days goes stale, and the date does not. */}
+        {isOnline ? (
+          <Figure
+            label={t('detail.due', { dueOn })}
+            value={t('detail.daysLeft', { count: daysLeft })}
+          />
+        ) : (
+          <Heading>{t('detail.due', { dueOn })}</Heading>
+        )}
         <Caption>{t('detail.next')}</Caption>
       </Card>
     );

@@ -6,6 +6,7 @@ import { Card, Heading, Note, QueryScreen } from '../../ui/index.ts';
 import { GateNotice } from './parts/gate-notice.tsx';
 import { RequestForm } from './parts/request-form.tsx';
 import { SearchResults } from './parts/search-results.tsx';
+import { useOfflineExpiry } from './parts/use-offline-expiry.ts';
 import { useOffersQuery } from './queries.ts';
 
 const FIRST_REQUEST = { amount: 100_000, tenureMonths: 24 };
@@ -28,12 +29,18 @@ function OffersContent({ gate, search }: OffersOverview): ReactNode {
 export function OffersScreen(): ReactNode {
   const { t } = useTranslation('offers');
   const query = useOffersQuery();
-  const search = query.data?.search;
+  const applyExpiry = useOfflineExpiry(query.dataUpdatedAt);
+  const search = query.data?.search ?? null;
   // A new key remounts the scroll view, so that new results are shown from their top.
   const resultsKey = [search?.amount, search?.tenureMonths, search?.offers[0]?.id].join();
   return (
     <QueryScreen key={resultsKey} title={t('title')} query={query}>
-      {(overview) => <OffersContent {...overview} />}
+      {({ gate }) => (
+        <OffersContent
+          gate={gate}
+          search={search && { ...search, offers: search.offers.map(applyExpiry) }}
+        />
+      )}
     </QueryScreen>
   );
 }
