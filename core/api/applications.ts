@@ -94,7 +94,9 @@ const applicationSchema = applicationSummarySchema.extend({
   /** The day on which an active application expires unless the lender updates it. */
   expiresOn: daySchema.nullable(),
   rejectionReason: z.string().nullable(),
-  counterOffer: offerFiguresSchema.extend({ isExpired: z.boolean() }).nullable(),
+  counterOffer: offerFiguresSchema
+    .extend({ isApplied: z.boolean(), isExpired: z.boolean() })
+    .nullable(),
   disbursal: disbursalSchema.nullable(),
 });
 export type Application = z.infer<typeof applicationSchema>;

@@ -80,6 +80,7 @@ export const applicationTrackerText = defineText({
       previousValue: 'was {{before}}',
       detail:
         'Valid until {{day, day}}. You do not have to take it. Read its new Key Facts Statement first, as other terms can differ too.',
+      applied: 'You applied for this offer.',
       expired: 'This offer expired on {{day, day}}.',
       higherApr: 'Its APR is higher, so each rupee you borrow costs more a year.',
       open: 'See the new offer',
@@ -198,6 +199,7 @@ export const applicationTrackerText = defineText({
       previousValue: 'पहले {{before}}',
       detail:
         '{{day, day}} तक मान्य। इसे लेना ज़रूरी नहीं है। पहले इसका नया मुख्य तथ्य विवरण पढ़ें, क्योंकि बाकी शर्तें भी अलग हो सकती हैं।',
+      applied: 'आपने इस ऑफ़र के लिए आवेदन किया है।',
       expired: 'यह ऑफ़र {{day, day}} को खत्म हो गया।',
       higherApr: 'इसका एपीआर ज़्यादा है, यानी उधार के हर रुपये पर साल भर का खर्च ज़्यादा होगा।',
       open: 'नया ऑफ़र देखें',

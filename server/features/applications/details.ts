@@ -55,6 +55,9 @@ const queryApplication = prepareRead((context, { id, userId }: RecordPlaceholder
         eb
           .selectFrom('offers as counter')
           .select(['counter.id', 'counter.terms', 'counter.price'])
+          .select((eb) =>
+            eb('counter.appliedAt', 'is not', null).$castTo<boolean>().as('isApplied'),
+          )
           .whereRef('counter.id', '=', 'counterOfferId'),
       ).as('counterOffer'),
     ])
@@ -85,7 +88,8 @@ export async function getApplication(
     expiresOn: isActiveStatus(status) ? addDays(toDay(updatedAt), APPLICATION_EXPIRY_DAYS) : null,
     counterOffer: counterOffer && {
       ...toOfferFigures(counterOffer),
-      isExpired: today > counterOffer.terms.validUntil,
+      isApplied: counterOffer.isApplied,
+      isExpired: !counterOffer.isApplied && today > counterOffer.terms.validUntil,
     },
     disbursal:
       disbursedAmount && disbursedOn && firstDueOn

@@ -4,9 +4,9 @@ import {
   applyForOffer,
   withdrawApplication,
 } from '@app/dev/borrowers/steps/applications.ts';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { createDeliveredApplication, LENDER_ID } from '../../support/applications.ts';
-import { setUpEnvironment } from '../../support/environment.ts';
+import { setUpEnvironment, TEST_START_TIME } from '../../support/environment.ts';
 
 const environment = setUpEnvironment();
 
@@ -122,6 +122,19 @@ describe('rejection', () => {
     expect(await applyForOffer(borrower, offerId)).toMatchObject({
       status: 'submitted',
       amount: 120_000,
+    });
+  });
+
+  test('does not report a counter-offer as expired once it has been applied for', async () => {
+    const { id, borrower, lender, fetchApplication } =
+      await createDeliveredApplication(environment);
+    await lender.rejectApplication(id, { counterOffer: { amount: 120_000 } });
+    await applyForOffer(borrower, (await fetchApplication()).counterOffer.id);
+    environment.clock.advanceDays(8);
+    onTestFinished(() => environment.clock.setTime(TEST_START_TIME));
+    expect((await fetchApplication()).counterOffer).toMatchObject({
+      isApplied: true,
+      isExpired: false,
     });
   });
 

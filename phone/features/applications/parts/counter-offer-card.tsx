@@ -44,7 +44,7 @@ function ChangeRow({ offer, counterOffer, formatValue, ...rowProps }: ChangeRowP
 export function CounterOfferCard(props: CounterOfferCardProps): ReactNode {
   const { t } = useTranslation('applications', { keyPrefix: 'tracker' });
   const { t: translateKfs } = useTranslation('kfs');
-  const { id, apr, isExpired, validUntil: day } = props.counterOffer;
+  const { id, apr, isApplied, isExpired, validUntil: day } = props.counterOffer;
 
   return (
     <Card>
@@ -72,7 +72,11 @@ export function CounterOfferCard(props: CounterOfferCardProps): ReactNode {
         />
       </Stack>
       {apr > props.offer.apr && <Banner tone="warning" message={t('counterOffer.higherApr')} />}
-      <Caption>{t(isExpired ? 'counterOffer.expired' : 'counterOffer.detail', { day })}</Caption>
+      <Caption>
+        {isApplied
+          ? t('counterOffer.applied')
+          : t(isExpired ? 'counterOffer.expired' : 'counterOffer.detail', { day })}
+      </Caption>
       {!isExpired && (
         <Button
           variant="secondary"
