@@ -90,16 +90,21 @@ export async function rotateLenderSecret(
   const { lenderId } = target;
   const connection = await getLenderConnection(context, lenderId);
   if (!connection) throw new ApiError('not-found');
-  const validityMs = isCompromised ? 0 : PREVIOUS_SECRET_VALIDITY_MS;
+  const previousSecrets = connection.secrets.join(' ');
+  const previousSecretColumns = isCompromised
+    ? { previousSecretEncrypted: null, previousSecretExpiresAt: null }
+    : {
+        previousSecretEncrypted: keyring.encrypt(
+          'lenders.previousSecretEncrypted',
+          lenderId,
+          previousSecrets,
+        ),
+        previousSecretExpiresAt: new Date(Date.now() + PREVIOUS_SECRET_VALIDITY_MS).toISOString(),
+      };
   const secret = generateLenderSecret();
   await updateLender(context, target, {
+    ...previousSecretColumns,
     secretEncrypted: keyring.encrypt('lenders.secretEncrypted', lenderId, secret),
-    previousSecretEncrypted: keyring.encrypt(
-      'lenders.previousSecretEncrypted',
-      lenderId,
-      connection.secrets.join(' '),
-    ),
-    previousSecretExpiresAt: new Date(Date.now() + validityMs).toISOString(),
   });
   return secret;
 }

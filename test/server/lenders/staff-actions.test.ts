@@ -79,9 +79,10 @@ test('the previous secret expires after three days of real time', async () => {
   expect(await listSecrets(lender.lenderId)).toEqual([newSecret]);
 });
 
-test('a compromised secret expires at once', async () => {
+test('a compromised secret expires at once, even on a host whose clock is behind', async () => {
   const lender = await createLender();
   const newSecret = await rotateLenderSecret(environment.context, lender, { isCompromised: true });
+  vi.setSystemTime(Date.now() - 5000);
   expect(await listSecrets(lender.lenderId)).toEqual([newSecret]);
 });
 
