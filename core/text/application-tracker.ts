@@ -107,7 +107,7 @@ export const applicationTrackerText = defineText({
       coolingOffOpen: 'You can change your mind until {{day, shortday}}',
       coolingOffLastDay: '{{day, shortday}} is the last day to change your mind',
       coolingOffSteps:
-        'Contact the lender’s grievance officer, below, with reference {{reference}} and say you are leaving in the cooling-off period. You repay up to {{amount, rupees}}, plus its cost for the days you had it, with no penalty. The lender may keep the processing fee.',
+        'Tell the lender’s grievance officer, below, that you are leaving in the cooling-off period, and quote {{reference}}. You repay up to {{amount, rupees}}, plus its cost for the days you had it, with no penalty. The lender may keep the processing fee.',
       coolingOffEnded: 'The cooling-off period ended on {{day, day}}.',
       schedule: 'Repayment schedule',
       scheduleNote:

@@ -42,11 +42,11 @@ function DeliveryActions({ delivery }: { delivery: DeliveryItem }): ReactNode {
         onConfirm={() => callApi(staffRecordsApi.retryDelivery, input)}
       />
       <ConfirmButton
-        label="Close"
+        label="Stop sending"
         color="red"
         size="xs"
         consequence={CLOSURE_CONSEQUENCES[delivery.kind]}
-        successMessage="Closed."
+        successMessage="Sending stopped."
         onConfirm={() => callApi(staffRecordsApi.closeDelivery, input)}
       />
     </Group>

@@ -47,9 +47,9 @@ export function CounterOfferCard(props: CounterOfferCardProps): ReactNode {
   const { id, apr, isApplied, isExpired, validUntil: day } = props.counterOffer;
 
   return (
-    <Card>
+    <Card gap="md">
       <Heading>{t('counterOffer.title')}</Heading>
-      <Stack gap="xs">
+      <Stack>
         {[...LOAN_FIGURES, ...COST_FIGURES].map(({ name, format, term }) => (
           <ChangeRow
             key={name}

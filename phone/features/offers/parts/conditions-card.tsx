@@ -4,7 +4,8 @@ import { formatDay } from '@app/core/text/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../api/use-language.ts';
-import { Card, ValueRow } from '../../../ui/index.ts';
+import { ListCard } from '../../../ui/index.ts';
+import { FactRow } from './fact-row.tsx';
 import { usePayoutPeriod } from './use-payout-period.ts';
 
 export function ConditionsCard({ offer: { lender, terms } }: { offer: Offer }): ReactNode {
@@ -13,20 +14,20 @@ export function ConditionsCard({ offer: { lender, terms } }: { offer: Offer }): 
   const { language } = useLanguage();
   const period = usePayoutPeriod(lender);
   return (
-    <Card gap="md">
-      <ValueRow label={t('detail.payout')} value={t('detail.afterApproval', { period })} />
-      <ValueRow
+    <ListCard>
+      <FactRow label={t('detail.payout')} value={t('detail.afterApproval', { period })} />
+      <FactRow
         term="coolingOff"
         label={t('detail.coolingOff')}
         value={translateKfs('days', { count: lender.coolingOffDays })}
       />
-      <ValueRow label={t('detail.latePayment')} value={describeLatePayment(terms, translateKfs)} />
-      <ValueRow
+      <FactRow label={t('detail.latePayment')} value={describeLatePayment(terms, translateKfs)} />
+      <FactRow
         term="foreclosure"
         label={t('detail.foreclosure')}
         value={describeForeclosure(terms, translateKfs)}
       />
-      <ValueRow label={t('detail.validUntil')} value={formatDay(terms.validUntil, language)} />
-    </Card>
+      <FactRow label={t('detail.validUntil')} value={formatDay(terms.validUntil, language)} />
+    </ListCard>
   );
 }

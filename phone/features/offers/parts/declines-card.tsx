@@ -6,11 +6,11 @@ import { Caption, Card, Heading, Stack, Text } from '../../../ui/index.ts';
 export function DeclinesCard({ declines }: { declines: Decline[] }): ReactNode {
   const { t } = useTranslation(['offers', 'lenders']);
   return (
-    <Card testID="declines">
+    <Card testID="declines" gap="md">
       <Heading>{t('declines', { count: declines.length })}</Heading>
       {declines.map(({ lenderId, lenderName, reasons }) => (
         <Stack key={lenderId} accessible gap="none">
-          <Text>{lenderName}</Text>
+          <Text isBold>{lenderName}</Text>
           {reasons.map(({ code, limit = 0 }) => (
             <Caption key={code}>{t(`lenders:reasons.${code}`, { limit })}</Caption>
           ))}

@@ -6,13 +6,12 @@ import {
   Divider,
   ListCard,
   Section,
-  SPACING,
-  Stack,
   Table,
   TableRow,
   Text,
   type TableColumn,
 } from '../../../ui/index.ts';
+import { FactRow } from './fact-row.tsx';
 
 const LETTER_TO_DIGIT_WIDTH = 0.8;
 
@@ -52,12 +51,7 @@ export function DocumentBlockView({ block }: { block: DocumentBlock }): ReactNod
       return (
         <ListCard>
           {block.rows.map(({ label, value }) => (
-            <Stack key={label} accessible gap="none" style={{ paddingVertical: SPACING.sm }}>
-              <Caption>{label}</Caption>
-              <Text selectable isBold>
-                {value}
-              </Text>
-            </Stack>
+            <FactRow key={label} label={label} value={value} />
           ))}
         </ListCard>
       );
