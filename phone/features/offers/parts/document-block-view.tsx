@@ -14,11 +14,13 @@ import {
 import { FactRow } from './fact-row.tsx';
 
 const LETTER_TO_DIGIT_WIDTH = 0.8;
+const MIN_COLUMN_DIGITS = 3;
 
 function TableCard({ header, rows }: { header: string[]; rows: string[][] }): ReactNode {
   // A column is as wide as its longest text needs.
   const columns = header.map((title, index): TableColumn => ({
     weight: Math.max(
+      MIN_COLUMN_DIGITS,
       title.length * LETTER_TO_DIGIT_WIDTH,
       ...rows.map((row) => row[index]?.length ?? 0),
     ),
