@@ -1,7 +1,7 @@
 import { applyForLoan } from '@app/dev/borrowers/steps/applications.ts';
 import { beforeEach, expect, test } from 'vitest';
 import { consentAndApply, openApplication } from '../support/application-steps.ts';
-import { LENDER_NAME } from '../support/applications.ts';
+import { createApplication, LENDER_NAME } from '../support/applications.ts';
 import { setUpBrowser, waitForText } from '../support/browser.ts';
 import { TEST_START_TIME } from '../support/environment.ts';
 import { getButton } from '../support/onboarding-steps.ts';
@@ -69,10 +69,10 @@ test('the last cooling-off day is shown with its date, which stays true in a cac
 });
 
 test('the list shows past and active applications', async () => {
-  const { id, borrower, lender, page } = await openApplication(environment);
-  await lender.rejectApplication(id);
+  const { id, borrower, lender } = await createApplication(environment);
+  await lender.sendEvent({ applicationId: id, status: 'rejected' });
   await applyForLoan(borrower, { lenderId: 'kite' });
-  await page.goto('/applications');
+  const page = await environment.openApp({ borrower, path: '/applications' });
   await page.getByRole('button', { name: /Kite Sample Credit.*Submitted/ }).waitFor();
   await page.getByRole('button', { name: LENDER_NAME }).filter({ hasText: 'Rejected' }).click();
   await page.waitForURL(`/applications/${id}`);
