@@ -3,6 +3,7 @@ import { createSamplePdf } from '@app/dev/borrowers/sample-files.ts';
 import { buildEnquiry, buildLoan } from '@app/dev/stand-ins/bureau/report-builders.ts';
 import { expect, test } from 'vitest';
 import { getVisibleText, restartApp, setUpBrowser, waitForText } from '../support/browser.ts';
+import { openConsole } from '../support/console.ts';
 import { LOAN_LAST4, resetBeforeEach, startMonitoring } from '../support/monitoring.ts';
 import { chooseOption, getButton, getTextbox } from '../support/onboarding-steps.ts';
 
@@ -156,6 +157,21 @@ test('a filing recorded 32 days on shows the compensation and the ombudsman rout
 
   await waitForText(page, 'If CIBIL has not answered you, you are owed ₹200');
   await waitForText(page, 'You can go to the RBI Ombudsman');
+});
+
+test('the console shows the compensation of a self-filed dispute as a maximum', async () => {
+  const borrower = await startMonitoring(environment);
+  const { id: disputeId } = await borrower.disputeLoan('not-mine');
+  await borrower.call(disputesApi.recordOwnFiling, {
+    params: { disputeId },
+    body: { receivedOn: environment.clock.getToday() },
+  });
+  environment.clock.advanceDays(32);
+  const page = await openConsole(environment);
+
+  await page.goto(`disputes/${disputeId}`);
+
+  await waitForText(page, 'Up to ₹200');
 });
 
 test('the letter to CIBIL opens as a PDF', async () => {

@@ -7,18 +7,17 @@ import {
   type OpenedDispute,
 } from '@app/core/api/staff-records.ts';
 import { RESOLUTION_DAYS } from '@app/core/credit/monitoring/dispute-clock.ts';
-import { Group, TextInput } from '@mantine/core';
+import { formatDateInput } from '@app/core/typed-input.ts';
+import { Group, TextInput, type TextInputProps } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { callApi } from '../../api/client.ts';
 import { FormButton } from '../../ui/action-button.tsx';
 import { buildChangeInput } from '../queues/queues.ts';
 import { BorrowerMessageField } from '../queues/record-page.tsx';
 
-const DATE_HINT = 'Day/month/year';
-
 /** A native date field would follow the browser's locale, which often puts the month first. */
-function toTypedDate(day: string): string {
-  return day.split('-').reverse().join('/');
+function DateInput(props: TextInputProps): ReactNode {
+  return <TextInput description="Day/month/year" {...props} />;
 }
 
 export function DisputeActions({
@@ -29,7 +28,7 @@ export function DisputeActions({
   queueName: QueueName;
 }): ReactNode {
   const isFiled = dispute.receivedOn !== null;
-  const closedOn = toTypedDate(dispute.today);
+  const closedOn = formatDateInput(dispute.today);
   const nextPath = `/${queueName}`;
   return (
     <Group gap="xs">
@@ -47,11 +46,7 @@ export function DisputeActions({
           }
         >
           {(form) => (
-            <TextInput
-              label="Answered by the bureau on"
-              description={DATE_HINT}
-              {...form.getInputProps('closedOn')}
-            />
+            <DateInput label="Answered by the bureau on" {...form.getInputProps('closedOn')} />
           )}
         </FormButton>
       )}
@@ -63,7 +58,7 @@ export function DisputeActions({
         nextPath={nextPath}
         schema={filingSchema}
         initialValues={{
-          receivedOn: toTypedDate(dispute.receivedOn ?? dispute.today),
+          receivedOn: formatDateInput(dispute.receivedOn ?? dispute.today),
           bureauReference: dispute.bureauReference ?? '',
         }}
         onSubmit={(body) =>
@@ -72,11 +67,7 @@ export function DisputeActions({
       >
         {(form) => (
           <>
-            <TextInput
-              label="Received by the bureau on"
-              description={DATE_HINT}
-              {...form.getInputProps('receivedOn')}
-            />
+            <DateInput label="Received by the bureau on" {...form.getInputProps('receivedOn')} />
             <TextInput
               label="Bureau's dispute ID (optional)"
               {...form.getInputProps('bureauReference')}
@@ -101,11 +92,7 @@ export function DisputeActions({
               borrower={dispute.borrower}
               {...form.getInputProps('rejectReason')}
             />
-            <TextInput
-              label="Rejected on"
-              description={DATE_HINT}
-              {...form.getInputProps('closedOn')}
-            />
+            <DateInput label="Rejected on" {...form.getInputProps('closedOn')} />
           </>
         )}
       </FormButton>
