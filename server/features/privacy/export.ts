@@ -16,9 +16,7 @@ const EXPORT_LIMIT: RateLimit = {
   errorCode: 'export-limit',
 };
 
-type ArchiveEntry = { name: string; compress?: boolean } & (
-  { input: Uint8Array } | { input: AsyncIterable<string> }
-);
+type ArchiveEntry = { name: string } & ({ input: Uint8Array } | { input: AsyncIterable<string> });
 
 /** One object, with an array of rows for each table. */
 async function* generateJson(context: Context, userId: string): AsyncGenerator<string> {
@@ -86,13 +84,14 @@ async function* renderLoanDocuments(
   }
 }
 
+/** Nothing is compressed: Node's CompressionStream queues thousands of rows ahead of a slow client. */
 async function* generateEntries(
   context: Context,
   userId: string,
   language: Language,
 ): AsyncGenerator<ArchiveEntry> {
-  yield { name: 'my-data.html', input: generatePage(context, userId, language), compress: true };
-  yield { name: 'my-data.json', input: generateJson(context, userId), compress: true };
+  yield { name: 'my-data.html', input: generatePage(context, userId, language) };
+  yield { name: 'my-data.json', input: generateJson(context, userId) };
   yield* readUploads(context, userId);
   yield* renderLoanDocuments(context, userId, language);
 }

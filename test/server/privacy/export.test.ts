@@ -173,6 +173,20 @@ test.each([500, 501, 1100])(
   },
 );
 
+test('a row is read only when the client has reached it', async () => {
+  const borrower = await registerBorrower(environment);
+
+  const { bytes } = await exportData(environment.context, borrower.userId, 'en');
+  const chunks = [];
+  for await (const chunk of bytes) {
+    chunks.push(chunk);
+    if (strFromU8(chunk).startsWith('<!doctype html>')) await uploadDocuments(borrower, ['pan']);
+  }
+
+  const html = strFromU8(unzipSync(Buffer.concat(chunks))['my-data.html']);
+  expect(html).toContain('<h2>PAN card</h2>');
+});
+
 test('a file is read only when the client has reached it', async () => {
   const borrower = await registerBorrower(environment);
   await uploadDocuments(borrower, ['pan', 'address', 'professional']);
