@@ -49,6 +49,8 @@ export const signInText = defineText({
       title: 'Sign out of this phone?',
       message:
         'Your saved report and calculator scenarios will be erased from this phone. Your account and applications stay as they are.',
+      noMobileWarning:
+        'This account has no mobile number, so after signing out you can never open or delete it. Add a number in Settings first.',
     },
     errors: {
       'code-incorrect': 'That code is not right. Tries left: {{attemptsLeft}}.',
@@ -111,6 +113,8 @@ export const signInText = defineText({
       action: 'साइन आउट करें',
       title: 'इस फ़ोन से साइन आउट करें?',
       message: 'सेव की हुई रिपोर्ट और कैलकुलेटर के हिसाब इस फ़ोन से मिट जाएँगे। आपका खाता और आवेदन वैसे ही रहेंगे।',
+      noMobileWarning:
+        'इस खाते में कोई मोबाइल नंबर नहीं है, इसलिए साइन आउट के बाद आप इसे कभी खोल या मिटा नहीं पाएँगे। पहले सेटिंग में नंबर जोड़ें।',
     },
     errors: {
       'code-incorrect': 'यह कोड सही नहीं है। बची कोशिशें: {{attemptsLeft}}।',

@@ -1,5 +1,6 @@
 import { signInApi } from '@app/core/api/sign-in.ts';
 import { registerBorrower } from '@app/dev/borrowers/steps/sign-in.ts';
+import { detachMobile } from '@app/server/features/sign-in/mobile-ownership.ts';
 import type { Page } from 'playwright';
 import { expect, test } from 'vitest';
 import { setUpBrowser, waitForText } from '../support/browser.ts';
@@ -124,4 +125,16 @@ test('signing out offline ends the session on the server on reconnect', async ()
   await expect
     .poll(() => fetchAccount().catch(({ code }) => code), { interval: 500 })
     .toBe('unauthenticated');
+});
+
+test('signing out of an account that has lost its number warns that it is final', async () => {
+  const borrower = await registerBorrower(environment);
+  await detachMobile(environment.context, borrower.userId);
+  const page = await environment.openApp({ borrower });
+  await getButton(page, 'Check score').waitFor();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+
+  await getButton(page, 'Sign out').click();
+
+  await waitForText(page, 'you can never open or delete it');
 });

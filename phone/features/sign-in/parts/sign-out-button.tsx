@@ -7,15 +7,18 @@ import { Button, ConfirmDialog, useOpenState, type ButtonProps } from '../../../
 export function SignOutButton({ variant = 'link' }: Pick<ButtonProps, 'variant'>): ReactNode {
   const { t } = useTranslation('signIn');
   const dialog = useOpenState();
-  const signOut = useMutation({ mutationFn: useSession().signOut });
+  const session = useSession();
+  const signOut = useMutation({ mutationFn: session.signOut });
+  const hasNoMobile = session.account?.mobile === null;
   return (
     <>
       <Button variant={variant} label={t('signOut.action')} onPress={dialog.open} />
       <ConfirmDialog
         isOpen={dialog.isOpen}
         title={t('signOut.title')}
-        message={t('signOut.message')}
+        message={t(hasNoMobile ? 'signOut.noMobileWarning' : 'signOut.message')}
         confirmLabel={t('signOut.action')}
+        isDestructive={hasNoMobile}
         isBusy={signOut.isPending}
         error={signOut.error}
         onConfirm={signOut.mutate}
