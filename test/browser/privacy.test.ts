@@ -161,7 +161,7 @@ test('an account without a profile is not offered a change of number, which need
   const page = await environment.openApp({ borrower: await signIn(environment) });
   await getButton(page, 'Delete my account').click();
   await getButton(page, 'Send a code to confirm').click();
-  await getButton(page, 'Verify').waitFor();
+  await waitForText(page, 'We sent a 6-digit code to');
 
   expect(await getButton(page, 'Change where the code goes').count()).toBe(0);
 });

@@ -78,6 +78,7 @@ export function DeleteAccountScreen(): ReactNode {
         <CodeForm
           key={sentCode.requestId}
           sentCode={sentCode}
+          submitLabel={t('title')}
           onVerify={confirmDeletion}
           onResend={sendCode}
           onChangeRecipient={

@@ -38,17 +38,17 @@ function ConsentCard({ purposeText, children, ...buttonsProps }: ConsentCardProp
         <Badge label={t(`consent.statuses.${status}`)} tone={STATUS_TONES[status]} />
       </Row>
       <Row align="flex-start">
-        <Stack flex={1} gap="xs">
+        <Stack flex={1}>
           <Text>{purposeText}</Text>
-          <Caption>
-            {t(status === 'withdrawn' ? 'consent.withdrawnOn' : 'consent.givenOn', {
-              recordedAt,
-              noticeVersion,
-            })}
-          </Caption>
         </Stack>
         {purpose !== 'lender-sharing' && <ConsentNoticeButton purpose={purpose} />}
       </Row>
+      <Caption>
+        {t(status === 'withdrawn' ? 'consent.withdrawnOn' : 'consent.givenOn', {
+          recordedAt,
+          noticeVersion,
+        })}
+      </Caption>
       {children}
       <ConsentButtons {...buttonsProps} />
     </Card>

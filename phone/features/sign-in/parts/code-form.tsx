@@ -24,6 +24,7 @@ import type { SentCode } from './sent-code.ts';
 
 interface CodeFormProps {
   sentCode: SentCode;
+  submitLabel?: string;
   onVerify: (answer: CodeAnswer) => Promise<void>;
   onResend: () => Promise<void>;
   onChangeRecipient?: () => void;
@@ -32,6 +33,7 @@ interface CodeFormProps {
 /** Takes a one-time code. Give it `sentCode.requestId` as its key, so that a resend clears it. */
 export function CodeForm({
   sentCode,
+  submitLabel,
   onVerify,
   onResend,
   onChangeRecipient,
@@ -85,7 +87,7 @@ export function CodeForm({
       </Card>
       <SubmitButton
         form={form}
-        label={t('code.verify')}
+        label={submitLabel ?? t('code.verify')}
         errorMessage={hasNoAttemptsLeft ? t('code.noAttemptsLeft') : undefined}
       />
       <ResendButton resendAt={sentCode.resendAt} onResend={onResend} />
