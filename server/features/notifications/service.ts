@@ -17,7 +17,6 @@ const REPORT_SUBJECT_KINDS: Notification['subject']['kind'][] = [
   'alerts',
   'check-score',
   'closed-loans',
-  'dispute',
   'report',
 ];
 
@@ -116,13 +115,11 @@ export async function markNotificationsRead(
     .execute();
 }
 
-/** Deletes the notifications about the borrower's reports and about disputes that no longer exist. */
 export async function deleteReportNotifications({ db }: Context, userId: string): Promise<void> {
   await db
     .deleteFrom('notifications')
     .where('userId', '=', userId)
     .where(sql`subject ->> 'kind'`, 'in', REPORT_SUBJECT_KINDS)
-    .where(sql<boolean>`not exists (select from disputes where id = (subject ->> 'id')::uuid)`)
     .execute();
 }
 
