@@ -7,7 +7,7 @@ import { useTheme } from '../../../ui/index.ts';
 export function WelcomeIllustration(): ReactNode {
   const { colors, fills, tints } = useTheme();
   return (
-    <View aria-hidden style={{ width: '31%', maxWidth: 160, aspectRatio: 1 }}>
+    <View aria-hidden style={{ width: '28%', maxWidth: 160, aspectRatio: 1 }}>
       <Svg width="100%" height="100%" viewBox="0 0 128 128">
         <Circle cx={64} cy={64} r={60} fill={tints.action} />
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
