@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from './layout.tsx';
-import { RADII, useTheme, type Tone } from './theme.ts';
-import { ValueRow } from './value-row.tsx';
+import { Text } from './text.tsx';
+import { RADII, SPACING, useTheme, type Tone } from './theme.ts';
 
 export interface Share {
   label: string;
@@ -12,9 +12,17 @@ export interface Share {
   tone: Tone;
 }
 
-const Swatch = memo(function Swatch({ tone }: { tone: Tone }): ReactNode {
+const LegendLabel = memo(function LegendLabel({
+  label,
+  tone,
+}: Pick<Share, 'label' | 'tone'>): ReactNode {
   const { fills } = useTheme();
-  return <View style={[styles.swatch, { backgroundColor: fills[tone] }]} />;
+  return (
+    <Row gap="sm" style={styles.label}>
+      <View style={[styles.swatch, { backgroundColor: fills[tone] }]} />
+      <Text color="muted">{label}</Text>
+    </Row>
+  );
 });
 
 /** A stacked bar of the parts of a whole, with a legend that carries the same facts as text. */
@@ -31,11 +39,11 @@ export function ShareBar({ shares }: { shares: Share[] }): ReactNode {
       </View>
       <Stack gap="xs">
         {shares.map(({ label, value, tone }) => (
-          <Row key={label} gap="sm">
-            <Swatch tone={tone} />
-            <Stack flex={1}>
-              <ValueRow label={label} value={value} />
-            </Stack>
+          <Row key={label} accessible canWrap gap="none">
+            <LegendLabel label={label} tone={tone} />
+            <Text isBold align="right" style={styles.value}>
+              {value}
+            </Text>
           </Row>
         ))}
       </Stack>
@@ -45,5 +53,7 @@ export function ShareBar({ shares }: { shares: Share[] }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 2, height: 12, borderRadius: RADII.round, overflow: 'hidden' },
+  label: { maxWidth: '100%', paddingRight: SPACING.md },
+  value: { flexGrow: 1 },
   swatch: { width: 10, height: 10, borderRadius: RADII.round },
 });

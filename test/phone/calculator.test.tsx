@@ -51,7 +51,7 @@ describe('a keystroke', () => {
   });
 
   test.each([
-    ['/emi-calculator', 36],
+    ['/emi-calculator', 27],
     ['/simulator', 20],
   ])('at %s renders at most %i native elements', async (path, maxCount) => {
     const elements = await listRenderedElements(path, '200000');
