@@ -2,11 +2,22 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { useErrorText } from '../api/use-error-text.ts';
-import { FONTS, HEADER_HEIGHT, MIN_TARGET_SIZE, RADII, TYPE_SCALE, useTheme } from './theme.ts';
+import {
+  DARK_THEME,
+  FONTS,
+  HEADER_HEIGHT,
+  LIGHT_THEME,
+  MIN_TARGET_SIZE,
+  RADII,
+  SPACING,
+  TYPE_SCALE,
+  useTheme,
+} from './theme.ts';
 
 /** Mounted once, at the root. Toasts appear under the header, clear of Back and the keyboard. */
 export function ToastHost(): ReactNode {
-  const { colors, isDark } = useTheme();
+  // The opposite theme sets a toast apart from the card under it.
+  const { colors, isDark } = useTheme().isDark ? LIGHT_THEME : DARK_THEME;
   const insets = useSafeAreaInsets();
   return (
     <Toaster
@@ -16,13 +27,27 @@ export function ToastHost(): ReactNode {
       visibleToasts={1}
       toastOptions={{
         style: {
+          minHeight: MIN_TARGET_SIZE,
+          paddingVertical: SPACING.sm,
+          borderRadius: RADII.control,
           backgroundColor: colors.card,
-          borderColor: colors.line,
-          borderWidth: 1,
-          borderRadius: RADII.card,
         },
-        titleStyle: { ...TYPE_SCALE.body, fontWeight: 'normal', color: colors.text },
-        actionButtonStyle: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+        textContainerStyle: {
+          flexDirection: 'row',
+          flexWrap: 'wrap',
+          alignItems: 'center',
+          justifyContent: 'space-between',
+          columnGap: SPACING.md,
+        },
+        titleStyle: { ...TYPE_SCALE.body, flexShrink: 1, fontWeight: 'normal', color: colors.text },
+        buttonsStyle: { marginTop: 0 },
+        actionButtonStyle: {
+          minHeight: MIN_TARGET_SIZE,
+          justifyContent: 'center',
+          paddingHorizontal: SPACING.sm,
+          borderWidth: 0,
+          backgroundColor: colors.card,
+        },
         actionButtonTextStyle: {
           ...TYPE_SCALE.body,
           fontFamily: FONTS.semibold,

@@ -64,7 +64,7 @@ export function StepCard({ step, isDisabled, onChangeStatus }: StepCardProps): R
   const { status, verification } = step;
   const isDone = status === 'done';
   const isTodo = status === 'todo';
-  const link = getStepLink(step);
+  const link = isTodo ? getStepLink(step) : null;
   return (
     <Card style={!isDone && { paddingBottom: SPACING.xs }}>
       <Row align="flex-start">
@@ -98,8 +98,8 @@ export function StepCard({ step, isDisabled, onChangeStatus }: StepCardProps): R
           )}
           {verification === 'not-shown-yet' && <Caption>{t('step.notShownHint')}</Caption>}
           {!isDone && (
-            <Row justify="space-between" canWrap>
-              {isTodo && link && (
+            <Row justify={link ? 'space-between' : 'flex-end'} canWrap>
+              {link && (
                 <StepButton
                   title={title}
                   label={t(`step.actions.${link.action}`)}
