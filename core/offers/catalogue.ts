@@ -4,7 +4,7 @@ import { employmentTypeSchema } from '../api/profile.ts';
 import { MAX_SCORE, MIN_SCORE } from '../credit/score-bands.ts';
 import { LOAN_LIMITS, OFFER_LIMITS } from '../loan/limits.ts';
 
-const MAX_LENDER_COUNT = 200;
+export const MAX_LENDER_COUNT = 200;
 
 const { amount, tenureMonths, feePct } = LOAN_LIMITS;
 const { ratePa } = OFFER_LIMITS;

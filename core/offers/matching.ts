@@ -6,6 +6,7 @@ import { quoteLoan, type LoanQuote } from '../loan/quote.ts';
 import { roundRupees } from '../money.ts';
 import type { LenderSettings, LendingRules, Tier } from './catalogue.ts';
 import { computeEmiSharePct } from './emi-share.ts';
+import { hasAnyPrefix } from './pincodes.ts';
 
 export interface BorrowerFacts {
   /** Null with no history, or too little for a score. */
@@ -76,7 +77,7 @@ export function listTiersForScore({ tiers }: LenderPolicy, score: number | null)
 /** The rules that no choice of amount or tenure can satisfy. */
 export function checkBorrowerRules(rules: LendingRules, facts: BorrowerFacts): Mismatch[] {
   const existingEmiPct = computeEmiSharePct(facts.existingEmis, facts.monthlyIncome);
-  const isServed = rules.pincodePrefixes?.some((prefix) => facts.pincode.startsWith(prefix));
+  const isServed = rules.pincodePrefixes && hasAnyPrefix(facts.pincode, rules.pincodePrefixes);
   return [
     ...checkMinimum('income-too-low', facts.monthlyIncome, rules.minMonthlyIncome),
     ...checkCondition('employment-type', rules.employmentTypes?.includes(facts.employmentType)),

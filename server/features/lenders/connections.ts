@@ -2,9 +2,11 @@ import type { LenderDetails } from '@app/core/offers/catalogue.ts';
 import type { LenderPolicy } from '@app/core/offers/matching.ts';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
+import { prepareQuery } from '../../db/prepared-query.ts';
 import type { LendersTables } from '../../db/tables/lenders.ts';
 import type { LenderConnection } from '../../ports/lender-gateway.ts';
 import { selectLenderDetails } from './directory.ts';
+import { loadPolicy } from './policies.ts';
 
 const CONNECTION_COLUMNS = [
   'id',
@@ -55,21 +57,25 @@ export async function getLenderConnection(
   return row ? decryptConnection(context, row) : null;
 }
 
-/** Lists the active lenders by name, with all that a search needs of each. */
-export async function listQuotingLenders(context: Context): Promise<QuotingLender[]> {
-  const rows = await context.db
+const queryActiveLenders = prepareQuery((context) =>
+  context.db
     .selectFrom('lenders')
-    .select([...CONNECTION_COLUMNS, 'name', 'rules', 'tiers'])
+    .select([...CONNECTION_COLUMNS, 'name', 'version'])
     .select((eb) => selectLenderDetails(context, eb.ref('lenders.id')).as('details'))
     .where('isActive', 'is', true)
-    .orderBy('name')
-    .execute();
-  return rows.map(({ name, rules, tiers, details, ...row }) => ({
-    id: row.id,
-    name,
-    rules,
-    tiers,
-    details,
-    connection: decryptConnection(context, row),
-  }));
+    .orderBy('name'),
+);
+
+/** Lists the active lenders by name, with all that a search needs of each. */
+export async function listQuotingLenders(context: Context): Promise<QuotingLender[]> {
+  const rows = await queryActiveLenders(context, {});
+  return Promise.all(
+    rows.map(async (row) => ({
+      ...(await loadPolicy(context, row)),
+      id: row.id,
+      name: row.name,
+      details: row.details,
+      connection: decryptConnection(context, row),
+    })),
+  );
 }

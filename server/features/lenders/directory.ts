@@ -1,17 +1,11 @@
 import type { Partner } from '@app/core/api/lenders.ts';
 import type { GrievanceOfficer, LenderDetails } from '@app/core/offers/catalogue.ts';
-import type { LenderPolicy } from '@app/core/offers/matching.ts';
 import type { Expression, RawBuilder } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
 import { prepareRead } from '../../db/batched-read.ts';
 import type { QueryContext } from '../../db/prepared-query.ts';
 import { DETAIL_COLUMNS } from './rows.ts';
-
-export interface NamedPolicy extends LenderPolicy {
-  id: string;
-  name: string;
-}
 
 export function getPlatformOfficer({ settings }: Context): GrievanceOfficer {
   return {
@@ -32,20 +26,9 @@ export function listPartners(context: Context): Promise<Partner[]> {
   return queryPartners(context, {});
 }
 
-/** An expression for the rules and tiers of each active lender, as `matchLender` takes them. */
-export function selectActivePolicies({ db }: QueryContext): RawBuilder<NamedPolicy[]> {
-  return jsonArrayFrom(
-    db
-      .selectFrom('lenders')
-      .select(['id', 'name', 'rules', 'tiers'])
-      .where('isActive', 'is', true)
-      .orderBy('name'),
-  );
-}
-
 /** An expression for what a borrower may see of the lender that an outer column refers to. */
 export function selectLenderDetails(
-  { db }: Context,
+  { db }: QueryContext,
   lenderId: Expression<string>,
 ): RawBuilder<LenderDetails> {
   return jsonObjectFrom(

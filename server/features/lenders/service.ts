@@ -4,9 +4,9 @@ export {
   getPlatformOfficer,
   isKnownLender,
   listPartners,
-  selectActivePolicies,
   selectLenderDetails,
 } from './directory.ts';
+export { loadPolicy, selectActivePolicyKeys } from './policies.ts';
 export {
   deleteOldQuoteStats,
   listQuoteStats,

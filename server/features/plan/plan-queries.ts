@@ -7,7 +7,7 @@ import { getToday, type Context } from '../../context.ts';
 import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import type { Operand, QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
-import { selectActivePolicies } from '../lenders/service.ts';
+import { loadPolicy, selectActivePolicyKeys } from '../lenders/service.ts';
 import { selectScoreHistory, selectSnapshots } from '../report/service.ts';
 
 /** Leaves out a plan whose snapshot was deleted or describes an earlier identity. */
@@ -41,7 +41,7 @@ const queryPlan = prepareRead((context, { userId }: BorrowerPlaceholders) => {
     .select(['isResident', 'hasBankAccount'])
     .select([
       selectScoreHistory(context, userId).as('scoreHistory'),
-      selectActivePolicies(context).as('policies'),
+      selectActivePolicyKeys(context).as('policyKeys'),
       jsonObjectFrom(latestSearch).as('searchedLoan'),
     ]);
 });
@@ -51,11 +51,12 @@ export async function findPlan(context: Context, userId: string): Promise<PlanDe
   const [row] = await queryPlan(context, { userId });
   if (!row) return null;
 
-  const { outlook, assessment, steps, scoreHistory, policies, searchedLoan, ...profile } = row;
+  const { outlook, assessment, steps, scoreHistory, policyKeys, searchedLoan, ...profile } = row;
   const { score, worstRecentDpd, affordability } = assessment;
   const today = getToday(context);
   const facts = { ...profile, score, worstRecentDpd, existingEmis: affordability.monthlyEmis };
   const loan = searchedLoan ?? chooseExampleLoan(affordability.affordableLoan);
+  const policies = await Promise.all(policyKeys.map((key) => loadPolicy(context, key)));
   const isEligible = findEligibilityGaps(profile, today).length === 0;
   const lenders = isEligible ? assessLenders(policies, facts, loan) : null;
   return { today, outlook, assessment, steps, lenders, scoreHistory };

@@ -5,11 +5,13 @@ import { homeApi } from '@app/core/api/home.ts';
 import { planApi } from '@app/core/api/plan.ts';
 import { profileApi } from '@app/core/api/profile.ts';
 import type { StepStatus } from '@app/core/credit/plan/step.ts';
+import type { LendingRules } from '@app/core/offers/catalogue.ts';
 import { uploadDocuments } from '@app/dev/borrowers/steps/documents.ts';
 import { searchOffers } from '@app/dev/borrowers/steps/offers.ts';
 import { checkScore } from '@app/dev/borrowers/steps/report.ts';
 import { registerBorrower, type Borrower } from '@app/dev/borrowers/steps/sign-in.ts';
 import { buildCard } from '@app/dev/stand-ins/bureau/report-builders.ts';
+import { editLender, listLenderSettings } from '@app/server/features/lenders/service.ts';
 import { deleteBureauData } from '@app/server/features/report/service.ts';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { TODAY } from '../../core/credit/model/records.ts';
@@ -160,7 +162,7 @@ describe('lender matching', () => {
     });
   });
 
-  test('follows a catalogue edit at once', async () => {
+  test('leaves out a paused lender at once', async () => {
     const { borrower } = await registerCardHolder();
     const setLendersActive = async (isActive: boolean) => {
       await environment.context.db.updateTable('lenders').set({ isActive }).execute();
@@ -172,6 +174,25 @@ describe('lender matching', () => {
       matchedCount: 0,
       nextBand: null,
     });
+  });
+
+  test('follows an edit of a lender’s rules at once', async () => {
+    const { context } = environment;
+    const { borrower } = await registerCardHolder();
+    const lenders = await listLenderSettings(context);
+    async function editRules(changes: LendingRules, editCount: number) {
+      for (const { id, version, isActive, ...settings } of lenders) {
+        const target = { lenderId: id, expectedVersion: version + editCount };
+        await editLender(context, target, {
+          ...settings,
+          rules: { ...settings.rules, ...changes },
+        });
+      }
+    }
+    expect((await getPlan(borrower)).lenders?.matchedCount).toBeGreaterThan(0);
+    await editRules({ pincodePrefixes: ['999999'] }, 0);
+    onTestFinished(() => editRules({}, 1));
+    expect((await getPlan(borrower)).lenders?.matchedCount).toBe(0);
   });
 
   test('is left out for an ineligible borrower', async () => {
