@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { monthSchema } from '../api/fields.ts';
 import { getDaysPastDue } from './codes.ts';
 import { isSameAddress, isSamePhone } from './monitoring/contacts.ts';
+import { listPastDueMonths } from './monitoring/items.ts';
 import {
   reportAccountSchema,
   reportEnquirySchema,
@@ -103,9 +104,7 @@ function listContactChanges(
 }
 
 function listLatePaymentChanges(previous: ReportAccount, current: ReportAccount): ReportChange[] {
-  const previousLateMonths = new Set(
-    previous.history.filter((entry) => (getDaysPastDue(entry) ?? 0) > 0).map(({ month }) => month),
-  );
+  const previousLateMonths = new Set(listPastDueMonths(previous));
   const account = toAccountReference(current);
   return current.history.flatMap((entry): ReportChange[] => {
     const daysPastDue = getDaysPastDue(entry);

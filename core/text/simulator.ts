@@ -52,7 +52,7 @@ export const simulatorText = defineText({
       action: 'अपना प्लान खोलें',
     },
     clear: { title: 'पिछला बकाया चुकाएँ', hint: '{{lender}} · {{amount, rupees}} पिछला बकाया' },
-    pay: { title: 'कार्ड का बैलेंस घटाएँ', hint: '{{lender}} · {{amount, rupees}} तक' },
+    pay: { title: 'कार्ड का बकाया घटाएँ', hint: '{{lender}} · {{amount, rupees}} तक' },
     wait: {
       title: 'समय पर चुकाते हुए इंतज़ार करें',
       field: 'कितने महीने',
@@ -64,7 +64,7 @@ export const simulatorText = defineText({
       hint: 'लोन छोटा हो या बड़ा, एक पूछताछ और एक नया खाता जुड़ता है। सिर्फ़ अंकों के लिए कभी कर्ज़ न लें।',
     },
     miss: { title: 'एक भुगतान छूट जाए', hint: '30 दिन की देरी, और अगले महीने भरपाई' },
-    close: { title: 'कार्ड बंद करें', hint: 'पहले उसका बैलेंस चुकाना होगा, और लिमिट चली जाएगी' },
+    close: { title: 'कार्ड बंद करें', hint: 'पहले उसका बकाया चुकाना होगा, और लिमिट चली जाएगी' },
     result: {
       now: 'आज आपका स्कोर',
       estimate: 'अनुमानित स्कोर (आज {{score}})',

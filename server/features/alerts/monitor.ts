@@ -108,7 +108,7 @@ export async function monitorSnapshot(context: Context, event: SnapshotEvent): P
       borrower: { ...profile, mobile: state.mobile },
       isBaseline: snapshot.isBaseline,
       knownItems,
-      newEnquiries: event.newItems.enquiries,
+      newEnquiries: event.newEnquiries,
     }),
     ...findClosureMismatches(claims, snapshot.report.accounts),
   ];

@@ -1,4 +1,4 @@
 export { cancelItemDispute, disputeItem } from './answers.ts';
 export { deleteMonitoringData, monitorSnapshot } from './monitor.ts';
-export { listAlerts, selectAlertSummary } from './queries.ts';
+export { selectAlertSummary } from './queries.ts';
 export { deleteClosureAlert, raiseClosureAlert } from './raise.ts';

@@ -4,7 +4,7 @@ import { toMonth, type Day } from '@app/core/calendar.ts';
 import { getNextRefreshDay } from '@app/core/credit/refresh-date.ts';
 import { listReportChanges } from '@app/core/credit/report-changes.ts';
 import { assignReportIds } from '@app/core/credit/report-ids.ts';
-import type { BureauReport, ReportIdentity, ReportItems } from '@app/core/credit/report.ts';
+import type { BureauReport, ReportEnquiry, ReportIdentity } from '@app/core/credit/report.ts';
 import type { Insertable } from 'kysely';
 import { getToday, runInTransaction, type Context } from '../../context.ts';
 import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
@@ -33,8 +33,8 @@ export interface SnapshotEvent {
   current: SnapshotWithIdentity;
   /** Null for the baseline. */
   previous: SnapshotWithIdentity | null;
-  /** The items that no earlier snapshot held, so not one that returns. Empty for the baseline. */
-  newItems: ReportItems;
+  /** Those that no earlier snapshot held, so not one that returns. Empty for the baseline. */
+  newEnquiries: ReportEnquiry[];
 }
 
 type SnapshotRow = Required<Insertable<Tables['snapshots']>> & { refreshDueOn: Day | null };
@@ -119,7 +119,7 @@ export async function insertSnapshot(
     profile: { fullName: profile.fullName, birthDate: profile.birthDate },
     current,
     previous,
-    newItems: previous ? newItems : { accounts: [], enquiries: [] },
+    newEnquiries: previous ? newItems.enquiries : [],
   };
 }
 

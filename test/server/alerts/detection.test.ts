@@ -159,7 +159,7 @@ test('a snapshot with no change costs one statement', async () => {
       profile,
       previous: baseline,
       current: { ...baseline, isBaseline: false },
-      newItems: { accounts: [], enquiries: [] },
+      newEnquiries: [],
     },
   );
 

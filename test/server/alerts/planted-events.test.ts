@@ -6,7 +6,7 @@ import { registerBorrower, type Borrower } from '@app/dev/borrowers/steps/sign-i
 import { writeAssets } from '@app/dev/stand-ins/bureau/write-report.ts';
 import { readCibilReport } from '@app/server/adapters/cibil/read-report.ts';
 import { runInTransaction } from '@app/server/context.ts';
-import { listAlerts } from '@app/server/features/alerts/service.ts';
+import { listAlerts } from '@app/server/features/alerts/queries.ts';
 import { saveSnapshot } from '@app/server/features/report/snapshot-workflow.ts';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
