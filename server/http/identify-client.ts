@@ -1,7 +1,16 @@
 import { ApiError } from '@app/core/api/errors.ts';
+import ipaddr from 'ipaddr.js';
 import proxyAddress from 'proxy-addr';
 import type { Settings } from '../settings.ts';
 import type { Middleware } from './route.ts';
+
+/** An IPv6 subscriber holds a whole /64, so rate limits count that network as one address. */
+function groupByNetwork(address: string): string {
+  if (!ipaddr.IPv6.isValid(address)) return address;
+  const ipv6 = ipaddr.IPv6.parse(address);
+  if (ipv6.isIPv4MappedAddress()) return ipv6.toIPv4Address().toString();
+  return new ipaddr.IPv6(ipv6.parts.fill(0, 4)).toString();
+}
 
 /**
  * Believes X-Forwarded-For only from a trusted proxy. Where that proxy is what provides TLS, a
@@ -25,7 +34,7 @@ export function identifyClient({ TRUSTED_PROXIES, TLS_CERT_FILE }: Settings): Mi
       if (!isFromProxy || incoming.headers['x-forwarded-proto'] !== 'https')
         throw new ApiError('forbidden');
     }
-    http.set('clientAddress', proxyAddress(incoming, isTrustedProxy));
+    http.set('clientAddress', groupByNetwork(proxyAddress(incoming, isTrustedProxy)));
     return next();
   };
 }

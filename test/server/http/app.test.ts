@@ -115,6 +115,24 @@ describe('proxies', () => {
     expect(await requestCodeVia(url, '203.0.113.2')).toBe(expectedStatus);
   });
 
+  test.each([
+    ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', 429],
+    ['2001:db8:0:1::1', '2001:db8:0:2::1', 200],
+    ['203.0.113.1', '::ffff:203.0.113.1', 429],
+    ['::ffff:203.0.113.1', '::ffff:203.0.113.2', 200],
+  ])(
+    'once %s has used its limit, %s gets %i',
+    async (firstAddress, secondAddress, expectedStatus) => {
+      await environment.resetRateLimits();
+      const { url } = await startServer({
+        TRUSTED_PROXIES: ['127.0.0.1'],
+        CODES_PER_ADDRESS_PER_HOUR: 1,
+      });
+      await requestCodeVia(url, firstAddress);
+      expect(await requestCodeVia(url, secondAddress)).toBe(expectedStatus);
+    },
+  );
+
   test('a request that reached the proxy in clear text is refused', async () => {
     const { url } = await startServer({ TRUSTED_PROXIES: ['127.0.0.1'] });
     expect(await requestCodeVia(url, '203.0.113.1', 'http')).toBe(403);
