@@ -33,6 +33,7 @@ export interface Mailer {
 
 /** Holds bytes that the caller has already encrypted. */
 export interface FileStore {
+  /** Must not use `bytes` once it has resolved, because the caller frees them. */
   put(key: string, bytes: Uint8Array): Promise<void>;
   /** Returns null for an unknown key. */
   get(key: string): Promise<Buffer | null>;

@@ -1,11 +1,10 @@
 import { Piscina } from 'piscina';
 
 const IDLE_TIMEOUT_MS = 30_000;
-const YOUNG_GENERATION_MB = 3;
 
 /**
- * Runs a module's default export on one thread, which starts on first use and ends when idle. V8
- * frees the thread's dead buffers once they reach half of `maxHeapMb`.
+ * Runs a module's default export on one thread, which starts on first use and ends when idle. A low
+ * `maxHeapMb` also makes V8 free the thread's dead buffers sooner.
  */
 export function createWorkerThread<Task, Result>(
   moduleUrl: URL,
@@ -18,9 +17,6 @@ export function createWorkerThread<Task, Result>(
     idleTimeout: IDLE_TIMEOUT_MS,
     // By default the thread blocks between tasks, which also stops its garbage collection.
     atomics: 'disabled',
-    resourceLimits: {
-      maxOldGenerationSizeMb: maxHeapMb,
-      maxYoungGenerationSizeMb: YOUNG_GENERATION_MB,
-    },
+    resourceLimits: { maxOldGenerationSizeMb: maxHeapMb },
   });
 }

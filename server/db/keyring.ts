@@ -1,4 +1,5 @@
 import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
+import { freeBuffer } from '../free-buffer.ts';
 import type { Settings } from '../settings.ts';
 import type { Tables } from './tables/index.ts';
 
@@ -28,7 +29,10 @@ export function encryptBytes(
 ): Buffer {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(Buffer.from(associatedData));
-  return Buffer.concat([nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
+  const ciphertext = cipher.update(plaintext);
+  const encrypted = Buffer.concat([nonce, ciphertext, cipher.final(), cipher.getAuthTag()]);
+  freeBuffer(ciphertext);
+  return encrypted;
 }
 
 export function decryptBytes(key: Buffer, associatedData: string, encrypted: Buffer): Buffer {

@@ -1,8 +1,16 @@
-import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  randomBytes,
+  randomUUID,
+  type Cipheriv,
+  type Decipheriv,
+} from 'node:crypto';
 import { open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
+import { freeBuffer } from '../free-buffer.ts';
 import type { HttpContext } from './route.ts';
 
 const SPOOL_CIPHER = 'aes-256-ctr';
@@ -10,9 +18,17 @@ const SPOOL_CIPHER = 'aes-256-ctr';
 /** Shared by the whole process, because checking and storing one upload takes up to 100 MB. */
 const runOneAtATime = pLimit(1);
 
+/** Frees `input`. */
+function applyCipher(cipher: Cipheriv | Decipheriv, input: Uint8Array): Buffer {
+  const output = cipher.update(input);
+  freeBuffer(input);
+  return output;
+}
+
 /**
  * Spools the request body to a temporary file under a one-off key, so that a slow connection holds
- * no memory and delays no other upload, then passes its bytes to `handleBytes`.
+ * no memory and delays no other upload, then passes its bytes to `handleBytes`. They are freed
+ * once it resolves.
  */
 export async function receiveUpload<Result>(
   http: HttpContext,
@@ -27,11 +43,18 @@ export async function receiveUpload<Result>(
   const counter = randomBytes(16);
   const cipher = createCipheriv(SPOOL_CIPHER, key, counter);
   const body: ReadableStream<Uint8Array> | null = http.req.raw.body;
-  for await (const chunk of body ?? []) await spoolFile.appendFile(cipher.update(chunk));
+  for await (const chunk of body ?? []) {
+    const encrypted = applyCipher(cipher, chunk);
+    await spoolFile.appendFile(encrypted);
+    freeBuffer(encrypted);
+  }
 
   return await runOneAtATime(async () => {
     const { size } = await spoolFile.stat();
     const { buffer } = await spoolFile.read(Buffer.alloc(size), { position: 0 });
-    return handleBytes(createDecipheriv(SPOOL_CIPHER, key, counter).update(buffer));
+    const bytes = applyCipher(createDecipheriv(SPOOL_CIPHER, key, counter), buffer);
+    const result = await handleBytes(bytes);
+    freeBuffer(bytes);
+    return result;
   });
 }

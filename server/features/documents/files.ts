@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { ApiError } from '@app/core/api/errors.ts';
 import type { Context } from '../../context.ts';
 import { decryptBytes, encryptBytes } from '../../db/keyring.ts';
+import { freeBuffer } from '../../free-buffer.ts';
 import { sanitizeUpload, type FileContent } from './sanitize-upload.ts';
 
 const UNCLAIMED_FILE_LIFETIME_MS = 3_600_000;
@@ -33,7 +34,9 @@ export async function storeFile(
       deleteAt: new Date(Date.now() + UNCLAIMED_FILE_LIFETIME_MS).toISOString(),
     })
     .execute();
-  await ports.fileStore.put(file.id, encryptBytes(key, file.id, bytes));
+  const encrypted = encryptBytes(key, file.id, bytes);
+  await ports.fileStore.put(file.id, encrypted);
+  freeBuffer(encrypted);
   return file;
 }
 

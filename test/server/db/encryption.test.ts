@@ -6,6 +6,7 @@ import { registerBorrower } from '@app/dev/borrowers/steps/sign-in.ts';
 import { createKeyring } from '@app/server/db/keyring.ts';
 import { readFile } from '@app/server/features/documents/service.ts';
 import { requireFullProfile } from '@app/server/features/profile/service.ts';
+import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { setUpEnvironment } from '../../support/environment.ts';
 
@@ -83,5 +84,13 @@ describe('the rotation command, run beside a live server', () => {
   test('a second run finds nothing left', async () => {
     const { stdout } = await runRotation();
     expect(new Set(stdout.match(/\d+(?= re-encrypted)/g))).toEqual(new Set(['0']));
+  });
+
+  test('its statements have no timeout', async () => {
+    await uploadDocument(borrower, 'address');
+    await sql`
+      alter table files add check (current_setting('statement_timeout') = '0') not valid
+    `.execute(environment.context.db);
+    expect((await runRotation()).stdout).toContain('files.keyEncrypted: 1 re-encrypted');
   });
 });

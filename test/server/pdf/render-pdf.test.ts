@@ -33,3 +33,9 @@ test('continues a value that is taller than a page', async () => {
   });
   expect(pages.join(' ').match(/word/g)).toHaveLength(1500);
 });
+
+test("a Hindi table of 600 rows fits in the layout thread's memory", async () => {
+  const rows = Array.from({ length: 600 }, (_value, index) => [`किस्त ${index}`, `₹${index},000`]);
+  const pages = await renderPages({ kind: 'table', header: ['किस्त', 'राशि'], rows });
+  expect(pages.at(-1)).toContain('₹599,000');
+});
