@@ -2,7 +2,7 @@ import { MAX_PROOF_COUNT, type Dispute } from '@app/core/api/disputes.ts';
 import type { FileDownload } from '@app/core/api/endpoint.ts';
 import { ApiError } from '@app/core/api/errors.ts';
 import { getNow, runInTransaction, type Context } from '../../context.ts';
-import { readFile, retainFile, storeFile } from '../documents/service.ts';
+import { readNamedFile, retainFile, storeFile } from '../documents/service.ts';
 import { getDispute } from './queries.ts';
 import { deleteProofs, lockOpenDispute } from './store.ts';
 
@@ -41,9 +41,7 @@ export async function readProof(
   { disputeId, proofId }: ProofReference,
 ): Promise<FileDownload> {
   assertHasProof(await getDispute(context, userId, disputeId), proofId);
-  const file = await readFile(context, proofId);
-  const [, extension] = file.contentType.split('/');
-  return { ...file, fileName: `dispute-proof.${extension}` };
+  return readNamedFile(context, proofId, 'dispute-proof');
 }
 
 export function removeProof(

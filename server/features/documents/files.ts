@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import type { FileDownload } from '@app/core/api/endpoint.ts';
 import { ApiError } from '@app/core/api/errors.ts';
 import type { Context } from '../../context.ts';
 import { decryptBytes, encryptBytes } from '../../db/keyring.ts';
@@ -69,6 +70,17 @@ export async function readFile(
   if (encrypted === null) throw new Error(`File store has no object with key ${fileId}`);
   const key = keyring.decrypt('files.keyEncrypted', fileId, keyEncrypted);
   return { contentType, bytes: decryptBytes(key, fileId, encrypted) };
+}
+
+/** Names the file `baseName`, with the extension of its content type. */
+export async function readNamedFile(
+  context: Context,
+  fileId: string,
+  baseName: string,
+): Promise<FileDownload> {
+  const file = await readFile(context, fileId);
+  const [, extension] = file.contentType.split('/');
+  return { ...file, fileName: `${baseName}.${extension}` };
 }
 
 export async function listRetainedFileIds({ db }: Pick<Context, 'db'>): Promise<string[]> {

@@ -10,6 +10,7 @@ export {
   deleteUnusedFiles,
   listRetainedFileIds,
   readFile,
+  readNamedFile,
   releaseFiles,
   retainFile,
   storeFile,

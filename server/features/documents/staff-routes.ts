@@ -6,7 +6,7 @@ import {
   recordOpening,
   runAuditedChange,
 } from '../staff/service.ts';
-import { readFile, reviewDocument } from './service.ts';
+import { readNamedFile, reviewDocument } from './service.ts';
 import { getDocumentForReview } from './staff-queries.ts';
 
 export const documentsStaffRoutes: Route[] = [
@@ -23,12 +23,11 @@ export const documentsStaffRoutes: Route[] = [
   }),
   implementEndpoint(staffRecordsApi.viewDocumentFile, async (context, { staffId, params }) => {
     const { userId, fileId, kind } = await getDocumentForReview(context, params.recordId);
-    const file = await readFile(context, fileId);
+    const file = await readNamedFile(context, fileId, kind);
     await recordOpening(context, { ...params, staffId, userId, action: 'document-file-viewed' }, [
       'documents',
     ]);
-    const [, extension] = file.contentType.split('/');
-    return { ...file, fileName: `${kind}.${extension}` };
+    return file;
   }),
   implementEndpoint(staffRecordsApi.verifyDocument, (context, { staffId, params, body }) =>
     runAuditedChange(context, { ...params, staffId, action: 'document-verified' }, (context) =>

@@ -3,7 +3,7 @@ import { makeZip } from 'client-zip';
 import { getToday, type Context } from '../../context.ts';
 import type { RateLimit } from '../../db/rate-limiter.ts';
 import type { FileStream } from '../../http/route.ts';
-import { readFile } from '../documents/service.ts';
+import { readNamedFile } from '../documents/service.ts';
 import { sendNotification } from '../notifications/service.ts';
 import { renderAgreementFile, renderKfsFile } from '../offers/service.ts';
 import { generatePage } from './export-page/page.ts';
@@ -53,9 +53,12 @@ async function* readUploads(context: Context, userId: string): AsyncGenerator<Ar
   for (const { id, kind } of files) {
     // Checked for each file, because a sweep can delete one while the client downloads the others.
     if (!(await isFileRetained(context, id))) continue;
-    const { contentType, bytes } = await readFile(context, id);
-    const [, extension] = contentType.split('/');
-    yield { name: `documents/${kind ?? 'dispute-proof'}-${id}.${extension}`, input: bytes };
+    const { fileName, bytes } = await readNamedFile(
+      context,
+      id,
+      `${kind ?? 'dispute-proof'}-${id}`,
+    );
+    yield { name: `documents/${fileName}`, input: bytes };
   }
 }
 
