@@ -13,8 +13,11 @@ import {
 } from '@app/core/credit/monitoring/own-application.ts';
 import type { CreditReport } from '@app/core/credit/report.ts';
 import { getNow, type Context } from '../../context.ts';
+import { insertRows } from '../../db/insert-rows.ts';
 import { getItemId, listOpenDisputes } from '../disputes/service.ts';
 import { sendNotification } from '../notifications/service.ts';
+
+const ALERTS_PER_STATEMENT = 200;
 
 /** Only the applications that reached their lender, newest first. */
 async function listOwnApplications({ db }: Context, userId: string): Promise<OwnApplication[]> {
@@ -67,7 +70,7 @@ export async function insertAlerts(
       findingIndex,
     };
   });
-  await context.db.insertInto('alerts').values(rows).execute();
+  await insertRows(context.db, 'alerts', rows, ALERTS_PER_STATEMENT);
   return rows.filter(({ status }) => status === 'open').length;
 }
 

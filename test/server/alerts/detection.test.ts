@@ -250,3 +250,18 @@ test('old accounts are not new after a "no record" under a mistyped PAN', async 
 
   expect(await borrower.listAlerts()).toEqual([]);
 });
+
+test('raises more alerts than one statement has parameters for', async () => {
+  const indexes = [...Array(2000).keys()];
+  const borrower = await startMonitoring(environment, { accounts: [buildCard(JANUARY)] });
+  await borrower.pullNextMonth({
+    accounts: indexes.map((index) => ({
+      ...CLOSED_WITH_BALANCE,
+      last4: String(1000 + index),
+      history: [],
+    })),
+    enquiries: indexes.map((index) => buildEnquiry(JANUARY, { amount: 10_000 + index })),
+  });
+
+  expect(await borrower.listAlerts()).toHaveLength(6000);
+});
