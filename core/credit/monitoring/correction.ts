@@ -2,6 +2,7 @@ import { isClosedAccount } from '../obligations.ts';
 import type { CreditReport, ReportAccount, ReportIdentity } from '../report.ts';
 import { isSameAddress, isSamePhone } from './contacts.ts';
 import type { DisputedItem, DisputeReason } from './dispute-reasons.ts';
+import { groupDuplicates } from './duplicates.ts';
 import {
   listPastDueMonths,
   type AccountItem,
@@ -45,7 +46,10 @@ function checkAccount(
     case 'duplicate':
       // The bureau may remove either entry, and only a detected duplicate names the other.
       if (item.duplicateIds.length === 0) return 'unclear';
-      return toCorrection(!accounts.some(({ id }) => item.duplicateIds.includes(id)));
+      return toCorrection(
+        !accounts.some(({ id }) => item.duplicateIds.includes(id)) &&
+          !groupDuplicates(accounts).has(item.id),
+      );
     case 'wrong-balance': {
       const wasClosedWithBalance = isClosedAccount(item) && (item.balance ?? 0) > 0;
       if (wasClosedWithBalance) return toCorrection((account.balance ?? 0) <= 0);

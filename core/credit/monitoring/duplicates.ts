@@ -1,6 +1,9 @@
 import { isCard } from '../codes.ts';
 import type { BureauAccount, ReportAccount } from '../report.ts';
 
+/** Each entry's alert stores its duplicates' ids, so whole groups would take quadratic space. */
+const MAX_DUPLICATE_IDS = 10;
+
 /** A card's `highCredit` is its peak balance, which changes with use. */
 export function getSanctionedAmount(account: BureauAccount): number | null {
   return isCard(account) ? null : account.highCredit;
@@ -35,6 +38,8 @@ export function groupDuplicates(accounts: ReportAccount[]): Map<string, string[]
   return new Map([...groupsById].filter(([, group]) => group.length > 1));
 }
 
+/** Returns the first of the other entries, so a copy always names the original. */
 export function listDuplicateIds(groups: Map<string, string[]>, accountId: string): string[] {
-  return groups.get(accountId)?.filter((id) => id !== accountId) ?? [];
+  const firstIds = groups.get(accountId)?.slice(0, MAX_DUPLICATE_IDS) ?? [];
+  return firstIds.filter((id) => id !== accountId);
 }

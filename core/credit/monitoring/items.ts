@@ -40,7 +40,7 @@ const accountItemSchema = reportAccountSchema
     kind: z.literal('account'),
     /** Newest first. */
     lateMonths: z.array(monthSchema),
-    /** The other entries of the report that describe the same account. */
+    /** Other entries of the report that describe the same account. See `listDuplicateIds`. */
     duplicateIds: z.array(idSchema),
   });
 export type AccountItem = z.infer<typeof accountItemSchema>;

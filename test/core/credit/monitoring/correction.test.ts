@@ -62,3 +62,10 @@ test.each([
     'not-corrected',
   );
 });
+
+test('a duplicate is not corrected while a copy that the dispute does not name remains', () => {
+  const item = toAccountItem(LOAN, { duplicateIds: [randomUUID()] });
+  const snapshot = buildSnapshot([LOAN, { ...LOAN, id: randomUUID() }]);
+
+  expect(checkCorrection({ reason: 'duplicate', item }, snapshot, BORROWER)).toBe('not-corrected');
+});

@@ -38,3 +38,14 @@ test.each<[string, Partial<BureauAccount>[], string[]]>([
 
   expect(findAccountErrors(accounts, PULLED_ON).map(({ cause }) => cause)).toEqual(expectedCauses);
 });
+
+test('the last of 300 copies names only the first 10 entries', () => {
+  const accounts = Array.from({ length: 300 }, () => ({
+    ...buildLoan(PULLED_ON),
+    id: randomUUID(),
+  }));
+
+  expect(findAccountErrors(accounts, PULLED_ON).at(-1).item.duplicateIds).toEqual(
+    accounts.slice(0, 10).map(({ id }) => id),
+  );
+});
