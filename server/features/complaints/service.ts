@@ -7,6 +7,7 @@ import { ApiError } from '@app/core/api/errors.ts';
 import { addDays } from '@app/core/calendar.ts';
 import { COMPLAINT_REPLY_DAYS } from '@app/core/complaints.ts';
 import { getToday, runInTransaction, type Context } from '../../context.ts';
+import { runInBatches } from '../../jobs/batches.ts';
 import { isKnownLender } from '../lenders/service.ts';
 import { sendNotification } from '../notifications/service.ts';
 import { lockBorrower } from '../profile/service.ts';
@@ -78,15 +79,23 @@ export function replyToComplaint(
 
 /** Tells each borrower, once, that their complaint can now go to the ombudsman. */
 export function notifyOverdueComplaints(context: Context): Promise<void> {
-  return runInTransaction(context, async (context) => {
-    const complaints = await context.db
-      .updateTable('complaints')
-      .set({ isOverdueNotified: true })
+  return runInBatches(context, async (context, batchSize) => {
+    const overdueIds = context.db
+      .selectFrom('complaints')
+      .select('id')
       .where('reply', 'is', null)
       .where('isOverdueNotified', 'is', false)
       .where('filedOn', '<', addDays(getToday(context), -COMPLAINT_REPLY_DAYS))
+      .limit(batchSize)
+      .forNoKeyUpdate()
+      .skipLocked();
+    const complaints = await context.db
+      .updateTable('complaints')
+      .set({ isOverdueNotified: true })
+      .where('id', 'in', overdueIds)
       .returning(['id', 'userId', 'referenceNumber'])
       .execute();
     for (const complaint of complaints) await notifyBorrower(context, complaint, 'overdue');
+    return complaints.length;
   });
 }

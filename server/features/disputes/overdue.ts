@@ -3,19 +3,18 @@ import {
   COMPENSATION_PER_DAY,
   RESOLUTION_DAYS,
 } from '@app/core/credit/monitoring/dispute-clock.ts';
-import { getToday, runInTransaction, type Context } from '../../context.ts';
+import { getToday, type Context } from '../../context.ts';
+import { runInBatches } from '../../jobs/batches.ts';
 import { sendNotification } from '../notifications/service.ts';
 
-const BATCH_SIZE = 100;
-
-async function notifyBatch(context: Context): Promise<number> {
+async function notifyBatch(context: Context, batchSize: number): Promise<number> {
   const overdueIds = context.db
     .selectFrom('disputes')
     .select('id')
     .where('closedOn', 'is', null)
     .where((eb) => eb.not(eb.ref('isOverdueNotified')))
     .where('receivedOn', '<', addDays(getToday(context), -RESOLUTION_DAYS))
-    .limit(BATCH_SIZE)
+    .limit(batchSize)
     .forNoKeyUpdate()
     .skipLocked();
   const disputes = await context.db
@@ -35,9 +34,6 @@ async function notifyBatch(context: Context): Promise<number> {
 }
 
 /** Tells each borrower once that the bureau has missed its deadline. */
-export async function notifyOverdueDisputes(context: Context): Promise<void> {
-  let notifiedCount: number;
-  do {
-    notifiedCount = await runInTransaction(context, notifyBatch);
-  } while (notifiedCount >= BATCH_SIZE);
+export function notifyOverdueDisputes(context: Context): Promise<void> {
+  return runInBatches(context, notifyBatch);
 }

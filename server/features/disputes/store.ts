@@ -49,11 +49,14 @@ export async function updateDispute(
   if (changes.closedOn) await deleteProofs(context, { disputeId });
 }
 
-/** Call it in a transaction. It also deletes the notifications, which can quote a dispute. */
+/**
+ * Call it in a transaction. It also deletes the notifications, which can quote a dispute. Returns
+ * the number of disputes.
+ */
 export async function deleteDisputes(
   context: Context,
   condition: ExpressionOrFactory<Tables, 'disputes', SqlBool>,
-): Promise<void> {
+): Promise<number> {
   const disputes = await context.db
     .deleteFrom('disputes')
     .where(condition)
@@ -62,4 +65,5 @@ export async function deleteDisputes(
   for (const { id, userId } of disputes) {
     await deleteSubjectNotifications(context, userId, { kind: 'dispute', id });
   }
+  return disputes.length;
 }

@@ -6,7 +6,11 @@ import {
 import { notificationsApi } from '@app/core/api/notifications.ts';
 import { getStartOfDay } from '@app/core/calendar.ts';
 import { signIn, type Session } from '@app/dev/borrowers/steps/sign-in.ts';
-import { replyToComplaint } from '@app/server/features/complaints/service.ts';
+import {
+  notifyOverdueComplaints,
+  replyToComplaint,
+} from '@app/server/features/complaints/service.ts';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { setUpEnvironment, TEST_START_TIME } from '../../support/environment.ts';
 
@@ -125,4 +129,21 @@ test('sends one overdue notification after the 30th day', async () => {
   await runSweepsOn('2027-02-12');
   await runSweepsOn('2027-02-12');
   expect(await listNotificationTemplates()).toEqual(['complaints:notifications.overdue']);
+});
+
+test('notifies a backlog of overdue complaints in transactions of 100', async () => {
+  const { db } = environment.context;
+  const { userId } = borrower;
+  await notifyOverdueComplaints(environment.context);
+  const complaint = { userId, description: 'Nobody replied.', filedOn: '2026-11-01' };
+  await db.insertInto('complaints').values(Array(250).fill(complaint)).execute();
+  await notifyOverdueComplaints(environment.context);
+
+  // xmin is the id of the transaction that inserted the row.
+  const { rows } = await sql`
+    select count(*) from notifications
+    where "userId" = ${userId} and template = 'complaints:notifications.overdue'
+    group by xmin::text order by count desc
+  `.execute(db);
+  expect(rows).toEqual([{ count: 100 }, { count: 100 }, { count: 50 }]);
 });
