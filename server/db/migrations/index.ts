@@ -16,6 +16,7 @@ import { alertsMigration } from './015-alerts.ts';
 import { planMigration } from './016-plan.ts';
 import { privacyMigration } from './017-privacy.ts';
 import { consoleIndexesMigration } from './018-console-indexes.ts';
+import { agreementCompressionMigration } from './019-agreement-compression.ts';
 
 /** The SQL of each migration, applied in the order of the names. A released one never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -37,4 +38,5 @@ export const MIGRATIONS: Record<string, string> = {
   '016-plan': planMigration,
   '017-privacy': privacyMigration,
   '018-console-indexes': consoleIndexesMigration,
+  '019-agreement-compression': agreementCompressionMigration,
 };
