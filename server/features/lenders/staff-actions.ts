@@ -14,6 +14,7 @@ import type { Context } from '../../context.ts';
 import type { LendersTables } from '../../db/tables/lenders.ts';
 import { getLenderConnection } from './connections.ts';
 import { isKnownLender } from './directory.ts';
+import { loadPolicy } from './policies.ts';
 import { DETAIL_COLUMNS, insertMissingLenders, toSettingsColumns } from './rows.ts';
 
 /** How long the lender has to install a new secret. */
@@ -44,13 +45,13 @@ async function updateLender(
   throw new ApiError((await isKnownLender(context, lenderId)) ? 'edit-conflict' : 'not-found');
 }
 
-export function listLenderSettings({ db }: Context): Promise<StoredLender[]> {
-  return db
+export async function listLenderSettings(context: Context): Promise<StoredLender[]> {
+  const rows = await context.db
     .selectFrom('lenders')
-    .select([...DETAIL_COLUMNS, 'bureauNames', 'endpoint', 'rules', 'tiers'])
-    .select(['id', 'isActive', 'version'])
+    .select([...DETAIL_COLUMNS, 'bureauNames', 'endpoint', 'id', 'isActive', 'version'])
     .orderBy('name')
     .execute();
+  return Promise.all(rows.map(async (row) => ({ ...row, ...(await loadPolicy(context, row)) })));
 }
 
 /** Returns the new lender's secret, which no function returns to staff again. */

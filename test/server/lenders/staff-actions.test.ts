@@ -103,3 +103,9 @@ test("a made-up profile gives each lender's tier or reasons", async () => {
     monsoon: { reasons: [{ code: 'pincode' }] },
   });
 });
+
+test("listing the lenders again does not parse a lender's rules again", async () => {
+  const [first] = await listLenderSettings(environment.context);
+  const [second] = await listLenderSettings(environment.context);
+  expect(second.rules).toBe(first.rules);
+});
