@@ -33,8 +33,9 @@ async function startApp(): Promise<void> {
   i18n.on('languageChanged', setPageLanguage);
 
   const seededSignIn = localStorage.getItem(SEEDED_SIGN_IN_KEY);
-  localStorage.removeItem(SEEDED_SIGN_IN_KEY);
   if (seededSignIn !== null) await session.start(JSON.parse(seededSignIn) as SignedIn);
+  // Removed last, so that a reload during session.start still finds it.
+  localStorage.removeItem(SEEDED_SIGN_IN_KEY);
 
   registerRootComponent(() => <Root ports={browserPorts} />);
 }
