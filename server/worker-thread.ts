@@ -1,6 +1,6 @@
 import { Piscina } from 'piscina';
 
-const IDLE_TIMEOUT_MS = 30_000;
+const IDLE_TIMEOUT_MS = 10_000;
 
 /**
  * Runs a module's default export on one thread, which starts on first use and ends when idle. A low

@@ -3,7 +3,7 @@ import type { Language } from '@app/core/text/define-text.ts';
 import { createWorkerThread } from '../worker-thread.ts';
 import type { LayoutTask } from './layout-worker.ts';
 
-const MAX_HEAP_MB = 64;
+const MAX_HEAP_MB = 48;
 
 // Shaping a few pages of text takes over 100 ms, which would stall every other request.
 const layoutThread = createWorkerThread<LayoutTask, Uint8Array>(
