@@ -7,13 +7,13 @@ import { rankOffers } from '@app/core/offers/ranking.ts';
 import type { LenderTerms } from '@app/core/offers/terms.ts';
 import { getToday, runInTransaction, type Context } from '../../context.ts';
 import { insertRows } from '../../db/insert-rows.ts';
-import { runInBatches } from '../../jobs/batches.ts';
 import { getPlatformOfficer } from '../lenders/service.ts';
 import { lockBorrower } from '../profile/service.ts';
 import { requireGatesPassed } from './gates.ts';
 
 /** How long an offer that was not applied for is still shown as expired. */
 const EXPIRED_RETENTION_DAYS = 30;
+const DELETION_BATCH_SIZE = 1000;
 /** An offer's agreements can take 400 KB. */
 const OFFERS_PER_STATEMENT = 30;
 
@@ -108,17 +108,19 @@ export function replaceSearch(
 }
 
 export async function deleteExpiredOffers(context: Context): Promise<void> {
+  const { db } = context;
   const cutoffDay = addDays(getToday(context), -EXPIRED_RETENTION_DAYS);
-  await context.db.deleteFrom('offer_searches').where('validUntil', '<', cutoffDay).execute();
-  await runInBatches(context, async ({ db }, batchSize) => {
-    const expiredIds = db
-      .selectFrom('offers')
-      .select('id')
-      .where('appliedAt', 'is', null)
-      .where('validUntil', '<', cutoffDay)
-      .orderBy('validUntil')
-      .limit(batchSize);
-    const result = await db.deleteFrom('offers').where('id', 'in', expiredIds).executeTakeFirst();
-    return Number(result.numDeletedRows);
-  });
+  await db.deleteFrom('offer_searches').where('validUntil', '<', cutoffDay).execute();
+  // A whole day's offers fall due together, which could outlast the statement timeout.
+  const batchQuery = db
+    .selectFrom('offers')
+    .select('id')
+    .where('appliedAt', 'is', null)
+    .where('validUntil', '<', cutoffDay)
+    .limit(DELETION_BATCH_SIZE);
+  const deletion = db.deleteFrom('offers').where('id', 'in', batchQuery);
+  let deletedCount: bigint;
+  do {
+    deletedCount = (await deletion.executeTakeFirst()).numDeletedRows;
+  } while (deletedCount > 0n);
 }
