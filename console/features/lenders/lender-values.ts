@@ -1,7 +1,7 @@
 // Converts between a lender and the values of its form, in which a blank field is an omitted rule.
 import { newLenderSchema, type NewLender } from '@app/core/api/staff-lenders.ts';
 import { MAX_SCORE } from '@app/core/credit/score-bands.ts';
-import type { Tier } from '@app/core/offers/catalogue.ts';
+import type { LendingRules, Tier } from '@app/core/offers/catalogue.ts';
 import { z } from 'zod';
 import { NUMBER_RULE_NAMES, type NumberRuleName } from './rules.ts';
 
@@ -10,7 +10,8 @@ export type NumberValue = number | string;
 
 type RuleValues = Record<NumberRuleName, NumberValue> & {
   employmentTypes: string[];
-  pincodePrefixes: string[];
+  /** One text, because the list can have 20,000 entries. */
+  pincodePrefixes: string;
 };
 
 interface TierValues {
@@ -38,7 +39,7 @@ const BLANK_RULES = {
     string
   >),
   employmentTypes: [],
-  pincodePrefixes: [],
+  pincodePrefixes: '',
 };
 
 export const BLANK_TIER: TierValues = {
@@ -67,20 +68,24 @@ export const BLANK_LENDER: LenderValues = {
   tiers: [BLANK_TIER],
 };
 
+function toRuleValues({ pincodePrefixes = [], ...rules }: LendingRules): RuleValues {
+  return { ...BLANK_RULES, ...rules, pincodePrefixes: pincodePrefixes.join(', ') };
+}
+
 function toTierValues({ score, rules, ...tier }: Tier): TierValues {
   const isForNoHistory = score === 'no-history';
   return {
     ...tier,
     isForNoHistory,
     score: isForNoHistory ? BLANK_TIER.score : score,
-    rules: { ...BLANK_RULES, ...rules },
+    rules: toRuleValues(rules),
   };
 }
 
 export function toLenderValues(lender: NewLender): LenderValues {
   return {
     ...lender,
-    rules: { ...BLANK_RULES, ...lender.rules },
+    rules: toRuleValues(lender.rules),
     tiers: lender.tiers.map(toTierValues),
   };
 }
@@ -97,7 +102,7 @@ export function readRules(values: RuleValues): Record<string, unknown> {
   return {
     ...Object.fromEntries(NUMBER_RULE_NAMES.map((name) => [name, readNumber(values[name])])),
     employmentTypes: readList(values.employmentTypes),
-    pincodePrefixes: readList(values.pincodePrefixes),
+    pincodePrefixes: readList([...new Set(values.pincodePrefixes.match(/[^\s,]+/g))]),
   };
 }
 

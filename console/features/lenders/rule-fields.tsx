@@ -1,4 +1,4 @@
-import { MultiSelect, NumberInput, SimpleGrid, TagsInput } from '@mantine/core';
+import { MultiSelect, NumberInput, SimpleGrid, Textarea } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { EMPLOYMENT_NAMES, toOptions } from '../../ui/labels.ts';
@@ -28,10 +28,10 @@ export function RuleFields({ form, path }: LenderFieldsProps & { path: string })
           data={toOptions(EMPLOYMENT_NAMES)}
           {...form.getInputProps(`${path}.employmentTypes`)}
         />
-        <TagsInput
+        <Textarea
           label="PIN code prefixes"
           description="Separate with commas. 56 covers every PIN code that starts with 56."
-          splitChars={[',', ' ', '\n']}
+          resize="vertical"
           {...form.getInputProps(`${path}.pincodePrefixes`)}
         />
       </SimpleGrid>

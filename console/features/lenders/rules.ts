@@ -2,6 +2,8 @@ import { formatRupees } from '@app/core/money.ts';
 import type { LendingRules } from '@app/core/offers/catalogue.ts';
 import { EMPLOYMENT_NAMES } from '../../ui/labels.ts';
 
+const MAX_SHOWN_PREFIXES = 20;
+
 export type NumberRuleName = Exclude<keyof LendingRules, 'employmentTypes' | 'pincodePrefixes'>;
 
 export const NUMBER_RULES: Record<
@@ -26,6 +28,14 @@ function formatRuleValue(name: NumberRuleName, value: number): string {
   return unit === '% of income' ? `${value}${unit}` : `${value} ${unit}`;
 }
 
+function formatPrefixes(prefixes: string[]): string {
+  const shownText = prefixes.slice(0, MAX_SHOWN_PREFIXES).join(', ');
+  const hiddenCount = prefixes.length - MAX_SHOWN_PREFIXES;
+  return hiddenCount > 0
+    ? `${shownText} and ${hiddenCount.toLocaleString('en-IN')} more`
+    : shownText;
+}
+
 /** Maps the label of each rule that is set to its value in words. */
 export function describeRules(rules: LendingRules): Record<string, string> {
   const facts: Record<string, string> = {};
@@ -35,6 +45,6 @@ export function describeRules(rules: LendingRules): Record<string, string> {
   }
   if (rules.employmentTypes)
     facts.Employment = rules.employmentTypes.map((type) => EMPLOYMENT_NAMES[type]).join(', ');
-  if (rules.pincodePrefixes) facts['PIN code prefixes'] = rules.pincodePrefixes.join(', ');
+  if (rules.pincodePrefixes) facts['PIN code prefixes'] = formatPrefixes(rules.pincodePrefixes);
   return facts;
 }

@@ -86,6 +86,20 @@ test('saving each lender unedited changes only its version', async () => {
   });
 });
 
+test('staff paste a column of 20,000 PIN codes into a rule', async () => {
+  const pincodes = Array.from({ length: 20_000 }, (_, index) => String(550_001 + index));
+  const page = await openLenderForm('lantern');
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate((text) => navigator.clipboard.writeText(text), pincodes.join('\n'));
+  await page.getByLabel('PIN code prefixes').first().press('ControlOrMeta+a');
+  await page.keyboard.press('ControlOrMeta+v');
+  await clickButton(page, 'Save lender');
+  await waitForText(page, '550020 and 19,980 more');
+
+  const { lenders } = await admin.call(staffLendersApi.listLenders);
+  expect(lenders.find(({ id }) => id === 'lantern').rules.pincodePrefixes).toEqual(pincodes);
+});
+
 test('a rule that contradicts another is explained beside its field', async () => {
   const page = await openLenderForm('banyan');
   await fillFields(page, { 'Largest loan (₹)': '10000' });
