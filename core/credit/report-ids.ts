@@ -11,6 +11,9 @@ import type {
   ReportItems,
 } from './report.ts';
 
+/** Comparing each of 2,000 look-alikes with every other would take seconds. */
+const MAX_COMPARED_ITEMS = 30;
+
 type Identified<Item> = Item & { id: string };
 
 /** Returns the values that two items must share, or null if `item` lacks one that is required. */
@@ -23,6 +26,8 @@ interface Matcher<Item> {
   duplicateRule: MatchRule<Item>;
   /** Decides between several items that satisfy the same rule. */
   measureDistance(first: Item, second: Item): number;
+  /** Orders a group of more than MAX_COMPARED_ITEMS. */
+  getSortValue(item: Item): number;
 }
 
 function requireValues(required: unknown[], optional: unknown[] = []): unknown[] | null {
@@ -33,16 +38,19 @@ function countDifferences<Item>(first: Item, second: Item, fields: (keyof Item)[
   return fields.filter((field) => first[field] !== second[field]).length;
 }
 
-/** Whether one account is late in a month that the other reports as on time. */
-function haveConflictingHistories(first: BureauAccount, second: BureauAccount): boolean {
-  const firstDpdByMonth = new Map(
-    first.history.map((entry) => [entry.month, getDaysPastDue(entry)]),
+/** Whether `account` is late in a month that `other` reports as on time. */
+function hasContradictedLateMonth(account: BureauAccount, other: BureauAccount): boolean {
+  return account.history.some(
+    (entry) =>
+      (getDaysPastDue(entry) ?? 0) > 0 &&
+      other.history.some(
+        (otherEntry) => otherEntry.month === entry.month && getDaysPastDue(otherEntry) === 0,
+      ),
   );
-  return second.history.some((entry) => {
-    const firstDpd = firstDpdByMonth.get(entry.month) ?? null;
-    const secondDpd = getDaysPastDue(entry);
-    return firstDpd !== null && secondDpd !== null && (firstDpd === 0) !== (secondDpd === 0);
-  });
+}
+
+function haveConflictingHistories(first: BureauAccount, second: BureauAccount): boolean {
+  return hasContradictedLateMonth(first, second) || hasContradictedLateMonth(second, first);
 }
 
 const ACCOUNT_MATCHER: Matcher<BureauAccount> = {
@@ -89,6 +97,7 @@ const ACCOUNT_MATCHER: Matcher<BureauAccount> = {
     // The last term is below 1, so the balance only breaks ties.
     return differenceCount + historyDifference + balanceGap / (balanceGap + 1);
   },
+  getSortValue: ({ balance }) => balance ?? 0,
 };
 
 const ENQUIRY_MATCHER: Matcher<BureauEnquiry> = {
@@ -102,6 +111,7 @@ const ENQUIRY_MATCHER: Matcher<BureauEnquiry> = {
   duplicateRule: ({ controlNumber }) => requireValues([controlNumber]),
   measureDistance: (first, second) =>
     countDifferences(first, second, ['lender', 'date', 'purposeCode', 'amount']),
+  getSortValue: ({ amount }) => amount ?? 0,
 };
 
 function getMatchKey<Item>(rule: MatchRule<Item>, item: Item): string | null {
@@ -109,7 +119,18 @@ function getMatchKey<Item>(rule: MatchRule<Item>, item: Item): string | null {
   return values && JSON.stringify(values);
 }
 
-/** Returns each pair of a reported and a known item that satisfies `rule`, closest first. */
+/** Splits a group into slices of at most MAX_COMPARED_ITEMS, whatever order the bureau used. */
+function splitGroup<Item>(matcher: Matcher<Item>, group: Identified<Item>[]): Identified<Item>[][] {
+  if (group.length <= MAX_COMPARED_ITEMS) return [group];
+  const sortedItems = [...group].sort(
+    (first, second) => matcher.getSortValue(first) - matcher.getSortValue(second),
+  );
+  return [
+    ...Map.groupBy(sortedItems, (_, index) => Math.floor(index / MAX_COMPARED_ITEMS)).values(),
+  ];
+}
+
+/** Returns the pairs of a reported and a known item that satisfy `rule`, closest first. */
 function listCandidatePairs<Item>(
   matcher: Matcher<Item>,
   rule: MatchRule<Item>,
@@ -120,8 +141,10 @@ function listCandidatePairs<Item>(
   itemsByKey.delete(null);
   const knownItemsByKey = Map.groupBy(knownItems, (known) => getMatchKey(rule, known));
   return [...knownItemsByKey].flatMap(([key, knownGroup]) => {
-    const itemGroup = itemsByKey.get(key) ?? [];
-    const pairs = knownGroup.flatMap((known) => itemGroup.map((item) => ({ item, known })));
+    const itemSlices = splitGroup(matcher, itemsByKey.get(key) ?? []);
+    const pairs = splitGroup(matcher, knownGroup).flatMap((knownSlice, index) =>
+      knownSlice.flatMap((known) => (itemSlices[index] ?? []).map((item) => ({ item, known }))),
+    );
     if (pairs.length <= 1) return pairs;
     return pairs
       .map((pair) => ({ ...pair, distance: matcher.measureDistance(pair.known, pair.item) }))

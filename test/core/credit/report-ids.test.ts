@@ -187,3 +187,32 @@ test('300 accounts keep their ids in any order while their lender is renamed', a
     { seed: 1, numRuns: 10 },
   );
 });
+
+describe('hundreds of look-alikes', () => {
+  const buildLookAlikes = (count, fields = {}) =>
+    Array.from({ length: count }, (_, index) => ({ ...loan, balance: 1000 + index, ...fields }));
+
+  test('keep their ids when the order changes', () => {
+    const accounts = buildLookAlikes(100);
+    const first = assignIds({ accounts });
+    const second = assignIds({ accounts: accounts.toReversed() }, first);
+    expect(listIds(second)).toEqual(listIds(first).toReversed());
+  });
+
+  test('take ten times the comparisons for ten times the accounts', () => {
+    function countHistoryReads(accountCount) {
+      let readCount = 0;
+      const entry = {
+        month: '2026-12',
+        get status() {
+          readCount += 1;
+          return 0;
+        },
+      };
+      const accounts = buildLookAlikes(accountCount, { history: [entry] });
+      assignIds({ accounts }, assignIds({ accounts }));
+      return readCount;
+    }
+    expect(countHistoryReads(300) / countHistoryReads(30)).toBe(10);
+  });
+});
