@@ -16,9 +16,11 @@ type Parsed<Fields> = { [Name in keyof Fields]: ParsedValue<Fields[Name]> };
 export function serializeFields<Fields extends Record<string, NonNullable<unknown> | null>>(
   fields: Fields,
 ): JsonText<Parsed<Fields>> {
-  const members = Object.entries(fields).map(
-    ([name, value]) =>
-      `${JSON.stringify(name)}:${value instanceof JsonText ? value.text : JSON.stringify(value)}`,
-  );
-  return new JsonText(`{${members.join()}}`);
+  // V8 concatenates strings without copying them, which `Array.join` does not.
+  let members = '';
+  for (const [name, value] of Object.entries(fields)) {
+    const valueText = value instanceof JsonText ? value.text : JSON.stringify(value);
+    members += `${members ? ',' : ''}${JSON.stringify(name)}:${valueText}`;
+  }
+  return new JsonText(`{${members}}`);
 }
