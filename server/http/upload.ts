@@ -9,6 +9,7 @@ import {
 import { open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { ApiError } from '@app/core/api/errors.ts';
 import pLimit from 'p-limit';
 import { freeBuffer } from '../free-buffer.ts';
 import type { HttpContext } from './route.ts';
@@ -17,6 +18,9 @@ const SPOOL_CIPHER = 'aes-256-ctr';
 
 /** Shared by the whole process, because checking and storing one upload takes up to 100 MB. */
 const runOneAtATime = pLimit(1);
+
+/** Behind a longer queue of large files, the app would time out before its upload was stored. */
+export const MAX_WAITING_UPLOADS = 200;
 
 /** Frees `input`. */
 function applyCipher(cipher: Cipheriv | Decipheriv, input: Uint8Array): Buffer {
@@ -49,6 +53,7 @@ export async function receiveUpload<Result>(
     freeBuffer(encrypted);
   }
 
+  if (runOneAtATime.pendingCount >= MAX_WAITING_UPLOADS) throw new ApiError('service-unavailable');
   return await runOneAtATime(async () => {
     const { size } = await spoolFile.stat();
     const { buffer } = await spoolFile.read(Buffer.alloc(size), { position: 0 });

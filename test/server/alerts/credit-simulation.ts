@@ -61,7 +61,7 @@ export interface Simulation {
 }
 
 /** `label` is an account's last four characters, an enquiry's control number or a value. */
-export interface ExpectedAlert {
+interface ExpectedAlert {
   cause: AlertCause;
   label: string | null;
 }
