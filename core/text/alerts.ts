@@ -98,7 +98,7 @@ export const alertsText = defineText({
     tipsTitle: 'अपनी पहचान सुरक्षित रखें',
     foundOn: '{{day, day}} को पता चला',
     enquiryOn: '{{day, shortday}} को एक लेंडर ने आपकी रिपोर्ट देखी',
-    accountOpenedOn: '{{day, shortday}} को नया खाता खुला',
+    accountOpenedOn: '{{day, shortday}} को आपके नाम पर नया खाता खुला',
     ownApplication: 'यह शायद वही आवेदन है जो आपने यहाँ किया था।',
     viewApplication: 'आवेदन देखें',
     claimedClosedOn: 'आपने इसे {{day, day}} को बंद किया था।',

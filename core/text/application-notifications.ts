@@ -150,7 +150,7 @@ export const applicationNotificationsText = defineText({
     },
     'disbursal-reviewed': {
       title: 'हमने लेंडर की भेजी रकम की जाँच की',
-      body: '{{lenderName}} के मुताबिक उसने {{disbursedAmount, rupees}} भेजे हैं, जबकि मुख्य तथ्य विवरण में {{netDisbursed, rupees}} लिखे हैं। उसने फ़र्क की वजह नहीं बताई है तो मदद में शिकायत करें।',
+      body: '{{lenderName}} के मुताबिक उसने {{disbursedAmount, rupees}} भेजे हैं, जबकि मुख्य तथ्य विवरण में {{netDisbursed, rupees}} लिखे हैं। उसने फ़र्क की वजह नहीं बताई है तो “मदद” में शिकायत करें।',
     },
     'disbursal-corrected': {
       title: 'लेंडर ने भेजी गई रकम का आँकड़ा सुधारा',

@@ -40,7 +40,7 @@ export const lendersText = defineText({
       'score-too-low': '{{limit}} का स्कोर चाहिए',
       'score-too-high': 'आपके स्कोर के लिए इसके पास कोई लोन नहीं है',
       'income-too-low': 'महीने की आमदनी {{limit, rupees}} चाहिए',
-      'employment-type': 'आपके तरह के काम के लिए लोन नहीं देता',
+      'employment-type': 'आपकी तरह के काम के लिए लोन नहीं देता',
       pincode: 'आपके पिन कोड में लोन नहीं देता',
       'recent-lateness': 'पिछले 12 महीनों में एक भुगतान में ज़्यादा देर हुई',
       'existing-emis': 'आपकी मौजूदा किस्तें आमदनी के {{limit, percent}} से ज़्यादा हैं',

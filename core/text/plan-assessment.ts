@@ -99,7 +99,7 @@ export const planAssessmentText = defineText({
     findings: {
       'no-payments': 'अभी कोई भुगतान रिपोर्ट नहीं हुआ है।',
       'always-on-time': 'पिछले 3 साल के {{reportedCount}} मासिक रिकॉर्ड में कोई देरी नहीं।',
-      'overdue-now': 'अभी एक भुगतान रुका हुआ है।',
+      'overdue-now': 'एक भुगतान की तारीख निकल चुकी है और वह अब भी बाकी है।',
       'late-payments':
         'पिछले 3 साल के {{reportedCount}} मासिक रिकॉर्ड में से {{lateCount}} में देरी। सबसे लंबी देरी: {{worstDpd}} दिन।',
       'no-cards': 'आपका अपना कोई चालू कार्ड नहीं है। अच्छे स्कोर के लिए यह ज़रूरी भी नहीं।',

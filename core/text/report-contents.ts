@@ -106,7 +106,7 @@ export const reportContentsText = defineText({
     noEnquiries: 'आपकी रिपोर्ट में किसी लेंडर की पूछताछ नहीं है।',
     summary: {
       score: 'CIBIL स्कोर',
-      owed: 'कुल बकाया',
+      owed: 'रिपोर्ट में कुल बकाया',
       cardUse: 'कार्ड लिमिट का इस्तेमाल',
       date: '{{pulledOn, day}} को देखा गया',
       reference: '{{pulledOn, day}} की रिपोर्ट · कंट्रोल नंबर {{controlNumber}}',
