@@ -59,9 +59,12 @@ export async function startLender(
       const isProtocolCheck = request.tierCode === PROTOCOL_CHECK_TIER_CODE;
       const tierCode = isProtocolCheck ? (lender.tiers[0]?.code ?? '') : request.tierCode;
       const terms = buildSampleTerms(lender, { ...request, tierCode }, clock.getToday());
-      return terms && behaviour.isQuotingExcessiveApr
-        ? { ...terms, quotedApr: EXCESSIVE_APR }
-        : terms;
+      if (!terms) return null;
+      return {
+        ...terms,
+        quotedApr: behaviour.isQuotingExcessiveApr ? EXCESSIVE_APR : terms.quotedApr,
+        agreementHtml: behaviour.agreementHtml ?? terms.agreementHtml,
+      };
     },
   });
   const listener = await serveOnLoopback(endpoint.fetch, state.port);

@@ -1,5 +1,6 @@
 import type { ApplicationSubmission, lenderEventSchema } from '@app/core/api/lender-protocol.ts';
 import type { ApplicationStatus } from '@app/core/applications/status.ts';
+import type { TranslatedText } from '@app/core/offers/terms.ts';
 import { generateLenderSecret } from '@app/server/features/lenders/service.ts';
 import type { z } from 'zod';
 
@@ -11,6 +12,8 @@ export interface LenderBehaviour {
   /** Sends each webhook twice. */
   isRepeating: boolean;
   isQuotingExcessiveApr: boolean;
+  /** Replaces the short sample agreement in each quote. */
+  agreementHtml: TranslatedText | null;
   /** Takes no unprompted step on any application. */
   isHolding: boolean;
 }
@@ -20,6 +23,7 @@ export const NORMAL_BEHAVIOUR: LenderBehaviour = {
   delayMs: 0,
   isRepeating: false,
   isQuotingExcessiveApr: false,
+  agreementHtml: null,
   isHolding: false,
 };
 
