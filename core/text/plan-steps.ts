@@ -19,7 +19,7 @@ export const planStepsText = defineText({
     'dispute-closure': {
       title: 'Get the {{account}} shown as closed',
       reason:
-        'You told us you closed it, but your report does not say so yet. Raise a dispute, with the lender’s closure letter if you have it.',
+        'You told us you closed it, but your report does not say so yet. Raise a dispute, with the lender’s no-dues letter if you have it.',
     },
     'dispute-duplicate': {
       title: 'Dispute the {{account}} that is listed twice',
@@ -95,9 +95,9 @@ export const planStepsText = defineText({
     'pay-on-time': {
       title: 'Pay every EMI and bill on time for 6 months',
       reason_one:
-        'Your report shows {{count}} late month in the last 2 years. It counts for less with every month you pay on time.',
+        'Your report shows {{count}} late payment in the last 2 years. It counts for less with every month you pay on time.',
       reason_other:
-        'Your report shows {{count}} late months in the last 2 years. They count for less with every month you pay on time.',
+        'Your report shows {{count}} late payments in the last 2 years. They count for less with every month you pay on time.',
     },
     'pay-full-bills': {
       title: 'Work towards paying each card bill in full',
