@@ -1,8 +1,10 @@
 import type { Disclosure } from '@app/core/api/consents.ts';
 import { DISCLOSURE_PAGE_SIZE } from '@app/core/api/privacy.ts';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { getNow, type Context } from '../../context.ts';
-import { prepareRead } from '../../db/batched-read.ts';
+import { prepareRead, requireRow } from '../../db/batched-read.ts';
 import { prepareQuery, type Placeholders } from '../../db/prepared-query.ts';
+import { JsonText } from '../../http/json-text.ts';
 
 type DisclosureRow = Disclosure & { userId: string; idempotencyKey: string | null };
 
@@ -35,20 +37,23 @@ export async function recordDisclosure(
 }
 
 const queryDisclosurePage = prepareRead(
-  ({ db }, { userId, beforeId }: Placeholders<{ userId: string; beforeId: number }>) =>
-    db
+  ({ db }, { userId, beforeId }: Placeholders<{ userId: string; beforeId: number }>) => {
+    const pageQuery = db
       .selectFrom('disclosures')
       .select(['id', 'recipientKind', 'recipientName', 'fields', 'recordedAt'])
       .where('userId', '=', userId)
       .where('id', '<', beforeId)
       .orderBy('id', 'desc')
-      .limit(DISCLOSURE_PAGE_SIZE),
+      .limit(DISCLOSURE_PAGE_SIZE);
+    return db.selectNoFrom((eb) => eb.cast<string>(jsonArrayFrom(pageQuery), 'text').as('page'));
+  },
 );
 
-export function listDisclosures(
+export async function serializeDisclosures(
   context: Context,
   userId: string,
   beforeId = Number.MAX_SAFE_INTEGER,
-): Promise<(Disclosure & { id: number })[]> {
-  return queryDisclosurePage(context, { userId, beforeId });
+): Promise<JsonText<(Disclosure & { id: number })[]>> {
+  const { page } = requireRow(await queryDisclosurePage(context, { userId, beforeId }));
+  return new JsonText(page);
 }

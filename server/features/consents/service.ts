@@ -9,7 +9,7 @@ import { selectToday, type Operand, type QueryContext } from '../../db/prepared-
 import { saveDeadline } from './deadlines.ts';
 
 export { claimExpiredRetention, sendRenewalReminders } from './deadlines.ts';
-export { listDisclosures, recordDisclosure } from './disclosures.ts';
+export { recordDisclosure, serializeDisclosures } from './disclosures.ts';
 
 export type AccountPurpose = 'bureau' | 'data-use';
 

@@ -1,4 +1,5 @@
 import type { PlanDetails, PlanSummary } from '@app/core/api/plan.ts';
+import type { Assessment } from '@app/core/credit/plan/build-plan.ts';
 import { assessLenders, chooseExampleLoan } from '@app/core/credit/plan/lender-outlook.ts';
 import { findEligibilityGaps } from '@app/core/eligibility.ts';
 import type { RawBuilder, SelectQueryBuilder } from 'kysely';
@@ -7,6 +8,7 @@ import { getToday, type Context } from '../../context.ts';
 import { prepareRead, type BorrowerPlaceholders } from '../../db/batched-read.ts';
 import type { Operand, QueryContext } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables/index.ts';
+import { JsonText, serializeFields } from '../../http/json-text.ts';
 import { loadPolicy, selectActivePolicyKeys } from '../lenders/service.ts';
 import { selectScoreHistory, selectSnapshots } from '../report/service.ts';
 
@@ -36,28 +38,38 @@ const queryPlan = prepareRead((context, { userId }: BorrowerPlaceholders) => {
     .where('offer_searches.userId', '=', userId);
   return selectCurrentPlan(context, userId)
     .innerJoin('profiles', 'profiles.userId', 'plans.userId')
-    .select(['outlook', 'assessment', 'steps'])
-    .select(['birthDate', 'monthlyIncome', 'employmentType', 'pincode'])
+    .select(['outlook', 'birthDate', 'monthlyIncome', 'employmentType', 'pincode'])
     .select(['isResident', 'hasBankAccount'])
-    .select([
-      selectScoreHistory(context, userId).as('scoreHistory'),
+    .select((eb) => [
+      eb.cast<string>('assessment', 'text').as('assessment'),
+      eb.cast<string>('steps', 'text').as('steps'),
+      eb.cast<string>(selectScoreHistory(context, userId), 'text').as('scoreHistory'),
       selectActivePolicyKeys(context).as('policyKeys'),
       jsonObjectFrom(latestSearch).as('searchedLoan'),
     ]);
 });
 
 /** Lenders are matched on each read, so that a catalogue edit shows at once. */
-export async function findPlan(context: Context, userId: string): Promise<PlanDetails | null> {
+export async function serializePlan(
+  context: Context,
+  userId: string,
+): Promise<JsonText<PlanDetails> | null> {
   const [row] = await queryPlan(context, { userId });
   if (!row) return null;
 
   const { outlook, assessment, steps, scoreHistory, policyKeys, searchedLoan, ...profile } = row;
-  const { score, worstRecentDpd, affordability } = assessment;
+  const { score, worstRecentDpd, affordability } = JSON.parse(assessment) as Assessment;
   const today = getToday(context);
   const facts = { ...profile, score, worstRecentDpd, existingEmis: affordability.monthlyEmis };
   const loan = searchedLoan ?? chooseExampleLoan(affordability.affordableLoan);
   const policies = await Promise.all(policyKeys.map((key) => loadPolicy(context, key)));
   const isEligible = findEligibilityGaps(profile, today).length === 0;
-  const lenders = isEligible ? assessLenders(policies, facts, loan) : null;
-  return { today, outlook, assessment, steps, lenders, scoreHistory };
+  return serializeFields({
+    today,
+    outlook,
+    assessment: new JsonText<Assessment>(assessment),
+    steps: new JsonText<PlanDetails['steps']>(steps),
+    lenders: isEligible ? assessLenders(policies, facts, loan) : null,
+    scoreHistory: new JsonText<PlanDetails['scoreHistory']>(scoreHistory),
+  });
 }

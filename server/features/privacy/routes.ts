@@ -2,8 +2,9 @@ import { NOTICE_VERSION } from '@app/core/api/consents.ts';
 import { ApiError } from '@app/core/api/errors.ts';
 import { privacyApi, type PrivacyNotice } from '@app/core/api/privacy.ts';
 import type { Context } from '../../context.ts';
+import { serializeFields } from '../../http/json-text.ts';
 import { implementEndpoint, type BorrowerCaller, type Route } from '../../http/route.ts';
-import { grantConsent, listDisclosures } from '../consents/service.ts';
+import { grantConsent, serializeDisclosures } from '../consents/service.ts';
 import { getPlatformOfficer } from '../lenders/service.ts';
 import { getAccount } from '../sign-in/service.ts';
 import {
@@ -53,9 +54,9 @@ export const privacyRoutes: Route[] = [
     await setSharingConsent(context, userId, { ...params, ...body });
     return getConsentOverview(context, userId);
   }),
-  implementEndpoint(privacyApi.listDisclosures, async (context, { userId, query }) => ({
-    disclosures: await listDisclosures(context, userId, query.beforeId),
-  })),
+  implementEndpoint(privacyApi.listDisclosures, async (context, { userId, query }) =>
+    serializeFields({ disclosures: await serializeDisclosures(context, userId, query.beforeId) }),
+  ),
   implementEndpoint(privacyApi.exportData, async (context, request) => {
     await requireAccountOwner(context, request);
     return exportData(context, request.userId, request.body.language);
